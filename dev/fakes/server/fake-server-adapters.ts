@@ -1,0 +1,8 @@
+import type { ServerAdapters } from '../../../server/src/server-adapters';
+import { FakeDiskSpaceReader } from './fake-disk-space-reader';
+import { FakeServiceAdvertiser } from './fake-service-advertiser';
+
+export class FakeServerAdapters implements ServerAdapters {
+  readonly diskSpaceReader = new FakeDiskSpaceReader();
+  readonly serviceAdvertiser = new FakeServiceAdvertiser();
+}

@@ -1,0 +1,20 @@
+import { formatDeviceLabel } from '@homestow/contract';
+import qrcode from 'qrcode';
+import type { Configuration } from '../configuration';
+import { loadDeviceKey } from '../features/device/device-key';
+import { listLocalUrls } from '../network/local-addresses';
+import { DataDirectory } from '../storage/data-directory';
+
+/** Also works before the server's first start, and then generates the device key. */
+export async function printLabel(configuration: Configuration): Promise<void> {
+  const dataDirectory = new DataDirectory(configuration.dataDirectory);
+  await dataDirectory.createDirectories();
+  const { deviceCode } = await loadDeviceKey(dataDirectory.deviceKeyPath);
+
+  const label = formatDeviceLabel({ deviceCode, remoteUrl: null });
+  console.log(await qrcode.toString(label, { type: 'terminal', small: true }));
+  console.log(`Device code: ${deviceCode}`);
+  for (const url of listLocalUrls({ address: configuration.host, port: configuration.port })) {
+    console.log(`Address:     ${url}`);
+  }
+}

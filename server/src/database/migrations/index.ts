@@ -1,0 +1,8 @@
+import { ACCOUNTS_STATEMENTS } from './001-accounts';
+import { FILES_STATEMENTS } from './002-files';
+
+/** The SQL statements of each migration, in order. A released migration never changes. */
+export const MIGRATIONS: Record<string, string[]> = {
+  '001-accounts': ACCOUNTS_STATEMENTS,
+  '002-files': FILES_STATEMENTS,
+};

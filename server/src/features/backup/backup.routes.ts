@@ -1,0 +1,19 @@
+import { backupDirectorySchema, hashCheckSchema } from '@homestow/contract';
+import { Router } from 'express';
+import type { BackupService } from './backup.service';
+
+export function createBackupRouter(backupService: BackupService): Router {
+  const router = Router();
+
+  router.post('/backup/hash-check', async (request, response) => {
+    const { contentHashes } = hashCheckSchema.parse(request.body);
+    response.json(await backupService.checkHashes(request.user.id, contentHashes));
+  });
+
+  router.post('/backup/directory', async (request, response) => {
+    const { name } = backupDirectorySchema.parse(request.body);
+    response.json(await backupService.ensureBackupDirectory(request.user.id, name));
+  });
+
+  return router;
+}

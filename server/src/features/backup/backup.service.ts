@@ -1,0 +1,54 @@
+import type { FileItem, HashCheckResult } from '@homestow/contract';
+import type { Transaction } from 'sequelize';
+import type { ServerContext } from '../../server-context';
+import { serializeFileItem, type FileItemRow } from '../files/file-item.model';
+import { appendCopyNumber } from '../files/file-name';
+import type { FileRepository } from '../files/file.repository';
+
+export class BackupService {
+  constructor(
+    private readonly context: ServerContext,
+    private readonly fileRepository: FileRepository,
+  ) {}
+
+  /** Reads only the caller's files: a drive-wide answer would reveal those of other users. */
+  async checkHashes(userId: string, contentHashes: string[]): Promise<HashCheckResult> {
+    const existingFiles = await this.context.database.selectRows<{
+      contentHash: string;
+      fileItemId: string;
+    }>(
+      `SELECT contentHash, MIN(id) AS fileItemId FROM file_items
+       WHERE ownerId = $userId AND contentHash IN (SELECT value FROM json_each($contentHashes))
+       AND trashedAt IS NULL GROUP BY contentHash`,
+      { userId, contentHashes },
+    );
+    return { existingFiles, deletedContentHashes: [] };
+  }
+
+  async ensureBackupDirectory(userId: string, name: string): Promise<FileItem> {
+    const directory = await this.context.database.runTransaction(transaction =>
+      this.findOrInsertDirectory(userId, name, transaction),
+    );
+    await this.context.events.emit('filesChanged', { userId });
+    return serializeFileItem(directory);
+  }
+
+  /** If a file has the name, every call resolves to the same "name (n)". */
+  private async findOrInsertDirectory(
+    ownerId: string,
+    name: string,
+    transaction: Transaction,
+  ): Promise<FileItemRow> {
+    for (let copyNumber = 0; ; copyNumber++) {
+      const candidateName = copyNumber === 0 ? name : appendCopyNumber(name, copyNumber);
+      const location = { ownerId, parentId: null, name: candidateName };
+      const existingRow = await this.fileRepository.findByName(location, transaction);
+      if (!existingRow) {
+        return this.fileRepository.insertDirectory(location, transaction);
+      }
+      if (existingRow.isFolder) {
+        return existingRow;
+      }
+    }
+  }
+}

@@ -1,0 +1,69 @@
+import type { FileItem } from '@homestow/contract';
+import { DataTypes, type Sequelize } from 'sequelize';
+import type { TableModel } from '../../database/database';
+
+/** The state of the job that reads a file's metadata and renders its small thumbnail. */
+export type MediaStatus = 'none' | 'pending' | 'ready' | 'failed';
+
+export interface FileItemRow extends Omit<FileItem, 'isFolder' | 'thumbnailUrl' | 'previewable'> {
+  /** See `getNameColumns`. */
+  nameKey: string;
+  sortKey: string;
+  isFolder: 0 | 1;
+  mediaStatus: MediaStatus;
+  /** Null until the metadata is read. */
+  hasLocation: 0 | 1 | null;
+  trashedAt: string | null;
+}
+
+export function defineFileItemModel(sequelize: Sequelize): TableModel<FileItemRow> {
+  return sequelize.define(
+    'FileItem',
+    {
+      id: { type: DataTypes.TEXT, primaryKey: true },
+      ownerId: DataTypes.TEXT,
+      parentId: DataTypes.TEXT,
+      name: DataTypes.TEXT,
+      nameKey: DataTypes.TEXT,
+      sortKey: DataTypes.TEXT,
+      isFolder: DataTypes.INTEGER,
+      sizeBytes: DataTypes.INTEGER,
+      mimeType: DataTypes.TEXT,
+      category: DataTypes.TEXT,
+      contentHash: DataTypes.TEXT,
+      mediaStatus: DataTypes.TEXT,
+      width: DataTypes.INTEGER,
+      height: DataTypes.INTEGER,
+      durationSeconds: DataTypes.REAL,
+      hasLocation: DataTypes.INTEGER,
+      takenAt: DataTypes.TEXT,
+      takenAtLocal: DataTypes.TEXT,
+      modifiedAt: DataTypes.TEXT,
+      trashedAt: DataTypes.TEXT,
+    },
+    { tableName: 'file_items' },
+  );
+}
+
+export function serializeFileItem(row: FileItemRow): FileItem {
+  const hasThumbnail = row.mediaStatus === 'pending' || row.mediaStatus === 'ready';
+  return {
+    id: row.id,
+    ownerId: row.ownerId,
+    parentId: row.parentId,
+    name: row.name,
+    isFolder: row.isFolder === 1,
+    sizeBytes: row.sizeBytes,
+    mimeType: row.mimeType,
+    category: row.category,
+    contentHash: row.contentHash,
+    width: row.width,
+    height: row.height,
+    durationSeconds: row.durationSeconds,
+    takenAt: row.takenAt,
+    takenAtLocal: row.takenAtLocal,
+    modifiedAt: row.modifiedAt,
+    thumbnailUrl: hasThumbnail ? `/files/${row.id}/thumbnail` : null,
+    previewable: hasThumbnail,
+  };
+}

@@ -1,0 +1,36 @@
+import { listFilesQuerySchema } from '@homestow/contract';
+import { Router } from 'express';
+import { sendFile } from '../../http/send-file';
+import type { DataDirectory } from '../../storage/data-directory';
+import type { FileAccessService } from './file-access.service';
+import { serializeFileItem } from './file-item.model';
+import type { FileListService } from './file-list.service';
+
+export function createFileRouter(
+  fileListService: FileListService,
+  fileAccessService: FileAccessService,
+  dataDirectory: DataDirectory,
+): Router {
+  const router = Router();
+
+  router.get('/files', async (request, response) => {
+    const query = listFilesQuerySchema.parse(request.query);
+    response.json(await fileListService.listFiles(request.user.id, query));
+  });
+
+  router.get('/files/:id', async (request, response) => {
+    const row = await fileAccessService.getOwnedItem(request.user.id, request.params.id);
+    response.json(serializeFileItem(row));
+  });
+
+  router.get('/files/:id/stream', async (request, response) => {
+    const file = await fileAccessService.getReadableFile(request.user.id, request.params.id);
+    await sendFile(response, {
+      filePath: dataDirectory.getOriginalPath(file.id),
+      mimeType: file.mimeType,
+      downloadName: file.name,
+    });
+  });
+
+  return router;
+}

@@ -1,0 +1,26 @@
+import { refreshSessionSchema } from '@homestow/contract';
+import { Router } from 'express';
+import { limitRequestRate } from '../../http/rate-limit';
+import type { SessionService } from './session.service';
+
+export function createPublicSessionRouter(sessionService: SessionService): Router {
+  const router = Router();
+
+  router.post('/auth/refresh', limitRequestRate(120), async (request, response) => {
+    const { refreshToken } = refreshSessionSchema.parse(request.body);
+    response.json(await sessionService.refreshSession(refreshToken));
+  });
+
+  return router;
+}
+
+export function createSessionRouter(sessionService: SessionService): Router {
+  const router = Router();
+
+  router.post('/auth/sign-out', async (request, response) => {
+    await sessionService.revokeSession(request.user.sessionId);
+    response.sendStatus(204);
+  });
+
+  return router;
+}

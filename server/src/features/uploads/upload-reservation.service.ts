@@ -1,0 +1,92 @@
+import { randomUUID } from 'node:crypto';
+import type { CreateUploadRequest } from '@homestow/contract';
+import type { Transaction } from 'sequelize';
+import type { Database, TableModel } from '../../database/database';
+import { getTimestamp } from '../../database/timestamp';
+import { ApiError } from '../../http/api-error';
+import type { FileAccessService } from '../files/file-access.service';
+import type { QuotaService } from '../quota/quota.service';
+import { defineUploadModel, type UploadRow } from './upload.model';
+
+/** Owns the rows of the `uploads` table. */
+export class UploadReservationService {
+  private readonly uploadModel: TableModel<UploadRow>;
+
+  constructor(
+    private readonly database: Database,
+    private readonly fileAccessService: FileAccessService,
+    private readonly quotaService: QuotaService,
+  ) {
+    this.uploadModel = defineUploadModel(database.sequelize);
+  }
+
+  /** A repeated request returns the unfinished upload of the first one. */
+  reserveUpload(
+    ownerId: string,
+    request: CreateUploadRequest,
+  ): Promise<{ row: UploadRow; isNew: boolean }> {
+    const { parentId, name, sizeBytes, contentHash } = request;
+    const identity = { ownerId, parentId, name, sizeBytes, contentHash };
+    return this.database.runTransaction(async transaction => {
+      await this.fileAccessService.assertOwnedDirectory(ownerId, parentId, transaction);
+      const existingRow = await this.database.selectRow<UploadRow>(
+        `SELECT * FROM uploads WHERE ownerId = $ownerId AND contentHash = $contentHash
+         AND sizeBytes = $sizeBytes AND parentId IS $parentId AND name = $name
+         AND fileItemId IS NULL`,
+        identity,
+        transaction,
+      );
+      if (existingRow) {
+        return { row: existingRow, isNew: false };
+      }
+      await this.quotaService.assertSpaceAvailable(ownerId, sizeBytes, transaction);
+      const row: UploadRow = {
+        ...identity,
+        id: randomUUID(),
+        declaredMimeType: request.mimeType ?? null,
+        declaredTakenAt: request.takenAt ?? null,
+        skipDuplicate: request.skipDuplicate ? 1 : 0,
+        fileItemId: null,
+        createdAt: getTimestamp(),
+      };
+      await this.uploadModel.create(row, { transaction });
+      return { row, isNew: true };
+    });
+  }
+
+  async getOwnedUpload(ownerId: string, uploadId: string): Promise<UploadRow> {
+    const row = await this.database.selectRow<UploadRow>(
+      'SELECT * FROM uploads WHERE id = $uploadId AND ownerId = $ownerId',
+      { uploadId, ownerId },
+    );
+    if (!row) {
+      throw new ApiError('not_found', `uploadId ${uploadId} does not exist`);
+    }
+    return row;
+  }
+
+  listUnfinishedUploads(): Promise<UploadRow[]> {
+    return this.database.selectRows('SELECT * FROM uploads WHERE fileItemId IS NULL');
+  }
+
+  async markCommitted(id: string, fileItemId: string, transaction: Transaction): Promise<void> {
+    await this.uploadModel.update({ fileItemId }, { where: { id }, transaction });
+  }
+
+  async deleteUpload(id: string): Promise<void> {
+    await this.database.runTransaction(transaction =>
+      this.uploadModel.destroy({ where: { id }, transaction }),
+    );
+  }
+
+  /** A committed row exists only to answer a repeated last chunk. */
+  async deleteCommittedUploads(createdBefore: string): Promise<void> {
+    await this.database.runTransaction(transaction =>
+      this.database.executeStatement(
+        'DELETE FROM uploads WHERE fileItemId IS NOT NULL AND createdAt < $createdBefore',
+        { createdBefore },
+        transaction,
+      ),
+    );
+  }
+}

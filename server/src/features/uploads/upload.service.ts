@@ -1,0 +1,184 @@
+import type { Readable } from 'node:stream';
+import { DAY_MS, type CreateUploadRequest, type Upload } from '@homestow/contract';
+import { getTimestamp } from '../../database/timestamp';
+import { ApiError } from '../../http/api-error';
+import type { ServerContext } from '../../server-context';
+import type { FileCommitService } from '../files/file-commit.service';
+import { serializeFileItem, type FileItemRow } from '../files/file-item.model';
+import type { FileRepository } from '../files/file.repository';
+import { KeyedMutex } from './keyed-mutex';
+import { PartialFileStore } from './partial-file-store';
+import type { UploadReservationService } from './upload-reservation.service';
+import type { UploadRow } from './upload.model';
+
+/** An upload that receives no bytes for this long is deleted. */
+const UPLOAD_EXPIRY_MS = 3 * DAY_MS;
+
+function describeUnfinishedUpload({ id, sizeBytes }: UploadRow, offset: number): Upload {
+  return { id, offset, sizeBytes, fileItem: null };
+}
+
+function describeCommittedUpload(id: string, file: FileItemRow): Upload {
+  const { sizeBytes } = file;
+  return { id, offset: sizeBytes, sizeBytes, fileItem: serializeFileItem(file) };
+}
+
+/** The resumable upload protocol. */
+export class UploadService {
+  private readonly partialFiles: PartialFileStore;
+  private readonly uploadMutex = new KeyedMutex();
+  /** The request that is sending bytes, by upload id. */
+  private readonly activeChunks = new Map<string, { offset: number; body: Readable }>();
+
+  constructor(
+    private readonly context: ServerContext,
+    private readonly reservationService: UploadReservationService,
+    private readonly fileRepository: FileRepository,
+    private readonly fileCommitService: FileCommitService,
+  ) {
+    this.partialFiles = new PartialFileStore(context.dataDirectory);
+  }
+
+  /** Must finish before a listener accepts requests. */
+  async start(): Promise<void> {
+    for (const upload of await this.reservationService.listUnfinishedUploads()) {
+      await this.partialFiles.reclaimOriginal(upload.id);
+    }
+    this.context.tasks.startTask('expire uploads', () => this.expireUploads());
+    this.context.tasks.scheduleTask('expire uploads', '@hourly', () => this.expireUploads());
+  }
+
+  async createUpload(
+    userId: string,
+    request: CreateUploadRequest,
+  ): Promise<{ upload: Upload; isNew: boolean }> {
+    const duplicate =
+      request.skipDuplicate &&
+      (await this.fileRepository.findByContentHash(userId, request.contentHash));
+    if (duplicate) {
+      return { upload: describeCommittedUpload(duplicate.id, duplicate), isNew: false };
+    }
+    const { row, isNew } = await this.reservationService.reserveUpload(userId, request);
+    const upload = isNew ? describeUnfinishedUpload(row, 0) : await this.getUpload(userId, row.id);
+    return { upload, isNew };
+  }
+
+  /** Waits for a running commit, and repeats one that a restart interrupted. */
+  async getUpload(userId: string, uploadId: string): Promise<Upload> {
+    const row = await this.reservationService.getOwnedUpload(userId, uploadId);
+    const activeChunk = this.activeChunks.get(row.id);
+    return activeChunk ? describeUnfinishedUpload(row, activeChunk.offset) : this.settleUpload(row);
+  }
+
+  async writeChunk(
+    userId: string,
+    uploadId: string,
+    offset: number,
+    body: Readable,
+  ): Promise<Upload> {
+    const row = await this.reservationService.getOwnedUpload(userId, uploadId);
+    this.abortActiveChunk(row.id);
+    await this.runLocked(row, lockedRow => this.appendChunk(lockedRow, offset, body));
+    return this.settleUpload(row);
+  }
+
+  async cancelUpload(userId: string, uploadId: string): Promise<void> {
+    const row = await this.reservationService.getOwnedUpload(userId, uploadId);
+    this.abortActiveChunk(row.id);
+    await this.uploadMutex.runExclusive(row.id, async () => {
+      await this.partialFiles.removeFile(row.id);
+      await this.reservationService.deleteUpload(row.id);
+    });
+  }
+
+  private async expireUploads(): Promise<void> {
+    const cutoff = getTimestamp(-UPLOAD_EXPIRY_MS);
+    for (const row of await this.reservationService.listUnfinishedUploads()) {
+      const lastWriteTimeMs = await this.partialFiles.getLastWriteTimeMs(row.id);
+      if (row.createdAt < cutoff && lastWriteTimeMs < Date.parse(cutoff)) {
+        await this.cancelUpload(row.ownerId, row.id);
+      }
+    }
+    await this.reservationService.deleteCommittedUploads(cutoff);
+  }
+
+  /** Runs `operation` with the upload's lock, on its row as it is once the lock is held. */
+  private runLocked<Result>(
+    { ownerId, id }: UploadRow,
+    operation: (lockedRow: UploadRow) => Promise<Result>,
+  ): Promise<Result> {
+    return this.uploadMutex.runExclusive(id, async () =>
+      operation(await this.reservationService.getOwnedUpload(ownerId, id)),
+    );
+  }
+
+  /** A client that sends a second request has abandoned the first, which may never end. */
+  private abortActiveChunk(uploadId: string): void {
+    this.activeChunks.get(uploadId)?.body.destroy();
+    this.activeChunks.delete(uploadId);
+  }
+
+  private async appendChunk(row: UploadRow, offset: number, body: Readable): Promise<void> {
+    if (row.fileItemId) {
+      return;
+    }
+    const storedOffset = await this.partialFiles.getSize(row.id);
+    if (offset !== storedOffset) {
+      // The last chunk is repeated before its commit: the commit that follows answers it.
+      if (storedOffset === row.sizeBytes) {
+        return;
+      }
+      throw new ApiError('offset_mismatch', `offset ${offset} is not the next, ${storedOffset}`, {
+        offset: storedOffset,
+      });
+    }
+    this.activeChunks.set(row.id, { offset, body });
+    try {
+      await this.partialFiles.appendBytes(row, offset, body);
+      if (!this.activeChunks.has(row.id)) {
+        // abortActiveChunk() ran: the retry sends this chunk again from its first byte.
+        await this.partialFiles.truncateFile(row.id, offset);
+      }
+    } finally {
+      this.activeChunks.delete(row.id);
+    }
+  }
+
+  /** Commits the upload if all its bytes are stored. A slow commit continues in the background. */
+  private async settleUpload(row: UploadRow): Promise<Upload> {
+    const upload = await this.context.tasks.waitUntilDeadline(
+      'commit upload',
+      this.runLocked(row, lockedRow => this.commitIfComplete(lockedRow)),
+    );
+    const offset = this.activeChunks.get(row.id)?.offset ?? row.sizeBytes;
+    return upload ?? describeUnfinishedUpload(row, offset);
+  }
+
+  private async commitIfComplete(row: UploadRow): Promise<Upload> {
+    if (row.fileItemId) {
+      const file = await this.fileRepository.findById(row.fileItemId);
+      if (!file) {
+        throw new ApiError('not_found', `the file of uploadId ${row.id} was deleted`);
+      }
+      return describeCommittedUpload(row.id, file);
+    }
+    const offset = await this.partialFiles.getSize(row.id);
+    // An empty file is complete once its PUT has created it.
+    if (offset < row.sizeBytes || (await this.partialFiles.getLastWriteTimeMs(row.id)) === 0) {
+      return describeUnfinishedUpload(row, offset);
+    }
+    const actualHash = await this.partialFiles.computeHash(row.id);
+    if (actualHash !== row.contentHash) {
+      await this.partialFiles.removeFile(row.id);
+      await this.reservationService.deleteUpload(row.id);
+      throw new ApiError(
+        'hash_mismatch',
+        `the received bytes have the SHA-256 ${actualHash}; contentHash is ${row.contentHash}`,
+      );
+    }
+    const file = await this.fileCommitService.commitFile(row, (storedFile, transaction) =>
+      this.reservationService.markCommitted(row.id, storedFile.id, transaction),
+    );
+    return describeCommittedUpload(row.id, file);
+  }
+}

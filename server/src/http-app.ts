@@ -1,0 +1,59 @@
+import type { IncomingMessage } from 'node:http';
+import { MAX_JSON_BYTES } from '@homestow/contract';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import { createBackupRouter } from './features/backup/backup.routes';
+import { createPublicDeviceRouter } from './features/device/device.routes';
+import { createFileRouter } from './features/files/file.routes';
+import { createPreviewRouter } from './features/previews/preview.routes';
+import { requireSession } from './features/sessions/authentication';
+import { createPublicSessionRouter, createSessionRouter } from './features/sessions/session.routes';
+import { createUploadRouter } from './features/uploads/upload.routes';
+import { createUserRouter } from './features/users/user.routes';
+import { ApiError } from './http/api-error';
+import { createErrorHandler } from './http/error-handler';
+import { guardLocalListener } from './http/listener';
+import { createRequestLogger } from './http/request-logger';
+import type { ServerContext } from './server-context';
+import type { Services } from './services';
+
+/**
+ * A web page cannot send `application/json` to another origin without a CORS preflight, which this
+ * server never grants. The body of an upload is raw bytes, whatever its type.
+ */
+function hasJsonBody({ headers, method, url = '' }: IncomingMessage): boolean {
+  const isUploadBody = method === 'PUT' && url.startsWith('/uploads/');
+  return !isUploadBody && /^application\/json\s*(;|$)/i.test(headers['content-type'] ?? '');
+}
+
+export function createHttpApp(context: ServerContext, services: Services): Express {
+  const app = express();
+  app.set('etag', false);
+  app.use(createRequestLogger(context.logger));
+  app.use(helmet());
+  // The phone's HTTP cache outlives a sign-out. The app has its own caches, for each user.
+  app.use((_request, response, next) => {
+    response.setHeader('Cache-Control', 'no-store');
+    next();
+  });
+  app.use(guardLocalListener);
+  app.use(express.json({ limit: MAX_JSON_BYTES, type: hasJsonBody }));
+
+  app.use(createPublicDeviceRouter(services.device));
+  app.use(createPublicSessionRouter(services.session));
+
+  app.use(requireSession(services.session));
+
+  app.use(createPreviewRouter(services.fileAccess, services.thumbnail));
+  app.use(createFileRouter(services.fileList, services.fileAccess, context.dataDirectory));
+  app.use(createUploadRouter(services.upload));
+  app.use(createBackupRouter(services.backup));
+  app.use(createSessionRouter(services.session));
+  app.use(createUserRouter(services.user));
+
+  app.use(request => {
+    throw new ApiError('not_found', `no route matches this ${request.method} request`);
+  });
+  app.use(createErrorHandler(context.logger));
+  return app;
+}

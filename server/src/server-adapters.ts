@@ -1,0 +1,15 @@
+import { MdnsAdvertiser, type ServiceAdvertiser } from './network/mdns-advertiser';
+import { StatfsDiskSpaceReader, type DiskSpaceReader } from './storage/disk-space';
+
+/** The server's interfaces to hardware and to other hosts. The entry point passes them in. */
+export interface ServerAdapters {
+  diskSpaceReader: DiskSpaceReader;
+  serviceAdvertiser: ServiceAdvertiser;
+}
+
+export function createProductionAdapters(): ServerAdapters {
+  return {
+    diskSpaceReader: new StatfsDiskSpaceReader(),
+    serviceAdvertiser: new MdnsAdvertiser(),
+  };
+}

@@ -1,0 +1,72 @@
+import { BackupService } from './features/backup/backup.service';
+import type { DeviceKey } from './features/device/device-key';
+import { DeviceService } from './features/device/device.service';
+import { FileAccessService } from './features/files/file-access.service';
+import { FileCommitService } from './features/files/file-commit.service';
+import { FileListService } from './features/files/file-list.service';
+import { FileRepository } from './features/files/file.repository';
+import { MediaIndexService } from './features/previews/media-index.service';
+import { ThumbnailService } from './features/previews/thumbnail.service';
+import { QuotaService } from './features/quota/quota.service';
+import { SessionService } from './features/sessions/session.service';
+import { UploadReservationService } from './features/uploads/upload-reservation.service';
+import { UploadService } from './features/uploads/upload.service';
+import { UserService } from './features/users/user.service';
+import { MediaQueue } from './media/media-queue';
+import { MediaWorkerPool } from './media/media-worker-pool';
+import type { ServerAdapters } from './server-adapters';
+import type { ServerContext } from './server-context';
+
+/** Constructs every service, in dependency order. Construction starts no background work. */
+export class Services {
+  readonly user: UserService;
+  readonly session: SessionService;
+  readonly quota: QuotaService;
+  readonly device: DeviceService;
+  readonly fileAccess: FileAccessService;
+  readonly fileList: FileListService;
+  readonly upload: UploadService;
+  readonly backup: BackupService;
+  readonly mediaWorkerPool: MediaWorkerPool;
+  readonly thumbnail: ThumbnailService;
+  readonly mediaIndex: MediaIndexService;
+
+  constructor(context: ServerContext, deviceKey: DeviceKey, adapters: ServerAdapters) {
+    const { database } = context;
+
+    this.user = new UserService(context);
+    this.session = new SessionService(context);
+    this.quota = new QuotaService(context, adapters.diskSpaceReader, this.user);
+    this.device = new DeviceService(context, deviceKey, this.user, this.session, this.quota);
+
+    const fileRepository = new FileRepository(database);
+    const fileCommit = new FileCommitService(context, fileRepository);
+    this.fileAccess = new FileAccessService(fileRepository);
+    this.fileList = new FileListService(database, this.fileAccess);
+
+    const uploadReservation = new UploadReservationService(database, this.fileAccess, this.quota);
+    this.upload = new UploadService(context, uploadReservation, fileRepository, fileCommit);
+    this.backup = new BackupService(context, fileRepository);
+
+    const mediaQueue = new MediaQueue();
+    this.mediaWorkerPool = new MediaWorkerPool(context.tasks.shutdownSignal);
+    this.thumbnail = new ThumbnailService(context, mediaQueue, this.mediaWorkerPool);
+    this.mediaIndex = new MediaIndexService(
+      context,
+      fileRepository,
+      this.thumbnail,
+      mediaQueue,
+      this.mediaWorkerPool,
+    );
+  }
+
+  /** Runs crash recovery and starts background work. The CLI does not call this. */
+  async start(): Promise<void> {
+    await this.upload.start();
+    this.mediaIndex.start();
+  }
+
+  async stop(): Promise<void> {
+    await this.mediaWorkerPool.stop();
+  }
+}

@@ -1,0 +1,51 @@
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import { createDirectoryDurably } from './durable-file';
+
+/** Spreads ids over 256 subdirectories. */
+function getShardedPath(directory: string, id: string): string {
+  return path.join(directory, id.slice(0, 2), id);
+}
+
+/** The layout of the data directory. Paths are built from ids, never from users' text. */
+export class DataDirectory {
+  readonly databasePath: string;
+  readonly deviceKeyPath: string;
+  readonly originalsDirectory: string;
+  readonly uploadsDirectory: string;
+  readonly thumbnailsDirectory: string;
+  readonly renditionsDirectory: string;
+
+  constructor(readonly rootDirectory: string) {
+    this.databasePath = path.join(rootDirectory, 'homestow.sqlite');
+    this.deviceKeyPath = path.join(rootDirectory, 'device-key.pem');
+    this.originalsDirectory = path.join(rootDirectory, 'originals');
+    this.uploadsDirectory = path.join(rootDirectory, 'uploads');
+    this.thumbnailsDirectory = path.join(rootDirectory, 'cache', 'thumbnails');
+    this.renditionsDirectory = path.join(rootDirectory, 'cache', 'renditions');
+  }
+
+  async createDirectories(): Promise<void> {
+    await createDirectoryDurably(this.originalsDirectory);
+    await createDirectoryDurably(this.uploadsDirectory);
+    // Other accounts on the host must not read the database or the originals.
+    await fs.chmod(this.rootDirectory, 0o700);
+  }
+
+  getOriginalPath(fileItemId: string): string {
+    return getShardedPath(this.originalsDirectory, fileItemId);
+  }
+
+  getUploadPath(uploadId: string): string {
+    return path.join(this.uploadsDirectory, uploadId);
+  }
+
+  getThumbnailPath(fileItemId: string): string {
+    return `${getShardedPath(this.thumbnailsDirectory, fileItemId)}.jpg`;
+  }
+
+  /** Holds every cached derivative of one file except its small thumbnail. */
+  getRenditionDirectory(fileItemId: string): string {
+    return getShardedPath(this.renditionsDirectory, fileItemId);
+  }
+}
