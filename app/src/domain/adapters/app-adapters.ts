@@ -1,0 +1,22 @@
+import type { BackupRecordStore } from './backup-record-store';
+import type { FileTransfer } from './file-transfer';
+import type { CacheStorage, KeyValueStorage } from './key-value-storage';
+import type { NetworkMonitor } from './network-monitor';
+import type { PhoneInfo } from './phone-info';
+import type { PhotoLibrary } from './photo-library';
+import type { RandomSource } from './random-source';
+import type { ServiceBrowser } from './service-browser';
+
+/** The app's interfaces to the phone. The entry point passes them in. */
+export interface AppAdapters {
+  backupRecordStore: BackupRecordStore;
+  cacheStorage: CacheStorage;
+  fileTransfer: FileTransfer;
+  networkMonitor: NetworkMonitor;
+  phoneInfo: PhoneInfo;
+  photoLibrary: PhotoLibrary;
+  randomSource: RandomSource;
+  secureStorage: KeyValueStorage;
+  serviceBrowser: ServiceBrowser;
+  settingsStorage: KeyValueStorage;
+}

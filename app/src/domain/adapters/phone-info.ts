@@ -1,0 +1,5 @@
+export interface PhoneInfo {
+  /** For example "iPhone 15". */
+  model: string;
+  appVersion: string;
+}

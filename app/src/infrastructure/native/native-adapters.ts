@@ -1,0 +1,27 @@
+import type Realm from 'realm';
+import type { AppAdapters } from '../../domain/adapters/app-adapters';
+import { createSettingsStorage } from './async-storage';
+import { BlobUtilFileTransfer } from './blob-util-file-transfer';
+import { CameraRollPhotoLibrary } from './camera-roll/camera-roll-photo-library';
+import { readPhoneInfo } from './device-info';
+import { KeychainStorage } from './keychain-storage';
+import { NativeRandomSource } from './native-random-source';
+import { NetInfoNetworkMonitor } from './netinfo-network-monitor';
+import { RealmBackupRecordStore } from './realm/realm-backup-record-store';
+import { RealmCacheStorage } from './realm/realm-cache-storage';
+import { ZeroconfServiceBrowser } from './zeroconf-service-browser';
+
+export function createNativeAdapters(realm: Realm): AppAdapters {
+  return {
+    backupRecordStore: new RealmBackupRecordStore(realm),
+    cacheStorage: new RealmCacheStorage(realm),
+    fileTransfer: new BlobUtilFileTransfer(),
+    networkMonitor: new NetInfoNetworkMonitor(),
+    phoneInfo: readPhoneInfo(),
+    photoLibrary: new CameraRollPhotoLibrary(),
+    randomSource: new NativeRandomSource(),
+    secureStorage: new KeychainStorage(),
+    serviceBrowser: new ZeroconfServiceBrowser(),
+    settingsStorage: createSettingsStorage(),
+  };
+}

@@ -1,0 +1,65 @@
+import type { Session } from '@homestow/contract';
+import { ApiClient, type SessionListener } from '../../data/api-client';
+import { DeviceConnection } from '../../data/device-connection';
+import { QueryCache } from '../../data/query-cache';
+import type { AppAdapters } from '../../domain/adapters/app-adapters';
+import type { DeviceProfile } from '../../domain/device-profile';
+import { BackupEngine } from './backup/backup-engine';
+import { FileService } from './file.service';
+import { ProfileService } from './profile.service';
+import { UploadEngine } from './upload-engine';
+
+/** The services of one signed-in user on one drive. They are discarded at sign-out. */
+export class AccountServices {
+  readonly userId: string;
+  /** The prefix of every storage key of this account. */
+  readonly accountKey: string;
+  readonly connection: DeviceConnection;
+  readonly apiClient: ApiClient;
+  readonly queryCache: QueryCache;
+  readonly profile: ProfileService;
+  readonly files: FileService;
+  readonly backup: BackupEngine;
+
+  constructor(
+    adapters: AppAdapters,
+    device: DeviceProfile,
+    session: Session,
+    sessionListener: SessionListener,
+  ) {
+    this.userId = session.userId;
+    this.accountKey = `${session.deviceId}/${session.userId}`;
+    this.connection = new DeviceConnection(device, adapters);
+    this.apiClient = new ApiClient(this.connection, session, sessionListener);
+    this.queryCache = new QueryCache(this.accountKey, adapters.cacheStorage);
+    const { accountKey, apiClient, queryCache } = this;
+
+    const uploadEngine = new UploadEngine(apiClient, adapters.fileTransfer, queryCache);
+    this.profile = new ProfileService(apiClient);
+    this.files = new FileService(apiClient);
+    this.backup = new BackupEngine(accountKey, adapters, apiClient, uploadEngine);
+  }
+
+  /** Loads the account's stored state. It must not wait for the network. */
+  async start(): Promise<void> {
+    this.connection.store.subscribe(({ baseUrl }, previousState) => {
+      if (baseUrl && baseUrl !== previousState.baseUrl && previousState.status !== 'connecting') {
+        void this.queryCache.queryClient.invalidateQueries();
+      }
+    });
+    this.connection.start();
+    await this.backup.start();
+  }
+
+  /** Stops all timers, subscriptions and transfers. */
+  async stop(): Promise<void> {
+    await this.backup.stop();
+    this.connection.stop();
+    this.queryCache.stop();
+  }
+
+  /** Deletes what the next user of this phone must not see. Call it after `stop`. */
+  async deleteCachedData(): Promise<void> {
+    await this.queryCache.deletePersistedQueries();
+  }
+}

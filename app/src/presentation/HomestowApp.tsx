@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import type { AppViews } from '../domain/adapters/app-views';
+import type { AppServices } from '../infrastructure/services/app-services';
+import { createI18n } from './i18n/create-i18n';
+import { AppNavigation } from './navigation/AppNavigation';
+import { ServicesContext, ViewsContext } from './providers/AppContext';
+
+interface HomestowAppProps {
+  services: AppServices;
+  views: AppViews;
+}
+
+/** The root component of every entry point. */
+export function HomestowApp({ services, views }: HomestowAppProps): React.JSX.Element {
+  const [i18n] = useState(createI18n);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <I18nextProvider i18n={i18n}>
+          <ServicesContext value={services}>
+            <ViewsContext value={views}>
+              <AppNavigation />
+            </ViewsContext>
+          </ServicesContext>
+        </I18nextProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

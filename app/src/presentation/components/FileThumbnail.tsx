@@ -1,0 +1,43 @@
+import type { FileCategory, FileItem } from '@homestow/contract';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { Tone } from '../constants/theme';
+import { useColors } from '../hooks/useTheme';
+import { DeviceImage } from './DeviceImage';
+import { Icon, type IconName } from './Icon';
+
+export const FILE_ICONS: Record<FileCategory | 'directory', { icon: IconName; tone: Tone }> = {
+  directory: { icon: 'folder', tone: 'warning' },
+  photo: { icon: 'image-outline', tone: 'brand' },
+  video: { icon: 'movie-open-outline', tone: 'danger' },
+  music: { icon: 'music-note', tone: 'success' },
+  document: { icon: 'file-document-outline', tone: 'brand' },
+  other: { icon: 'file-outline', tone: 'brand' },
+};
+
+interface FileThumbnailProps {
+  file: FileItem;
+  /** Sets the size and the corner radius. */
+  style: StyleProp<ViewStyle>;
+  iconSize?: number;
+}
+
+/** The file's thumbnail over the icon of its category, which shows until the image has loaded. */
+export function FileThumbnail({
+  file,
+  style,
+  iconSize = 26,
+}: FileThumbnailProps): React.JSX.Element {
+  const { icon, tone } = FILE_ICONS[file.isFolder ? 'directory' : file.category];
+  const backgroundColor = useColors()[`${tone}Tint`];
+  return (
+    <View style={[styles.frame, { backgroundColor }, style]}>
+      <Icon name={icon} size={iconSize} color={file.isFolder ? 'accent' : tone} />
+      {/* The key stops a recycled list cell from showing the image of its previous file. */}
+      {file.thumbnailUrl !== null && <DeviceImage key={file.id} path={file.thumbnailUrl} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+});

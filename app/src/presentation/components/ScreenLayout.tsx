@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { createThemedStyles } from '../hooks/useTheme';
+import { ConnectionBanner } from './ConnectionBanner';
+import type { IconButtonProps } from './IconButton';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+interface ScreenLayoutProps extends PropsWithChildren<ScreenHeaderProps> {
+  /** A tab has no back button, and the tab bar covers its bottom inset. */
+  isTab?: boolean;
+}
+
+/** The frame of a signed-in screen: header, connection banner, safe areas, keyboard avoidance. */
+export function ScreenLayout({
+  isTab,
+  leadingAction,
+  children,
+  ...headerProps
+}: ScreenLayoutProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const backAction: IconButtonProps = {
+    icon: 'arrow-left',
+    label: t('common.back'),
+    onPress: navigation.goBack,
+  };
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <SafeAreaView
+        edges={isTab ? ['left', 'right'] : ['left', 'right', 'bottom']}
+        style={styles.screen}
+      >
+        <ScreenHeader
+          {...headerProps}
+          leadingAction={leadingAction ?? (isTab ? undefined : backAction)}
+        />
+        <ConnectionBanner />
+        {children}
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+}));

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE, type Tone } from '../constants/theme';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { ThemedText } from './ThemedText';
+import { Touchable } from './Touchable';
+
+export interface SettingsRowProps {
+  icon: IconName;
+  title: string;
+  subtitle?: string;
+  tone?: Tone;
+  /** Replaces the chevron. */
+  trailingContent?: ReactNode;
+  onPress?(): void;
+  isDisabled?: boolean;
+}
+
+export function SettingsRow({
+  icon,
+  title,
+  subtitle,
+  tone,
+  trailingContent,
+  onPress,
+  isDisabled,
+}: SettingsRowProps): React.JSX.Element {
+  const content = (
+    <>
+      <IconTile icon={icon} tone={tone} />
+      <View style={styles.text}>
+        <ThemedText variant="bodyStrong" color={tone === 'danger' ? 'danger' : 'text'}>
+          {title}
+        </ThemedText>
+        {subtitle !== undefined && (
+          <ThemedText variant="caption" color="textSecondary">
+            {subtitle}
+          </ThemedText>
+        )}
+      </View>
+      {trailingContent ?? (onPress && <Icon name="chevron-right" color="textSecondary" />)}
+    </>
+  );
+  return onPress ? (
+    <Touchable disabled={isDisabled} onPress={() => onPress()} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: 12,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,27 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { describeError } from '../i18n/error-text';
+import { useOverlayStore } from '../providers/OverlayContext';
+import type { SnackbarMessage } from '../store/overlay.store';
+
+export interface OverlayActions {
+  /** `sheet` renders a `BottomSheet`. It replaces the sheet that is open. */
+  openSheet(sheet: React.JSX.Element): void;
+  closeSheet(): void;
+  showMessage(text: string, action?: SnackbarMessage['action']): void;
+  showError(error: unknown): void;
+}
+
+export function useOverlay(): OverlayActions {
+  const { t } = useTranslation();
+  const store = useOverlayStore();
+  return useMemo(
+    () => ({
+      openSheet: sheet => store.setState({ sheet }),
+      closeSheet: () => store.setState({ sheet: null }),
+      showMessage: (text, action) => store.setState({ message: { text, action } }),
+      showError: error => store.setState({ message: { text: describeError(t, error) } }),
+    }),
+    [store, t],
+  );
+}

@@ -1,0 +1,22 @@
+// Hermes has no Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';
+import { createInstance, type i18n as I18n } from 'i18next';
+import * as en from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export function createI18n(): I18n {
+  const i18n = createInstance();
+  void i18n.init({
+    lng: 'en',
+    resources: { en: { translation: { ...en } } },
+    initAsync: false,
+    // React Native renders strings as text, never as markup.
+    interpolation: { escapeValue: false },
+  });
+  return i18n;
+}

@@ -1,0 +1,39 @@
+export const common = {
+  appName: 'Homestow',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  hidePassword: 'Hide password',
+  loading: 'Loading',
+  loadFailed: 'Couldn’t load this',
+  openSettings: 'Open settings',
+  retry: 'Retry',
+  showPassword: 'Show password',
+  tryAgain: 'Try again',
+};
+
+export const tabs = {
+  Files: 'Files',
+  Photos: 'Photos',
+  Circles: 'Circles',
+  Backup: 'Backup',
+  Me: 'Me',
+};
+
+export const connection = {
+  offline: 'Drive unreachable',
+  phone_offline: 'Your phone is offline',
+  readOnly: 'You can browse what you opened before.',
+  remote: 'Connected away from home',
+};
+
+export const scanner = {
+  permission_denied: {
+    title: 'Camera access is off',
+    message: 'Allow Homestow to use the camera in your phone’s settings, or type the code instead.',
+  },
+  unavailable: {
+    title: 'The camera isn’t available',
+    message: 'Go back and type the code instead.',
+  },
+};

@@ -1,0 +1,14 @@
+/** By `FailureReason`. A reason without an entry shows `unexpected`. */
+export const errors = {
+  already_claimed: 'This drive is already set up. Go back and sign in instead.',
+  disk_full: 'Not enough space',
+  forbidden: 'You aren’t allowed to do that.',
+  hash_mismatch: 'The file changed or was damaged on its way to the drive. Try again.',
+  internal_error: 'The drive ran into a problem. Try again.',
+  not_found: 'This is no longer available.',
+  quota_exceeded: 'Not enough space',
+  rate_limited: 'Too many tries. Wait a minute and try again.',
+  unauthenticated: 'Please sign in again.',
+  unexpected: 'Something went wrong. Try again.',
+  unreachable: 'Can’t reach your drive. Check that it’s switched on and connected.',
+};

@@ -1,0 +1,36 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { DeviceProfile } from '../../domain/device-profile';
+
+export type EntryStackParams = {
+  Welcome: undefined;
+  DeviceDiscovery: undefined;
+  OwnerSetup: { device: DeviceProfile };
+};
+
+export type HomeTabParams = {
+  Files: undefined;
+  Photos: undefined;
+  Circles: undefined;
+  Backup: undefined;
+  Me: undefined;
+};
+
+export type AccountStackParams = {
+  Home: NavigatorScreenParams<HomeTabParams> | undefined;
+};
+
+export type EntryScreenProps<Name extends keyof EntryStackParams> = NativeStackScreenProps<
+  EntryStackParams,
+  Name
+>;
+export type AccountScreenProps<Name extends keyof AccountStackParams> = NativeStackScreenProps<
+  AccountStackParams,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends EntryStackParams, AccountStackParams {}
+  }
+}

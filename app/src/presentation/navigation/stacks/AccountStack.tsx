@@ -1,0 +1,14 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { HomeTabs } from '../HomeTabs';
+import type { AccountStackParams } from '../route-params';
+
+const Stack = createNativeStackNavigator<AccountStackParams>();
+
+/** No screen uses a modal presentation, which on iOS would cover the sheets and the snackbar. */
+export function AccountStack(): React.JSX.Element {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Home" component={HomeTabs} />
+    </Stack.Navigator>
+  );
+}
