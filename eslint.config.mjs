@@ -16,6 +16,7 @@ export default [
   { ignores: ['**/build/', 'app/android/', 'app/ios/', 'app/vendor/', 'data/', '.dev-data/'] },
   ...reactNativeConfig,
   {
+    languageOptions: { parser: typescriptEslint.parser },
     plugins: { 'import-x': importPlugin },
     settings: { 'import-x/resolver-next': [createTypeScriptImportResolver()] },
     rules: {
@@ -31,6 +32,7 @@ export default [
     files: ['**/*.ts', '**/*.tsx'],
     rules: {
       ...recommendedRules,
+      '@typescript-eslint/no-namespace': ['error', { allowDeclarations: true }],
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_' }],
     },
   },

@@ -1,27 +1,26 @@
 import { defineConfig } from 'vitest/config';
 
+function createProject(name, timeoutMs, options) {
+  const timeouts = {
+    testTimeout: timeoutMs,
+    hookTimeout: timeoutMs,
+    expect: { poll: { timeout: timeoutMs / 2 } },
+  };
+  return { test: { name, ...timeouts, ...options } };
+}
+
 export default defineConfig({
   test: {
     projects: [
-      {
-        test: {
-          name: 'unit',
-          include: ['{contract,server,relay}/test/**/*.test.ts'],
-          exclude: ['**/*.system.test.ts'],
-          testTimeout: 60_000,
-          hookTimeout: 60_000,
-          expect: { poll: { timeout: 30_000 } },
-        },
-      },
-      {
-        test: {
-          name: 'system',
-          include: ['{server,relay}/test/**/*.system.test.ts', 'e2e/**/*.test.ts'],
-          testTimeout: 180_000,
-          hookTimeout: 180_000,
-          expect: { poll: { timeout: 60_000 } },
-        },
-      },
+      createProject('unit', 60_000, {
+        include: ['{contract,server,relay}/test/**/*.test.ts'],
+        exclude: ['**/*.system.test.ts'],
+      }),
+      createProject('system', 180_000, { include: ['{server,relay}/test/**/*.system.test.ts'] }),
+      createProject('browser', 180_000, {
+        include: ['e2e/**/*.test.ts'],
+        globalSetup: 'e2e/support/build-preview.ts',
+      }),
     ],
   },
 });

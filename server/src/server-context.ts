@@ -9,6 +9,13 @@ import type { DataDirectory } from './storage/data-directory';
 export interface ServerEvents {
   /** After the commit of a change to any of the user's file items. */
   filesChanged: { userId: string };
+  /** After the commit that deleted the sessions. */
+  sessionsRevoked: { sessionIds: string[] };
+  /**
+   * Before the user's files and row are deleted. Each listener deletes its own data of that user.
+   * The event is repeated after a crash, so listeners are idempotent.
+   */
+  userRemoving: { userId: string };
 }
 
 /** The infrastructure that every service receives. */

@@ -1,3 +1,4 @@
+import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import Emittery from 'emittery';
 import type { Express } from 'express';
@@ -28,6 +29,7 @@ export interface RunningServer {
   context: ServerContext;
   services: Services;
   httpApp: Express;
+  listener: Server;
   stop(): Promise<void>;
 }
 
@@ -70,5 +72,5 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     logger.info('server stopped');
   }
 
-  return { deviceCode, address, context, services, httpApp, stop };
+  return { deviceCode, address, context, services, httpApp, listener, stop };
 }

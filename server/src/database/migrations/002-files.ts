@@ -21,7 +21,8 @@ export const FILES_STATEMENTS = [
     takenAt TEXT,
     takenAtLocal TEXT,
     modifiedAt TEXT NOT NULL,
-    trashedAt TEXT
+    trashedAt TEXT,
+    corruptedAt TEXT
   ) STRICT`,
 
   `CREATE UNIQUE INDEX file_items_unique_name

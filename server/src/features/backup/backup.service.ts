@@ -19,7 +19,7 @@ export class BackupService {
     }>(
       `SELECT contentHash, MIN(id) AS fileItemId FROM file_items
        WHERE ownerId = $userId AND contentHash IN (SELECT value FROM json_each($contentHashes))
-       AND trashedAt IS NULL GROUP BY contentHash`,
+       AND trashedAt IS NULL AND corruptedAt IS NULL GROUP BY contentHash`,
       { userId, contentHashes },
     );
     return { existingFiles, deletedContentHashes: [] };

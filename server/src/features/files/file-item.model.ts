@@ -14,6 +14,8 @@ export interface FileItemRow extends Omit<FileItem, 'isFolder' | 'thumbnailUrl' 
   /** Null until the metadata is read. */
   hasLocation: 0 | 1 | null;
   trashedAt: string | null;
+  /** Set while the original is missing or does not match `contentHash`. */
+  corruptedAt: string | null;
 }
 
 export function defineFileItemModel(sequelize: Sequelize): TableModel<FileItemRow> {
@@ -40,6 +42,7 @@ export function defineFileItemModel(sequelize: Sequelize): TableModel<FileItemRo
       takenAtLocal: DataTypes.TEXT,
       modifiedAt: DataTypes.TEXT,
       trashedAt: DataTypes.TEXT,
+      corruptedAt: DataTypes.TEXT,
     },
     { tableName: 'file_items' },
   );

@@ -45,8 +45,8 @@ export class FileRepository {
     transaction?: Transaction,
   ): Promise<FileItemRow | undefined> {
     return this.database.selectRow(
-      `SELECT * FROM file_items
-       WHERE ownerId = $ownerId AND contentHash = $contentHash AND trashedAt IS NULL LIMIT 1`,
+      `SELECT * FROM file_items WHERE ownerId = $ownerId AND contentHash = $contentHash
+       AND trashedAt IS NULL AND corruptedAt IS NULL LIMIT 1`,
       { ownerId, contentHash },
       transaction,
     );
@@ -92,6 +92,7 @@ export class FileRepository {
       takenAtLocal: null,
       modifiedAt: getTimestamp(),
       trashedAt: null,
+      corruptedAt: null,
       ...fileItem,
       ...getNameColumns(await this.findAvailableName(fileItem, transaction)),
     };

@@ -83,6 +83,7 @@ export class SessionService {
     await this.context.database.runTransaction(transaction =>
       this.sessionModel.destroy({ where: { id: sessionId }, transaction }),
     );
+    await this.context.events.emit('sessionsRevoked', { sessionIds: [sessionId] });
   }
 }
 

@@ -1,0 +1,91 @@
+// Runs dev servers for one test file. It is a separate process, because Jest's React Native
+// environment replaces globals and module resolution that the server depends on.
+import fs from 'node:fs/promises';
+import os from 'node:os';
+import path from 'node:path';
+import { renderDemoPhoto } from '../../../dev/demo/demo-photo';
+import { startDevServer } from '../../../dev/server/dev-server';
+import { getTimestamp } from '../../../server/src/database/timestamp';
+import { hashPassword } from '../../../server/src/features/users/password';
+
+const servers = new Map();
+
+function createEnvironment(dataDirectory, port) {
+  return {
+    HOMESTOW_DATA_DIRECTORY: dataDirectory,
+    HOMESTOW_PORT: String(port),
+    HOMESTOW_LOG_LEVEL: 'error',
+  };
+}
+
+/** The commands of `TestDevice.sendCommand`. Each receives the server's id first. */
+const commands = {
+  async start(id, { isRestartable }) {
+    const dataDirectory = await fs.mkdtemp(path.join(os.tmpdir(), 'homestow-test-'));
+    const server = await startDevServer(
+      createEnvironment(dataDirectory, 0),
+      isRestartable ? undefined : ':memory:',
+    );
+    servers.set(id, server);
+    return { url: server.loopbackUrl, deviceCode: server.deviceCode };
+  },
+
+  async restart(id) {
+    const { stop, context, address } = servers.get(id);
+    await stop();
+    servers.set(
+      id,
+      await startDevServer(createEnvironment(context.configuration.dataDirectory, address.port)),
+    );
+  },
+
+  async destroy(id) {
+    const { stop, context } = servers.get(id);
+    await stop();
+    await fs.rm(context.configuration.dataDirectory, { recursive: true, maxRetries: 3 });
+  },
+
+  setConnected: (id, isConnected) => servers.get(id).setConnected(isConnected),
+
+  /** Sets fields of a fake adapter, such as `diskSpaceReader.freeBytes`. */
+  updateAdapter(id, adapterName, fields) {
+    Object.assign(servers.get(id).adapters[adapterName], fields);
+  },
+
+  readAdapter: (id, adapterName) => servers.get(id).adapters[adapterName],
+
+  async createMember(id, { username, password, quotaBytes }) {
+    const { context, services, deviceCode } = servers.get(id);
+    const passwordHash = await hashPassword(password);
+    return context.database.runTransaction(async transaction => {
+      const newUser = { deviceId: deviceCode, username, passwordHash, role: 'member', quotaBytes };
+      return services.session.createSession(
+        await services.user.insertUser(newUser, transaction),
+        null,
+        transaction,
+      );
+    });
+  },
+
+  expireAccessTokens(id) {
+    const { database } = servers.get(id).context;
+    return database.runTransaction(transaction =>
+      database.executeStatement(
+        'UPDATE sessions SET refreshedAt = $refreshedAt',
+        { refreshedAt: getTimestamp(-86_400_000) },
+        transaction,
+      ),
+    );
+  },
+
+  renderPhoto: async (_id, seed) => (await renderDemoPhoto(seed)).toString('base64'),
+};
+
+process.on('message', async ({ messageId, name, commandArguments }) => {
+  try {
+    process.send({ messageId, result: await commands[name](...commandArguments) });
+  } catch (error) {
+    process.send({ messageId, errorStack: error.stack });
+  }
+});
+process.on('disconnect', () => process.exit());

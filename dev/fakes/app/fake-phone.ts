@@ -1,0 +1,27 @@
+import type { AppAdapters } from '../../../app/src/domain/adapters/app-adapters';
+import { FakeBackupRecordStore } from './fake-backup-record-store';
+import { FakeFileSystem } from './fake-file-system';
+import { FakeFileTransfer } from './fake-file-transfer';
+import { FakeNetworkMonitor } from './fake-network-monitor';
+import { FakePhotoLibrary } from './fake-photo-library';
+import { FakeServiceBrowser } from './fake-service-browser';
+import { FakeStorage } from './fake-storage';
+
+/** The state of one phone. It outlives the app: launch a second app on it to simulate a restart. */
+export class FakePhone implements AppAdapters {
+  readonly fileSystem = new FakeFileSystem();
+
+  readonly backupRecordStore = new FakeBackupRecordStore();
+  readonly cacheStorage = new FakeStorage();
+  readonly fileTransfer = new FakeFileTransfer(this.fileSystem);
+  readonly networkMonitor = new FakeNetworkMonitor();
+  readonly phoneInfo = { model: 'Demo phone', appVersion: '1.0.0' };
+  readonly photoLibrary = new FakePhotoLibrary(this.fileSystem);
+  readonly randomSource = {
+    generateBytes: (byteCount: number): Uint8Array =>
+      crypto.getRandomValues(new Uint8Array(byteCount)),
+  };
+  readonly secureStorage = new FakeStorage();
+  readonly serviceBrowser = new FakeServiceBrowser();
+  readonly settingsStorage = new FakeStorage();
+}

@@ -1,0 +1,9 @@
+import type { AppViews } from '../../../app/src/domain/adapters/app-views';
+import { FakeQrScanner } from './FakeQrScanner';
+import { FakeRemoteImage } from './FakeRemoteImage';
+
+/** Views that render in Jest and in a browser. The preview replaces those that must show media. */
+export const FAKE_VIEWS: AppViews = {
+  QrScanner: FakeQrScanner,
+  RemoteImage: FakeRemoteImage,
+};
