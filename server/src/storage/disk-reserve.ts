@@ -1,0 +1,63 @@
+import { MEGABYTE } from '@homestow/contract';
+import type { Transaction } from 'sequelize';
+import { ApiError } from '../http/api-error';
+import type { ServerContext } from '../server-context';
+import type { DiskSpaceReader } from './disk-space';
+import { getFileSize } from './file-system';
+
+/** Free space that only the database may use. A very small volume reserves a tenth instead. */
+export const DISK_RESERVE_BYTES = 256 * MEGABYTE;
+
+/** Bounds the stat() calls of one check. Smaller uploads count with their whole size. */
+const MAX_INSPECTED_UPLOADS = 100;
+
+/** The disk space that originals and the cache may use. Every writer of files checks it first. */
+export class DiskReserve {
+  constructor(
+    private readonly context: ServerContext,
+    private readonly diskSpaceReader: DiskSpaceReader,
+  ) {}
+
+  /** The free bytes above the reserve; negative when other programs have used part of it. */
+  async getUsableBytes(): Promise<number> {
+    const { rootDirectory } = this.context.dataDirectory;
+    const { freeBytes, totalBytes } = await this.diskSpaceReader.readDiskSpace(rootDirectory);
+    return freeBytes - Math.min(DISK_RESERVE_BYTES, Math.floor(totalBytes / 10));
+  }
+
+  /** The usable bytes that no unfinished upload has reserved. */
+  async getAvailableBytes(transaction?: Transaction): Promise<number> {
+    // In this order, bytes that arrive between the two readings lower the result.
+    const pendingBytes = await this.getPendingUploadBytes(transaction);
+    return Math.max(0, (await this.getUsableBytes()) - pendingBytes);
+  }
+
+  /** Throws `disk_full` unless `sizeBytes` more bytes fit. */
+  async assertBytesAvailable(sizeBytes: number): Promise<void> {
+    const availableBytes = await this.getAvailableBytes();
+    if (sizeBytes > availableBytes) {
+      throw new ApiError(
+        'disk_full',
+        `sizeBytes ${sizeBytes} exceeds the ${availableBytes} bytes available`,
+      );
+    }
+  }
+
+  /** The bytes that unfinished uploads have reserved and not yet written. */
+  private async getPendingUploadBytes(transaction?: Transaction): Promise<number> {
+    const { database, dataDirectory } = this.context;
+    const uploads = await database.selectRows<{ id: string; sizeBytes: number }>(
+      'SELECT id, sizeBytes FROM uploads WHERE fileItemId IS NULL ORDER BY sizeBytes DESC',
+      {},
+      transaction,
+    );
+    const pendingSizes = await Promise.all(
+      uploads.map(async ({ id, sizeBytes }, index) =>
+        index < MAX_INSPECTED_UPLOADS
+          ? sizeBytes - (await getFileSize(dataDirectory.getUploadPath(id)))
+          : sizeBytes,
+      ),
+    );
+    return pendingSizes.reduce((sum, sizeBytes) => sum + sizeBytes, 0);
+  }
+}
