@@ -1,26 +1,19 @@
 import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import Emittery from 'emittery';
 import type { Express } from 'express';
-import { BackgroundTasks } from './background-tasks';
-import type { Configuration } from './configuration';
-import { openDatabase } from './database/open-database';
-import { loadDeviceKey } from './features/device/device-key';
 import { createHttpApp } from './http-app';
 import { startLocalListener, stopListener } from './http/listener';
-import type { Logger } from './logger';
 import { isLoopbackAddress } from './network/local-addresses';
+import { openContext, type ContextOptions } from './open-context';
+import { OperatorError } from './operator-error';
 import type { ServerAdapters } from './server-adapters';
 import type { ServerContext } from './server-context';
 import { Services } from './services';
 import { DataDirectory } from './storage/data-directory';
+import { tryAcquireLock, type FileLock } from './storage/file-lock';
 
-export interface ServerOptions {
-  configuration: Configuration;
+export interface ServerOptions extends ContextOptions {
   adapters: ServerAdapters;
-  logger: Logger;
-  /** Defaults to the database file in the data directory. */
-  databasePath?: string;
 }
 
 export interface RunningServer {
@@ -33,21 +26,10 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-export async function startServer(options: ServerOptions): Promise<RunningServer> {
+async function startLockedServer(options: ServerOptions, lock: FileLock): Promise<RunningServer> {
   const { configuration, adapters, logger } = options;
-  const dataDirectory = new DataDirectory(configuration.dataDirectory);
-  await dataDirectory.createDirectories();
-  const deviceKey = await loadDeviceKey(dataDirectory.deviceKeyPath);
-  const database = await openDatabase(options.databasePath ?? dataDirectory.databasePath);
-  const tasks = new BackgroundTasks(logger);
-  const context: ServerContext = {
-    configuration,
-    dataDirectory,
-    database,
-    events: new Emittery(),
-    logger,
-    tasks,
-  };
+  const { context, deviceKey } = await openContext(options);
+  const { database, tasks } = context;
 
   const services = new Services(context, deviceKey, adapters);
   await services.start();
@@ -69,8 +51,26 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     await adapters.serviceAdvertiser.stop();
     await services.stop();
     await database.close();
+    await lock.release();
     logger.info('server stopped');
   }
 
   return { deviceCode, address, context, services, httpApp, listener, stop };
+}
+
+export async function startServer(options: ServerOptions): Promise<RunningServer> {
+  const dataDirectory = new DataDirectory(options.configuration.dataDirectory);
+  await dataDirectory.createDirectories();
+  const lock = await tryAcquireLock(dataDirectory.getLockPath('server'));
+  if (!lock) {
+    throw new OperatorError(
+      `Another server, or restore-replica, is already running on ${dataDirectory.rootDirectory}.`,
+    );
+  }
+  try {
+    return await startLockedServer(options, lock);
+  } catch (error) {
+    await lock.release();
+    throw error;
+  }
 }

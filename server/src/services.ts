@@ -16,6 +16,7 @@ import { MediaQueue } from './media/media-queue';
 import { MediaWorkerPool } from './media/media-worker-pool';
 import type { ServerAdapters } from './server-adapters';
 import type { ServerContext } from './server-context';
+import { DiskReserve } from './storage/disk-reserve';
 
 /** Constructs every service, in dependency order. Construction starts no background work. */
 export class Services {
@@ -34,9 +35,11 @@ export class Services {
   constructor(context: ServerContext, deviceKey: DeviceKey, adapters: ServerAdapters) {
     const { database } = context;
 
+    const diskReserve = new DiskReserve(context, adapters.diskSpaceReader);
+
     this.user = new UserService(context);
     this.session = new SessionService(context);
-    this.quota = new QuotaService(context, adapters.diskSpaceReader, this.user);
+    this.quota = new QuotaService(context, diskReserve, this.user);
     this.device = new DeviceService(context, deviceKey, this.user, this.session, this.quota);
 
     const fileRepository = new FileRepository(database);

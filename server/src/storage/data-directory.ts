@@ -32,6 +32,11 @@ export class DataDirectory {
     await fs.chmod(this.rootDirectory, 0o700);
   }
 
+  /** Each lock admits one process: one server, one replica sync and one import. */
+  getLockPath(lockName: 'server' | 'replica' | 'import'): string {
+    return path.join(this.rootDirectory, `${lockName}.lock`);
+  }
+
   getOriginalPath(fileItemId: string): string {
     return getShardedPath(this.originalsDirectory, fileItemId);
   }

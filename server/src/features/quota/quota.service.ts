@@ -1,30 +1,19 @@
-import { MEGABYTE } from '@homestow/contract';
 import type { Transaction } from 'sequelize';
 import { ApiError } from '../../http/api-error';
 import type { ServerContext } from '../../server-context';
-import type { DiskSpaceReader } from '../../storage/disk-space';
+import type { DiskReserve } from '../../storage/disk-reserve';
 import type { UserService } from '../users/user.service';
-
-/** Free space that files may not use, so that the database works on a full disk. */
-const DISK_RESERVE_BYTES = 256 * MEGABYTE;
 
 /** Decides whether new bytes fit. Every unfinished upload is a reservation of its whole size. */
 export class QuotaService {
   constructor(
     private readonly context: ServerContext,
-    private readonly diskSpaceReader: DiskSpaceReader,
+    private readonly diskReserve: DiskReserve,
     private readonly userService: UserService,
   ) {}
 
-  async getAvailableDiskBytes(transaction?: Transaction): Promise<number> {
-    const { database, dataDirectory } = this.context;
-    const { freeBytes } = await this.diskSpaceReader.readDiskSpace(dataDirectory.rootDirectory);
-    const reservedBytes = await database.selectNumber(
-      'SELECT SUM(sizeBytes) FROM uploads WHERE fileItemId IS NULL',
-      {},
-      transaction,
-    );
-    return Math.max(0, freeBytes - DISK_RESERVE_BYTES - reservedBytes);
+  getAvailableDiskBytes(transaction?: Transaction): Promise<number> {
+    return this.diskReserve.getAvailableBytes(transaction);
   }
 
   /** The caller inserts its reservation in the same `transaction`. */
