@@ -6,4 +6,5 @@ export * from './device-code';
 export * from './errors';
 export * from './files';
 export * from './network';
+export * from './notifications';
 export * from './uploads';

@@ -5,6 +5,7 @@ import helmet from 'helmet';
 import { createBackupRouter } from './features/backup/backup.routes';
 import { createPublicDeviceRouter } from './features/device/device.routes';
 import { createFileRouter } from './features/files/file.routes';
+import { createNotificationRouter } from './features/notifications/notification.routes';
 import { createPreviewRouter } from './features/previews/preview.routes';
 import { requireSession } from './features/sessions/authentication';
 import { createPublicSessionRouter, createSessionRouter } from './features/sessions/session.routes';
@@ -48,6 +49,7 @@ export function createHttpApp(context: ServerContext, services: Services): Expre
   app.use(createFileRouter(services.fileList, services.fileAccess, context.dataDirectory));
   app.use(createUploadRouter(services.upload));
   app.use(createBackupRouter(services.backup));
+  app.use(createNotificationRouter(services.notification, services.push));
   app.use(createSessionRouter(services.session));
   app.use(createUserRouter(services.user));
 

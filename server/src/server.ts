@@ -35,6 +35,7 @@ async function startLockedServer(options: ServerOptions, lock: FileLock): Promis
   await services.start();
   const httpApp = createHttpApp(context, services);
   const listener = await startLocalListener(httpApp, configuration.host, configuration.port);
+  services.eventHub.attachListener(listener);
 
   const address = listener.address() as AddressInfo;
   const { deviceCode } = deviceKey;
@@ -46,6 +47,7 @@ async function startLockedServer(options: ServerOptions, lock: FileLock): Promis
   logger.info({ host: address.address, port: address.port, deviceCode }, 'server started');
 
   async function stop(): Promise<void> {
+    services.eventHub.stop();
     await stopListener(listener);
     await tasks.stop();
     await adapters.serviceAdvertiser.stop();

@@ -5,6 +5,9 @@ import { FileAccessService } from './features/files/file-access.service';
 import { FileCommitService } from './features/files/file-commit.service';
 import { FileListService } from './features/files/file-list.service';
 import { FileRepository } from './features/files/file.repository';
+import { EventHub } from './features/notifications/event-hub';
+import { NotificationService } from './features/notifications/notification.service';
+import { PushService } from './features/notifications/push.service';
 import { MediaIndexService } from './features/previews/media-index.service';
 import { ThumbnailService } from './features/previews/thumbnail.service';
 import { QuotaService } from './features/quota/quota.service';
@@ -24,6 +27,9 @@ export class Services {
   readonly session: SessionService;
   readonly quota: QuotaService;
   readonly device: DeviceService;
+  readonly eventHub: EventHub;
+  readonly push: PushService;
+  readonly notification: NotificationService;
   readonly fileAccess: FileAccessService;
   readonly fileList: FileListService;
   readonly upload: UploadService;
@@ -41,6 +47,10 @@ export class Services {
     this.session = new SessionService(context);
     this.quota = new QuotaService(context, diskReserve, this.user);
     this.device = new DeviceService(context, deviceKey, this.user, this.session, this.quota);
+
+    this.eventHub = new EventHub(context, this.session);
+    this.push = new PushService(context, this.eventHub, adapters.pushSender);
+    this.notification = new NotificationService(context, this.eventHub, this.push);
 
     const fileRepository = new FileRepository(database);
     const fileCommit = new FileCommitService(context, fileRepository);
@@ -65,6 +75,8 @@ export class Services {
 
   /** Runs crash recovery and starts background work. The CLI does not call this. */
   async start(): Promise<void> {
+    this.eventHub.start();
+    this.notification.start();
     await this.upload.start();
     this.mediaIndex.start();
   }

@@ -1,8 +1,12 @@
 import { ACCOUNTS_STATEMENTS } from './001-accounts';
 import { FILES_STATEMENTS } from './002-files';
+import { NOTIFICATIONS_STATEMENTS } from './005-notifications';
+import { CIRCLES_STATEMENTS } from './009-circles';
 
 /** The SQL statements of each migration, in order. A released migration never changes. */
 export const MIGRATIONS: Record<string, string[]> = {
   '001-accounts': ACCOUNTS_STATEMENTS,
   '002-files': FILES_STATEMENTS,
+  '005-notifications': NOTIFICATIONS_STATEMENTS,
+  '009-circles': CIRCLES_STATEMENTS,
 };
