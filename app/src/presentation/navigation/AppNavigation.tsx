@@ -8,6 +8,7 @@ import { createThemedStyles } from '../hooks/useTheme';
 import { AccountProvider } from '../providers/AccountProvider';
 import { useServices } from '../providers/AppContext';
 import { OverlayProvider } from '../providers/OverlayProvider';
+import { ViewerProvider } from '../providers/ViewerProvider';
 import { AccountStack } from './stacks/AccountStack';
 import { EntryStack } from './stacks/EntryStack';
 
@@ -57,9 +58,11 @@ export function AppNavigation(): React.JSX.Element {
   }
   return (
     <AccountProvider key={account.accountKey} account={account}>
-      <ThemedContainer>
-        <AccountStack />
-      </ThemedContainer>
+      <ViewerProvider>
+        <ThemedContainer>
+          <AccountStack />
+        </ThemedContainer>
+      </ViewerProvider>
     </AccountProvider>
   );
 }

@@ -18,6 +18,8 @@ export type HomeTabParams = {
 
 export type AccountStackParams = {
   Home: NavigatorScreenParams<HomeTabParams> | undefined;
+  /** Open it with `useOpenViewer`. */
+  Viewer: undefined;
 };
 
 export type EntryScreenProps<Name extends keyof EntryStackParams> = NativeStackScreenProps<

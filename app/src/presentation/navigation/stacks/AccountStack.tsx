@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { ViewerScreen } from '../../screens/viewer/ViewerScreen';
 import { HomeTabs } from '../HomeTabs';
 import type { AccountStackParams } from '../route-params';
 
@@ -9,6 +10,11 @@ export function AccountStack(): React.JSX.Element {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Home" component={HomeTabs} />
+      <Stack.Screen
+        name="Viewer"
+        component={ViewerScreen}
+        options={{ animation: 'fade', fullScreenGestureEnabled: false }}
+      />
     </Stack.Navigator>
   );
 }

@@ -1,0 +1,116 @@
+import type { FileItem } from '@homestow/contract';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+/** More files are loaded when the current file is this close to an end of the sequence. */
+const PRELOAD_DISTANCE = 3;
+/** Bounds the search for the next photo in a long list of other files. */
+const MAX_LOADS_PER_MOVE = 20;
+
+/** Resolves with more files in list order, which may repeat known ones, or with null at the end. */
+type FileLoader = () => Promise<FileItem[] | null>;
+
+/** The loaded part of a list, and the functions that extend it. */
+export interface FileSource {
+  files: FileItem[];
+  loadPrevious?: FileLoader;
+  loadNext?: FileLoader;
+}
+
+export type Direction = -1 | 1;
+
+export interface FileSequenceState {
+  files: FileItem[];
+  currentIndex: number;
+  /** `index - prependedCount` is a file's position, which loading earlier files does not change. */
+  prependedCount: number;
+}
+
+export function isGalleryFile({ category }: FileItem): boolean {
+  return category === 'photo' || category === 'video';
+}
+
+/** The files that the Viewer swipes through: a list's photos and videos, or one other file. */
+export class FileSequence {
+  readonly store: StoreApi<FileSequenceState>;
+  private readonly source: FileSource;
+  private readonly knownIds = new Set<string>();
+  private readonly loadingDirections = new Set<Direction>();
+
+  constructor(file: FileItem, source: FileSource) {
+    const isInGallery = isGalleryFile(file) && source.files.some(({ id }) => id === file.id);
+    this.source = isInGallery ? source : { files: [file] };
+    const files = isInGallery ? this.registerFiles(source.files) : [file];
+    const currentIndex = files.findIndex(({ id }) => id === file.id);
+    this.store = createStore(() => ({ files, currentIndex, prependedCount: 0 }));
+    void this.loadFiles(1);
+    void this.loadFiles(-1);
+  }
+
+  /** Stays on the current file at an end of the sequence. */
+  moveToNeighbor(direction: Direction): void {
+    const { files, currentIndex } = this.store.getState();
+    if (files[currentIndex + direction]) {
+      this.store.setState({ currentIndex: currentIndex + direction });
+    }
+    void this.loadFiles(direction);
+  }
+
+  replaceFile(updatedFile: FileItem): void {
+    this.store.setState(({ files }) => ({
+      files: files.map(file => (file.id === updatedFile.id ? updatedFile : file)),
+    }));
+  }
+
+  /** The following file replaces a removed current file, or the preceding one at the end. */
+  removeFile(fileItemId: string): void {
+    this.store.setState(state => {
+      const isKept = ({ id }: FileItem): boolean => id !== fileItemId;
+      const files = state.files.filter(isKept);
+      const precedingCount = state.files.slice(0, state.currentIndex).filter(isKept).length;
+      return { files, currentIndex: Math.min(precedingCount, files.length - 1) };
+    });
+    void this.loadFiles(1);
+    void this.loadFiles(-1);
+  }
+
+  /** Returns the photos and videos among `files` that the sequence has not seen before. */
+  private registerFiles(files: FileItem[]): FileItem[] {
+    const newFiles = files.filter(file => isGalleryFile(file) && !this.knownIds.has(file.id));
+    newFiles.forEach(({ id }) => this.knownIds.add(id));
+    return newFiles;
+  }
+
+  private isNearEnd(direction: Direction): boolean {
+    const { files, currentIndex } = this.store.getState();
+    return !files[currentIndex + direction * PRELOAD_DISTANCE];
+  }
+
+  private async loadFiles(direction: Direction): Promise<void> {
+    const loader = direction === 1 ? this.source.loadNext : this.source.loadPrevious;
+    if (!loader || this.loadingDirections.has(direction)) {
+      return;
+    }
+    this.loadingDirections.add(direction);
+    for (let count = 0; count < MAX_LOADS_PER_MOVE && this.isNearEnd(direction); count++) {
+      // After a failure the sequence ends here, and the next move repeats the request.
+      const loadedFiles = await loader().catch(() => null);
+      if (!loadedFiles) {
+        break;
+      }
+      this.addFiles(this.registerFiles(loadedFiles), direction);
+    }
+    this.loadingDirections.delete(direction);
+  }
+
+  private addFiles(newFiles: FileItem[], direction: Direction): void {
+    this.store.setState(({ files, currentIndex, prependedCount }) =>
+      direction === 1
+        ? { files: [...files, ...newFiles] }
+        : {
+            files: [...newFiles, ...files],
+            currentIndex: currentIndex + newFiles.length,
+            prependedCount: prependedCount + newFiles.length,
+          },
+    );
+  }
+}
