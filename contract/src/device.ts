@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { passwordSchema, usernameSchema } from './accounts';
 import { createNameSchema } from './common';
 import { deviceCodeSchema } from './device-code';
+import { isRemoteUrlOfDevice } from './remote-access';
 
 export const MAX_DEVICE_NAME_LENGTH = 40;
 
@@ -54,9 +55,13 @@ export function formatDeviceLabel({ deviceCode, remoteUrl }: DeviceLabel): strin
   return `homestow:device:${deviceCode}${remoteUrl ? `:${remoteUrl}` : ''}`;
 }
 
-/** Returns null when `text` is not a device label. */
+/** Returns null when `text` is not a device label, or when its URL is that of another drive. */
 export function parseDeviceLabel(text: string): DeviceLabel | null {
-  const [, codeText, remoteUrl = null] = DEVICE_LABEL_PATTERN.exec(text.trim()) ?? [];
+  const [, codeText, urlText] = DEVICE_LABEL_PATTERN.exec(text.trim()) ?? [];
   const deviceCode = deviceCodeSchema.safeParse(codeText).data;
-  return deviceCode ? { deviceCode, remoteUrl } : null;
+  const remoteUrl = urlText?.toLowerCase() ?? null;
+  if (!deviceCode || (remoteUrl && !isRemoteUrlOfDevice(remoteUrl, deviceCode))) {
+    return null;
+  }
+  return { deviceCode, remoteUrl };
 }

@@ -7,4 +7,5 @@ export * from './errors';
 export * from './files';
 export * from './network';
 export * from './notifications';
+export * from './remote-access';
 export * from './uploads';

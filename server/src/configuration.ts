@@ -1,40 +1,44 @@
 import path from 'node:path';
 import { DEFAULT_PORT } from '@homestow/contract';
+import {
+  acmeDirectoryUrlSchema,
+  listenHostSchema,
+  logLevelSchema,
+  parseEnvironment,
+  portSchema,
+  relayTokenSchema,
+  relayUrlSchema,
+} from '@homestow/runtime';
 import { z } from 'zod';
-import { OperatorError } from './operator-error';
 
 const configurationSchema = z
   .object({
-    HOMESTOW_HOST: z
-      .union([z.ipv4(), z.ipv6(), z.literal('localhost')], 'must be an IP address or localhost')
-      .transform(host => (host === 'localhost' ? '127.0.0.1' : host))
-      .default('0.0.0.0'),
-    HOMESTOW_PORT: z.coerce.number().int().min(0).max(65_535).default(DEFAULT_PORT),
+    HOMESTOW_HOST: listenHostSchema.default('0.0.0.0'),
+    HOMESTOW_PORT: portSchema.default(DEFAULT_PORT),
     HOMESTOW_DATA_DIRECTORY: z.string().default('data'),
-    HOMESTOW_LOG_LEVEL: z
-      .string()
-      .toLowerCase()
-      .pipe(z.enum(['debug', 'info', 'warn', 'error', 'silent']))
-      .default('info'),
+    HOMESTOW_LOG_LEVEL: logLevelSchema,
+    HOMESTOW_RELAY_URL: relayUrlSchema.optional(),
+    HOMESTOW_RELAY_TOKEN: relayTokenSchema.optional(),
+    HOMESTOW_ACME_DIRECTORY_URL: acmeDirectoryUrlSchema,
+  })
+  .refine(variables => !variables.HOMESTOW_RELAY_URL || variables.HOMESTOW_RELAY_TOKEN, {
+    path: ['HOMESTOW_RELAY_TOKEN'],
+    error: 'is required when HOMESTOW_RELAY_URL is set',
   })
   .transform(variables => ({
     host: variables.HOMESTOW_HOST,
     port: variables.HOMESTOW_PORT,
     dataDirectory: path.resolve(variables.HOMESTOW_DATA_DIRECTORY),
     logLevel: variables.HOMESTOW_LOG_LEVEL,
+    relay:
+      variables.HOMESTOW_RELAY_URL && variables.HOMESTOW_RELAY_TOKEN
+        ? { host: variables.HOMESTOW_RELAY_URL, token: variables.HOMESTOW_RELAY_TOKEN }
+        : null,
+    acmeDirectoryUrl: variables.HOMESTOW_ACME_DIRECTORY_URL,
   }));
 
 export type Configuration = z.output<typeof configurationSchema>;
 
-/** Values are trimmed, and an empty variable counts as unset. */
 export function parseConfiguration(environment: NodeJS.ProcessEnv): Configuration {
-  const variables = Object.fromEntries(
-    Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]),
-  );
-  const result = configurationSchema.safeParse(variables);
-  if (!result.success) {
-    const lines = result.error.issues.map(issue => `${issue.path.join('.')}: ${issue.message}`);
-    throw new OperatorError(`Invalid configuration\n${lines.join('\n')}`);
-  }
-  return result.data;
+  return parseEnvironment(configurationSchema, environment);
 }

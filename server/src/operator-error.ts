@@ -1,4 +1,1 @@
-/** A condition that the drive's operator must correct. It is printed without a stack trace. */
-export class OperatorError extends Error {
-  override readonly name = 'OperatorError';
-}
+export { OperatorError } from '@homestow/runtime';

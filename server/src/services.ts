@@ -11,6 +11,7 @@ import { PushService } from './features/notifications/push.service';
 import { MediaIndexService } from './features/previews/media-index.service';
 import { ThumbnailService } from './features/previews/thumbnail.service';
 import { QuotaService } from './features/quota/quota.service';
+import { RemoteAccessService } from './features/remote-access/remote-access.service';
 import { SessionService } from './features/sessions/session.service';
 import { UploadReservationService } from './features/uploads/upload-reservation.service';
 import { UploadService } from './features/uploads/upload.service';
@@ -26,6 +27,7 @@ export class Services {
   readonly user: UserService;
   readonly session: SessionService;
   readonly quota: QuotaService;
+  readonly remoteAccess: RemoteAccessService;
   readonly device: DeviceService;
   readonly eventHub: EventHub;
   readonly push: PushService;
@@ -46,6 +48,7 @@ export class Services {
     this.user = new UserService(context);
     this.session = new SessionService(context);
     this.quota = new QuotaService(context, diskReserve, this.user);
+    this.remoteAccess = new RemoteAccessService(context, deviceKey);
     this.device = new DeviceService(context, deviceKey, this.user, this.session, this.quota);
 
     this.eventHub = new EventHub(context, this.session);

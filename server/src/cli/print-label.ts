@@ -2,6 +2,7 @@ import { formatDeviceLabel } from '@homestow/contract';
 import qrcode from 'qrcode';
 import type { Configuration } from '../configuration';
 import { loadDeviceKey } from '../features/device/device-key';
+import { deriveRemoteUrl } from '../features/remote-access/remote-url';
 import { listLocalUrls } from '../network/local-addresses';
 import { DataDirectory } from '../storage/data-directory';
 
@@ -11,10 +12,14 @@ export async function printLabel(configuration: Configuration): Promise<void> {
   await dataDirectory.createDirectories();
   const { deviceCode } = await loadDeviceKey(dataDirectory.deviceKeyPath);
 
-  const label = formatDeviceLabel({ deviceCode, remoteUrl: null });
+  const remoteUrl = deriveRemoteUrl(configuration, deviceCode);
+  const label = formatDeviceLabel({ deviceCode, remoteUrl });
   console.log(await qrcode.toString(label, { type: 'terminal', small: true }));
   console.log(`Device code: ${deviceCode}`);
   for (const url of listLocalUrls({ address: configuration.host, port: configuration.port })) {
     console.log(`Address:     ${url}`);
+  }
+  if (remoteUrl) {
+    console.log(`Remote:      ${remoteUrl}`);
   }
 }

@@ -1,0 +1,4 @@
+export * from './environment';
+export * from './logger';
+export * from './operator-error';
+export * from './process-lifecycle';
