@@ -1,11 +1,12 @@
-import { SECOND_MS } from '@homestow/contract';
+import { MINUTE_MS, SECOND_MS } from '@homestow/contract';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AppAdapters } from '../domain/adapters/app-adapters';
-import type { DeviceProfile } from '../domain/device-profile';
+import { mergeDeviceProfile, type DeviceProfile } from '../domain/device-profile';
 import { ConnectionError } from '../domain/errors';
-import { fetchLocalIdentity } from './device-identity';
+import { locateDevice, type DeviceEndpoint } from './device-locator';
 
 const RECONNECT_INTERVAL_MS = 10 * SECOND_MS;
+const LOCAL_PROBE_INTERVAL_MS = MINUTE_MS;
 
 /** `offline` is the drive's reachability; `phone_offline` means that the phone has no network. */
 export type ConnectionStatus = 'connecting' | 'local' | 'remote' | 'offline' | 'phone_offline';
@@ -18,12 +19,19 @@ export interface ConnectionState {
   device: DeviceProfile;
 }
 
+export interface RequestOptions {
+  /** The request is safe to send again when it is unknown whether the drive received it. */
+  isIdempotent?: boolean;
+}
+
+type Operation<Result> = (baseUrl: string) => Promise<Result>;
+
 /** Finds a verified address of one drive, and finds it again after a failure or a network change. */
 export class DeviceConnection {
   readonly store: StoreApi<ConnectionState>;
   private runningProbe: Promise<string> | null = null;
   private networkChangeCount = 0;
-  private reconnectTimer?: ReturnType<typeof setInterval>;
+  private timers: ReturnType<typeof setInterval>[] = [];
   private unsubscribeFromNetwork?: () => void;
 
   constructor(
@@ -37,20 +45,21 @@ export class DeviceConnection {
     }));
   }
 
-  /** Follows network changes, and probes periodically while the drive is unreachable. */
+  /** Follows network changes, and probes periodically while the drive is unreachable or remote. */
   start(): void {
-    this.unsubscribeFromNetwork = this.adapters.networkMonitor.subscribe(() => {
-      this.networkChangeCount++;
-      this.store.setState({ baseUrl: null });
-      void this.reconnect();
-    });
-    this.reconnectTimer = setInterval(() => this.reconnect(), RECONNECT_INTERVAL_MS);
+    this.unsubscribeFromNetwork = this.adapters.networkMonitor.subscribe(() =>
+      this.handleNetworkChange(),
+    );
+    this.timers = [
+      setInterval(() => this.reconnect(), RECONNECT_INTERVAL_MS),
+      setInterval(() => this.switchToLocalAddress(), LOCAL_PROBE_INTERVAL_MS),
+    ];
     void this.reconnect();
   }
 
   stop(): void {
     this.unsubscribeFromNetwork?.();
-    clearInterval(this.reconnectTimer);
+    this.timers.forEach(timer => clearInterval(timer));
   }
 
   /** Probes unless an address is verified. The outcome is in `store`, so this never rejects. */
@@ -58,18 +67,84 @@ export class DeviceConnection {
     await this.resolveBaseUrl().catch(() => undefined);
   }
 
-  /** Runs `operation` against a verified address. A `ConnectionError` starts a new probe. */
-  async runRequest<Result>(operation: (baseUrl: string) => Promise<Result>): Promise<Result> {
+  /** Call it when the app resumes, before any request: a suspended app misses network changes. */
+  verifyAddress(): void {
+    if (this.isRemote()) {
+      // TLS authenticates the remote address on every network, so requests need not wait.
+      void this.switchToLocalAddress();
+    } else {
+      this.handleNetworkChange();
+    }
+  }
+
+  /** Applies the name and the addresses that the drive reports. */
+  updateProfile(reportedProfile: Omit<DeviceProfile, 'deviceCode'>): void {
+    const { device } = this.store.getState();
+    // The drive does not report a verified URL whose port is forwarded, so that URL is kept.
+    const localUrls = [...device.localUrls.slice(0, 1), ...reportedProfile.localUrls];
+    const updatedDevice = mergeDeviceProfile(device, { ...reportedProfile, localUrls });
+    if (updatedDevice !== device) {
+      this.store.setState({ device: updatedDevice });
+      void this.switchToLocalAddress();
+    }
+  }
+
+  /**
+   * Runs `operation` against a verified address. A `ConnectionError` starts a new probe. An
+   * idempotent operation then runs once more, unless the route to the drive is the same as before.
+   */
+  async runRequest<Result>(
+    operation: Operation<Result>,
+    { isIdempotent = false }: RequestOptions = {},
+  ): Promise<Result> {
     const baseUrl = await this.resolveBaseUrl();
+    const initialChangeCount = this.networkChangeCount;
+    try {
+      return await this.runOperation(operation, baseUrl);
+    } catch (error) {
+      if (!(isIdempotent && error instanceof ConnectionError)) {
+        throw error;
+      }
+      const nextBaseUrl = await this.resolveBaseUrl();
+      // Behind an unchanged remote address, the relay or the drive's uplink may have restarted.
+      const isSameRoute =
+        nextBaseUrl === baseUrl &&
+        this.networkChangeCount === initialChangeCount &&
+        !this.isRemote();
+      if (isSameRoute) {
+        throw error;
+      }
+      return this.runOperation(operation, nextBaseUrl);
+    }
+  }
+
+  private async runOperation<Result>(
+    operation: Operation<Result>,
+    baseUrl: string,
+  ): Promise<Result> {
     try {
       return await operation(baseUrl);
     } catch (error) {
       if (error instanceof ConnectionError && this.store.getState().baseUrl === baseUrl) {
-        this.store.setState({ baseUrl: null });
-        void this.reconnect();
+        this.discardAddress();
       }
       throw error;
     }
+  }
+
+  private isRemote(): boolean {
+    const { status, baseUrl } = this.store.getState();
+    return status === 'remote' && baseUrl !== null;
+  }
+
+  private handleNetworkChange(): void {
+    this.networkChangeCount++;
+    this.discardAddress();
+  }
+
+  private discardAddress(): void {
+    this.store.setState({ baseUrl: null });
+    void this.reconnect();
   }
 
   private async resolveBaseUrl(): Promise<string> {
@@ -86,28 +161,40 @@ export class DeviceConnection {
   private async probeDevice(): Promise<string> {
     const initialChangeCount = this.networkChangeCount;
     const isPhoneOnline = (await this.adapters.networkMonitor.getNetworkType()) !== 'none';
-    const baseUrl = isPhoneOnline ? await this.findLocalUrl() : null;
+    const { device } = this.store.getState();
+    const endpoint = isPhoneOnline ? await locateDevice(this.adapters, device) : null;
     if (this.networkChangeCount !== initialChangeCount) {
       // On the new network, the same address can belong to another host.
       return this.probeDevice();
     }
-    if (!baseUrl) {
+    if (!endpoint) {
       this.store.setState({ status: isPhoneOnline ? 'offline' : 'phone_offline' });
       throw new ConnectionError('no address of the device answers');
     }
-    this.store.setState({ status: 'local', baseUrl });
-    return baseUrl;
+    this.selectEndpoint(endpoint);
+    return endpoint.baseUrl;
   }
 
-  private findLocalUrl(): Promise<string | null> {
-    const { deviceCode, localUrls } = this.store.getState().device;
-    const attempts = localUrls.map(async localUrl => {
-      const identity = await fetchLocalIdentity(localUrl, this.adapters.randomSource);
-      if (identity.deviceCode !== deviceCode) {
-        throw new ConnectionError('the host at localUrl has another device code');
-      }
-      return localUrl;
+  /** Leaves the relay if the drive answers on the LAN. Requests continue during the probe. */
+  private async switchToLocalAddress(): Promise<void> {
+    if (!this.isRemote()) {
+      return;
+    }
+    const initialChangeCount = this.networkChangeCount;
+    const { device } = this.store.getState();
+    const endpoint = await locateDevice(this.adapters, { ...device, remoteUrl: null });
+    if (endpoint && this.isRemote() && this.networkChangeCount === initialChangeCount) {
+      this.selectEndpoint(endpoint);
+    }
+  }
+
+  private selectEndpoint({ reachability, baseUrl }: DeviceEndpoint): void {
+    const { device } = this.store.getState();
+    const localUrls = reachability === 'local' ? [baseUrl, ...device.localUrls] : device.localUrls;
+    this.store.setState({
+      status: reachability,
+      baseUrl,
+      device: mergeDeviceProfile(device, { localUrls }),
     });
-    return Promise.any(attempts).catch(() => null);
   }
 }

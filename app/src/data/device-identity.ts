@@ -1,6 +1,7 @@
 import {
   deriveDeviceCode,
   formatIdentityMessage,
+  isRemoteUrlOfDevice,
   parseLocalUrl,
   SECOND_MS,
   type DeviceIdentity,
@@ -51,6 +52,23 @@ export async function fetchLocalIdentity(
   );
   if (!isAuthenticIdentity(identity, formatIdentityMessage(nonce, endpoint.address))) {
     throw new ConnectionError('the host at localUrl failed the challenge-response');
+  }
+  return identity;
+}
+
+/** TLS authenticates the host of `remoteUrl`. Both its name and its answer must be `deviceCode`. */
+export async function fetchRemoteIdentity(
+  remoteUrl: string,
+  deviceCode: string,
+): Promise<DeviceIdentity> {
+  if (!isRemoteUrlOfDevice(remoteUrl, deviceCode)) {
+    throw new ConnectionError('remoteUrl is not https://<deviceCode>.<relay domain>');
+  }
+  const identity = parseResponse<DeviceIdentity>(
+    await sendHttpRequest({ method: 'GET', url: `${remoteUrl}/device/identity` }),
+  );
+  if (identity.deviceCode !== deviceCode) {
+    throw new ConnectionError('the host at remoteUrl has another device code');
   }
   return identity;
 }

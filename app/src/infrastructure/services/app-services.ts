@@ -7,8 +7,12 @@ export class AppServices {
   readonly discovery: DiscoveryService;
   readonly session: SessionService;
 
-  constructor(readonly adapters: AppAdapters) {
-    this.discovery = new DiscoveryService(adapters);
+  /** `defaultRelayHost` is the relay at which a typed device code is looked up away from home. */
+  constructor(
+    readonly adapters: AppAdapters,
+    defaultRelayHost: string | null = null,
+  ) {
+    this.discovery = new DiscoveryService(adapters, defaultRelayHost);
     this.session = new SessionService(adapters);
   }
 }

@@ -1,22 +1,31 @@
-import type { DeviceIdentity } from '@homestow/contract';
+import { formatRemoteUrl, type DeviceIdentity } from '@homestow/contract';
 import { fetchLocalIdentity } from '../../data/device-identity';
-import { findLocalDevice, scanLocalDevices, type LocalDevice } from '../../data/local-discovery';
+import { locateDevice } from '../../data/device-locator';
+import { scanLocalDevices } from '../../data/local-discovery';
 import type { AppAdapters } from '../../domain/adapters/app-adapters';
 import type { DeviceProfile } from '../../domain/device-profile';
+import { ConnectionError } from '../../domain/errors';
 
 export interface DiscoveredDevice {
   identity: DeviceIdentity;
   profile: DeviceProfile;
 }
 
-function describeDevice({ identity, localUrl }: LocalDevice): DiscoveredDevice {
+function describeDevice(
+  identity: DeviceIdentity,
+  localUrls: string[],
+  remoteUrl: string | null = null,
+): DiscoveredDevice {
   const { deviceCode, name } = identity;
-  return { identity, profile: { deviceCode, name, localUrls: [localUrl], remoteUrl: null } };
+  return { identity, profile: { deviceCode, name, localUrls, remoteUrl } };
 }
 
-/** Finds drives before there is a session. Every result has passed the challenge-response. */
+/** Finds drives before there is a session. The identity of every result is verified. */
 export class DiscoveryService {
-  constructor(private readonly adapters: AppAdapters) {}
+  constructor(
+    private readonly adapters: AppAdapters,
+    private readonly defaultRelayHost: string | null,
+  ) {}
 
   /** Returns the function that stops the scan. */
   startScan(
@@ -25,17 +34,33 @@ export class DiscoveryService {
   ): () => void {
     return scanLocalDevices(
       this.adapters,
-      device => onDeviceFound(describeDevice(device)),
+      ({ identity, localUrl }) => onDeviceFound(describeDevice(identity, [localUrl])),
       onPermissionDenied,
     );
   }
 
   async findDeviceByUrl(localUrl: string): Promise<DiscoveredDevice> {
     const identity = await fetchLocalIdentity(localUrl, this.adapters.randomSource);
-    return describeDevice({ identity, localUrl });
+    return describeDevice(identity, [localUrl]);
   }
 
-  async findDeviceByCode(deviceCode: string): Promise<DiscoveredDevice> {
-    return describeDevice(await findLocalDevice(this.adapters, deviceCode));
+  /** Looks on the LAN, then at `remoteUrl` or, without one, at the build's default relay. */
+  async findDeviceByCode(
+    deviceCode: string,
+    remoteUrl: string | null = null,
+  ): Promise<DiscoveredDevice> {
+    const defaultUrl = this.defaultRelayHost && formatRemoteUrl(deviceCode, this.defaultRelayHost);
+    const endpoint = await locateDevice(this.adapters, {
+      deviceCode,
+      localUrls: [],
+      remoteUrl: remoteUrl ?? defaultUrl,
+    });
+    if (!endpoint) {
+      throw new ConnectionError('no local or remote host has the requested deviceCode');
+    }
+    const { identity, reachability, baseUrl } = endpoint;
+    return reachability === 'local'
+      ? describeDevice(identity, [baseUrl], remoteUrl)
+      : describeDevice(identity, [], baseUrl);
   }
 }
