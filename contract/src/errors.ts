@@ -1,3 +1,5 @@
+import type { NoPreviewReason } from './previews';
+
 /** Every error code of the API, with its HTTP status. */
 export const ERROR_STATUSES = {
   invalid_input: 400,
@@ -17,6 +19,9 @@ export const ERROR_STATUSES = {
   account_locked: 423,
   rate_limited: 429,
   internal_error: 500,
+  cast_target_unreachable: 502,
+  cast_rejected: 502,
+  rendering_interrupted: 503,
   disk_full: 507,
 } as const;
 
@@ -26,6 +31,8 @@ export type ErrorCode = keyof typeof ERROR_STATUSES;
 export interface ErrorDetails {
   /** `invalid_input`: the path of the rejected field. */
   field?: string;
+  /** `not_found` for the thumbnail, image or preview of a readable file. */
+  noPreviewReason?: NoPreviewReason;
   /** `offset_mismatch`: the offset at which the upload continues. */
   offset?: number;
   /** `quota_exceeded`, `disk_full`: the bytes that emptying the caller's Trash releases. */

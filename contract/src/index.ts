@@ -1,5 +1,6 @@
 export * from './accounts';
 export * from './backup';
+export * from './cast';
 export * from './common';
 export * from './device';
 export * from './device-code';
@@ -7,5 +8,7 @@ export * from './errors';
 export * from './files';
 export * from './network';
 export * from './notifications';
+export * from './playback';
+export * from './previews';
 export * from './remote-access';
 export * from './uploads';
