@@ -11,4 +11,5 @@ export * from './notifications';
 export * from './playback';
 export * from './previews';
 export * from './remote-access';
+export * from './trash';
 export * from './uploads';

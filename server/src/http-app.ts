@@ -4,11 +4,14 @@ import express, { type Express } from 'express';
 import helmet from 'helmet';
 import { createBackupRouter } from './features/backup/backup.routes';
 import { createPublicDeviceRouter } from './features/device/device.routes';
+import { createFileTreeRouter } from './features/files/file-tree.routes';
 import { createFileRouter } from './features/files/file.routes';
 import { createNotificationRouter } from './features/notifications/notification.routes';
 import { createPreviewRouter } from './features/previews/preview.routes';
 import { requireSession } from './features/sessions/authentication';
 import { createPublicSessionRouter, createSessionRouter } from './features/sessions/session.routes';
+import { createTrashRouter } from './features/trash/trash.routes';
+import { createFileCopyRouter } from './features/uploads/file-copy.routes';
 import { createUploadRouter } from './features/uploads/upload.routes';
 import { createUserRouter } from './features/users/user.routes';
 import { ApiError } from './http/api-error';
@@ -47,6 +50,9 @@ export function createHttpApp(context: ServerContext, services: Services): Expre
 
   app.use(createPreviewRouter(services.fileAccess, services.thumbnail));
   app.use(createFileRouter(services.fileList, services.fileAccess, context.dataDirectory));
+  app.use(createFileTreeRouter(services.fileTree));
+  app.use(createFileCopyRouter(services.fileCopy));
+  app.use(createTrashRouter(services.trash));
   app.use(createUploadRouter(services.upload));
   app.use(createBackupRouter(services.backup));
   app.use(createNotificationRouter(services.notification, services.push));

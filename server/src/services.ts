@@ -4,6 +4,8 @@ import { DeviceService } from './features/device/device.service';
 import { FileAccessService } from './features/files/file-access.service';
 import { FileCommitService } from './features/files/file-commit.service';
 import { FileListService } from './features/files/file-list.service';
+import { FileTreeRepository } from './features/files/file-tree.repository';
+import { FileTreeService } from './features/files/file-tree.service';
 import { FileRepository } from './features/files/file.repository';
 import { EventHub } from './features/notifications/event-hub';
 import { NotificationService } from './features/notifications/notification.service';
@@ -13,6 +15,10 @@ import { ThumbnailService } from './features/previews/thumbnail.service';
 import { QuotaService } from './features/quota/quota.service';
 import { RemoteAccessService } from './features/remote-access/remote-access.service';
 import { SessionService } from './features/sessions/session.service';
+import { FilePurgeService } from './features/trash/file-purge.service';
+import { TrashQueue } from './features/trash/trash-queue';
+import { TrashService } from './features/trash/trash.service';
+import { FileCopyService } from './features/uploads/file-copy.service';
 import { UploadReservationService } from './features/uploads/upload-reservation.service';
 import { UploadService } from './features/uploads/upload.service';
 import { UserService } from './features/users/user.service';
@@ -34,7 +40,11 @@ export class Services {
   readonly notification: NotificationService;
   readonly fileAccess: FileAccessService;
   readonly fileList: FileListService;
+  readonly fileTree: FileTreeService;
+  readonly filePurge: FilePurgeService;
+  readonly trash: TrashService;
   readonly upload: UploadService;
+  readonly fileCopy: FileCopyService;
   readonly backup: BackupService;
   readonly mediaWorkerPool: MediaWorkerPool;
   readonly thumbnail: ThumbnailService;
@@ -59,9 +69,16 @@ export class Services {
     const fileCommit = new FileCommitService(context, fileRepository);
     this.fileAccess = new FileAccessService(fileRepository);
     this.fileList = new FileListService(database, this.fileAccess);
+    const treeRepository = new FileTreeRepository(database);
+    this.fileTree = new FileTreeService(context, fileRepository, treeRepository, this.fileAccess);
+
+    const trashQueue = new TrashQueue(database, treeRepository);
+    this.filePurge = new FilePurgeService(context, trashQueue);
+    this.trash = new TrashService(context, treeRepository, trashQueue, this.filePurge);
 
     const uploadReservation = new UploadReservationService(database, this.fileAccess, this.quota);
     this.upload = new UploadService(context, uploadReservation, fileRepository, fileCommit);
+    this.fileCopy = new FileCopyService(context, this.fileAccess, this.upload);
     this.backup = new BackupService(context, fileRepository);
 
     const mediaQueue = new MediaQueue();
@@ -81,6 +98,7 @@ export class Services {
     this.eventHub.start();
     this.notification.start();
     await this.upload.start();
+    this.trash.start();
     this.mediaIndex.start();
   }
 

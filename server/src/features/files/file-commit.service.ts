@@ -4,6 +4,7 @@ import { getCurrentCaptureTime, parseCaptureTime } from '../../media/capture-tim
 import type { ServerContext } from '../../server-context';
 import { moveFileDurably } from '../../storage/durable-file';
 import type { FileItemRow } from './file-item.model';
+import { FileTreeRepository } from './file-tree.repository';
 import type { FileRepository } from './file.repository';
 import { getCategory, resolveMimeType } from './mime-type';
 import type { StagedFile } from './staged-file';
@@ -12,10 +13,14 @@ type TransactionCallback = (row: FileItemRow, transaction: Transaction) => Promi
 
 /** The one path by which bytes become an original. */
 export class FileCommitService {
+  private readonly treeRepository: FileTreeRepository;
+
   constructor(
     private readonly context: ServerContext,
     private readonly fileRepository: FileRepository,
-  ) {}
+  ) {
+    this.treeRepository = new FileTreeRepository(context.database);
+  }
 
   /**
    * Makes the bytes durable, then commits the row that refers to them. `beforeCommit` runs in the
@@ -56,9 +61,8 @@ export class FileCommitService {
       return duplicate;
     }
     // A directory that was deleted during the transfer must not take the new file with it.
-    const parent =
-      file.parentId && (await this.fileRepository.findById(file.parentId, transaction));
-    const parentId = parent && parent.trashedAt === null ? parent.id : null;
+    const parentPath = await this.treeRepository.findPath(file.parentId, transaction);
+    const parentId = parentPath ? file.parentId : null;
 
     const category = getCategory(mimeType);
     // The media job replaces this time with the camera's, if the file records one.

@@ -8,12 +8,15 @@ export type MediaStatus = 'none' | 'pending' | 'ready' | 'failed';
 export interface FileItemRow extends Omit<FileItem, 'isFolder' | 'thumbnailUrl' | 'previewable'> {
   /** See `getNameColumns`. */
   nameKey: string;
+  searchKey: string;
   sortKey: string;
   isFolder: 0 | 1;
   mediaStatus: MediaStatus;
   /** Null until the metadata is read. */
   hasLocation: 0 | 1 | null;
   trashedAt: string | null;
+  /** In Trash: the id of the item that the user deleted, which is this one or an ancestor. */
+  trashRootId: string | null;
   /** Set while the original is missing or does not match `contentHash`. */
   corruptedAt: string | null;
 }
@@ -27,6 +30,7 @@ export function defineFileItemModel(sequelize: Sequelize): TableModel<FileItemRo
       parentId: DataTypes.TEXT,
       name: DataTypes.TEXT,
       nameKey: DataTypes.TEXT,
+      searchKey: DataTypes.TEXT,
       sortKey: DataTypes.TEXT,
       isFolder: DataTypes.INTEGER,
       sizeBytes: DataTypes.INTEGER,
@@ -42,6 +46,7 @@ export function defineFileItemModel(sequelize: Sequelize): TableModel<FileItemRo
       takenAtLocal: DataTypes.TEXT,
       modifiedAt: DataTypes.TEXT,
       trashedAt: DataTypes.TEXT,
+      trashRootId: DataTypes.TEXT,
       corruptedAt: DataTypes.TEXT,
     },
     { tableName: 'file_items' },

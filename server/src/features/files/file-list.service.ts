@@ -1,11 +1,15 @@
-import type { FileItem, ListFilesQuery, Page } from '@homestow/contract';
+import { FILE_CATEGORIES, type FileItem, type ListFilesQuery, type Page } from '@homestow/contract';
 import { z } from 'zod';
 import type { BindParameters, Database } from '../../database/database';
 import { createPage, decodeCursor } from '../../database/keyset-page';
 import type { FileAccessService } from './file-access.service';
 import { serializeFileItem, type FileItemRow } from './file-item.model';
+import { createMatchExpression, parseSearchTerms } from './search-query';
 
 const SORT_COLUMNS = { name: 'sortKey', date: 'modifiedAt', size: 'sizeBytes' } as const;
+
+/** Above this, filtering the rows in sort order fills a page sooner than sorting the matches. */
+const MAX_SORTED_MATCHES = 2_000;
 
 const cursorSchema = z.object({
   isFolder: z.literal([0, 1]),
@@ -14,6 +18,44 @@ const cursorSchema = z.object({
 });
 type Cursor = z.output<typeof cursorSchema>;
 
+type ListedRow = FileItemRow & { sequence: number };
+
+/** The directories or the files of one list. */
+interface GroupQuery extends Omit<ListFilesQuery, 'cursor' | 'search'> {
+  ownerId: string;
+  isFolder: 0 | 1;
+  terms: string[];
+  cursor?: Cursor;
+}
+
+interface Filter {
+  conditions: string[];
+  parameters: BindParameters;
+}
+
+function createFilter({ ownerId, isFolder, parentId, category, terms, limit }: GroupQuery): Filter {
+  const conditions = ['ownerId = $ownerId', 'isFolder = $isFolder', 'trashedAt IS NULL'];
+  const parameters: BindParameters = { ownerId, isFolder, rowCount: limit + 1 };
+  const isWholeSpace = !parentId && (category !== undefined || terms.length > 0);
+  if (!isWholeSpace) {
+    conditions.push('parentId IS $parentId');
+    parameters.parentId = parentId ?? null;
+  }
+  if (category) {
+    // The unary plus makes SQLite prefer the directory's index to the category's.
+    conditions.push(isWholeSpace ? 'category = $category' : '+category = $category');
+    parameters.category = category;
+  } else if (isWholeSpace) {
+    // Always true. It lets SQLite read the sorted index of each category.
+    conditions.push(`category IN ('${FILE_CATEGORIES.join("', '")}')`);
+  }
+  terms.forEach((term, index) => {
+    conditions.push(`instr(searchKey, $term${index})`);
+    parameters[`term${index}`] = term;
+  });
+  return { conditions, parameters };
+}
+
 export class FileListService {
   constructor(
     private readonly database: Database,
@@ -21,48 +63,74 @@ export class FileListService {
   ) {}
 
   /** Directories precede files in either sort order, so each group is its own index range. */
-  async listFiles(userId: string, query: ListFilesQuery): Promise<Page<FileItem>> {
-    await this.fileAccessService.assertOwnedDirectory(userId, query.parentId ?? null);
+  async listFiles(ownerId: string, query: ListFilesQuery): Promise<Page<FileItem>> {
+    await this.fileAccessService.assertOwnedDirectory(ownerId, query.parentId ?? null);
     const cursor = query.cursor ? decodeCursor(query.cursor, cursorSchema) : undefined;
-    const includesDirectories = !query.category && cursor?.isFolder !== 0;
+    const terms = parseSearchTerms(query.search ?? '');
+    if (query.search && terms.length === 0) {
+      return { items: [], nextCursor: null };
+    }
+    const isIndexOrder = terms.length > 0 && !query.sortBy && !query.parentId;
+    const selectGroup = (isFolder: 0 | 1): Promise<ListedRow[]> => {
+      const groupCursor = cursor?.isFolder === isFolder ? cursor : undefined;
+      const group = { ...query, ownerId, isFolder, terms, cursor: groupCursor };
+      return isIndexOrder ? this.selectNewestMatches(group) : this.selectSortedRows(group);
+    };
 
-    const directories = includesDirectories ? await this.selectGroup(userId, query, 1, cursor) : [];
-    const files = await this.selectGroup(userId, query, 0, cursor);
+    const directories = !query.category && cursor?.isFolder !== 0 ? await selectGroup(1) : [];
+    const files = await selectGroup(0);
 
     const page = createPage([...directories, ...files], query.limit, row => ({
       isFolder: row.isFolder,
-      sortValue: row[SORT_COLUMNS[query.sortBy]],
+      sortValue: isIndexOrder ? row.sequence : row[SORT_COLUMNS[query.sortBy ?? 'name']],
       id: row.id,
     }));
     return { ...page, items: page.items.map(serializeFileItem) };
   }
 
-  private selectGroup(
-    userId: string,
-    { parentId, category, sortBy, sortOrder, limit }: ListFilesQuery,
-    isFolder: 0 | 1,
-    cursor: Cursor | undefined,
-  ): Promise<FileItemRow[]> {
+  /** Reads only one page of the name index, however many names match. */
+  private selectNewestMatches(group: GroupQuery): Promise<ListedRow[]> {
+    const filter = createFilter(group);
+    if (group.cursor) {
+      filter.conditions.push('file_name_index.rowid < $sortValue');
+      filter.parameters.sortValue = group.cursor.sortValue;
+    }
+    return this.selectMatches(group, filter, 'file_name_index.rowid DESC');
+  }
+
+  private async selectSortedRows(group: GroupQuery): Promise<ListedRow[]> {
+    const { sortBy = 'name', sortOrder, cursor, terms } = group;
     const sortColumn = SORT_COLUMNS[sortBy];
-    const conditions = ['ownerId = $userId', 'isFolder = $isFolder', 'trashedAt IS NULL'];
-    const parameters: BindParameters = { userId, isFolder, rowCount: limit + 1 };
-    if (parentId || !category) {
-      conditions.push('parentId IS $parentId');
-      parameters.parentId = parentId ?? null;
-    }
-    if (category) {
-      conditions.push('category = $category');
-      parameters.category = category;
-    }
-    if (cursor?.isFolder === isFolder) {
+    const order = `${sortColumn} ${sortOrder}, id ${sortOrder}`;
+    const { conditions, parameters } = createFilter(group);
+    if (cursor) {
       conditions.push(`(${sortColumn}, id) ${sortOrder === 'asc' ? '>' : '<'} ($sortValue, $id)`);
       parameters.sortValue = cursor.sortValue;
       parameters.id = cursor.id;
     }
+    if (terms.length > 0 && (await this.hasFewMatches(group))) {
+      return this.selectMatches(group, { conditions, parameters }, order);
+    }
     return this.database.selectRows(
-      `SELECT * FROM file_items WHERE ${conditions.join(' AND ')}
-       ORDER BY ${sortColumn} ${sortOrder}, id ${sortOrder} LIMIT $rowCount`,
+      `SELECT * FROM file_items WHERE ${conditions.join(' AND ')} ORDER BY ${order} LIMIT $rowCount`,
       parameters,
     );
+  }
+
+  private selectMatches(group: GroupQuery, filter: Filter, order: string): Promise<ListedRow[]> {
+    return this.database.selectRows(
+      `SELECT file_items.* FROM file_name_index($expression)
+       CROSS JOIN file_items ON sequence = file_name_index.rowid
+       WHERE ${filter.conditions.join(' AND ')} ORDER BY ${order} LIMIT $rowCount`,
+      { ...filter.parameters, expression: createMatchExpression(group.terms, group) },
+    );
+  }
+
+  private async hasFewMatches(group: GroupQuery): Promise<boolean> {
+    const excessMatch = await this.database.selectRow(
+      `SELECT rowid FROM file_name_index($expression) LIMIT 1 OFFSET ${MAX_SORTED_MATCHES}`,
+      { expression: createMatchExpression(group.terms, group) },
+    );
+    return !excessMatch;
   }
 }

@@ -3,9 +3,8 @@ import type { Transaction } from 'sequelize';
 import type { Database, TableModel } from '../../database/database';
 import { getTimestamp } from '../../database/timestamp';
 import { defineFileItemModel, type FileItemRow } from './file-item.model';
-import { appendCopyNumber, getNameColumns, getNameKey } from './file-name';
-
-const NAME_CANDIDATES_PER_QUERY = 100;
+import { getNameColumns, getNameKey } from './file-name';
+import { NameAllocator } from './name-allocator';
 
 type FileLocation = Pick<FileItemRow, 'ownerId' | 'parentId' | 'name'>;
 type NewFileItem = FileLocation & Pick<FileItemRow, 'id' | 'mimeType'> & Partial<FileItemRow>;
@@ -52,32 +51,9 @@ export class FileRepository {
     );
   }
 
-  /** Returns `location.name`, or the same with the lowest " (n)" that the directory lacks. */
-  async findAvailableName(location: FileLocation, transaction: Transaction): Promise<string> {
-    const { ownerId, parentId, name } = location;
-    if (!(await this.findByName(location, transaction))) {
-      return name;
-    }
-    for (let firstNumber = 1; ; firstNumber += NAME_CANDIDATES_PER_QUERY) {
-      const nameKeys = Array.from({ length: NAME_CANDIDATES_PER_QUERY }, (_, index) =>
-        getNameKey(appendCopyNumber(name, firstNumber + index)),
-      );
-      const available = await this.database.selectRow<{ key: number }>(
-        `SELECT key FROM json_each($nameKeys) WHERE NOT EXISTS (
-           SELECT 1 FROM file_items WHERE ownerId = $ownerId AND IFNULL(parentId, '') = $parentKey
-           AND nameKey = value AND trashedAt IS NULL
-         ) LIMIT 1`,
-        { nameKeys, ownerId, parentKey: parentId ?? '' },
-        transaction,
-      );
-      if (available) {
-        return appendCopyNumber(name, firstNumber + available.key);
-      }
-    }
-  }
-
   /** Resolves a name clash by appending " (n)". */
   async insertFileItem(fileItem: NewFileItem, transaction: Transaction): Promise<FileItemRow> {
+    const nameAllocator = new NameAllocator(this.database, fileItem, transaction);
     const row: FileItemRow = {
       isFolder: 0,
       sizeBytes: 0,
@@ -92,9 +68,10 @@ export class FileRepository {
       takenAtLocal: null,
       modifiedAt: getTimestamp(),
       trashedAt: null,
+      trashRootId: null,
       corruptedAt: null,
       ...fileItem,
-      ...getNameColumns(await this.findAvailableName(fileItem, transaction)),
+      ...getNameColumns(await nameAllocator.allocateName(fileItem)),
     };
     await this.fileItemModel.create(row, { transaction });
     return row;

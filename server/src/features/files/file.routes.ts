@@ -3,8 +3,8 @@ import { Router } from 'express';
 import { sendFile } from '../../http/send-file';
 import type { DataDirectory } from '../../storage/data-directory';
 import type { FileAccessService } from './file-access.service';
-import { serializeFileItem } from './file-item.model';
 import type { FileListService } from './file-list.service';
+import { getIntactOriginalPath } from './intact-original';
 
 export function createFileRouter(
   fileListService: FileListService,
@@ -18,15 +18,10 @@ export function createFileRouter(
     response.json(await fileListService.listFiles(request.user.id, query));
   });
 
-  router.get('/files/:id', async (request, response) => {
-    const row = await fileAccessService.getOwnedItem(request.user.id, request.params.id);
-    response.json(serializeFileItem(row));
-  });
-
   router.get('/files/:id/stream', async (request, response) => {
     const file = await fileAccessService.getReadableFile(request.user.id, request.params.id);
     await sendFile(response, {
-      filePath: dataDirectory.getOriginalPath(file.id),
+      filePath: await getIntactOriginalPath(dataDirectory, file),
       mimeType: file.mimeType,
       downloadName: file.name,
     });

@@ -1,7 +1,9 @@
 /** By `FailureReason`. A reason without an entry shows `unexpected`. */
 export const errors = {
   already_claimed: 'This drive is already set up. Go back and sign in instead.',
+  depth_limit_exceeded: 'Folders can be nested at most 64 levels deep.',
   disk_full: 'Not enough space',
+  file_corrupted: 'This file is damaged on the drive.',
   forbidden: 'You aren’t allowed to do that.',
   hash_mismatch: 'The file changed or was damaged on its way to the drive. Try again.',
   internal_error: 'The drive ran into a problem. Try again.',

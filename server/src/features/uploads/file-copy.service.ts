@@ -1,0 +1,74 @@
+import fs from 'node:fs/promises';
+import { MINUTE_MS, type FileItem } from '@homestow/contract';
+import type { ServerContext } from '../../server-context';
+import { STREAM_BUFFER_BYTES } from '../../storage/file-system';
+import type { FileAccessService } from '../files/file-access.service';
+import type { FileItemRow } from '../files/file-item.model';
+import { getIntactOriginalPath } from '../files/intact-original';
+import { KeyedMutex } from './keyed-mutex';
+import type { UploadService } from './upload.service';
+
+/** Returns the capture time as an upload declares it: the wall clock with its UTC offset. */
+function formatTakenAt({ takenAt, takenAtLocal }: FileItemRow): string | null {
+  if (!takenAt || !takenAtLocal) {
+    return null;
+  }
+  const offsetMinutes = Math.round(
+    (Date.parse(`${takenAtLocal}Z`) - Date.parse(takenAt)) / MINUTE_MS,
+  );
+  const offset = new Date(Math.abs(offsetMinutes) * MINUTE_MS).toISOString().slice(11, 16);
+  return `${takenAtLocal}${offsetMinutes < 0 ? '-' : '+'}${offset}`;
+}
+
+/** A copy is an upload from the drive's own disk, with the same quota, hash and fsync rules. */
+export class FileCopyService {
+  /** Two concurrent copies of the same content would write to the same unfinished upload. */
+  private readonly copyMutex = new KeyedMutex();
+
+  constructor(
+    private readonly context: ServerContext,
+    private readonly fileAccessService: FileAccessService,
+    private readonly uploadService: UploadService,
+  ) {}
+
+  /** Returns null if the copy outlasts the request and continues in the background. */
+  async copyFile(
+    userId: string,
+    fileItemId: string,
+    parentId: string | null,
+  ): Promise<FileItem | null> {
+    const source = await this.fileAccessService.getReadableFile(userId, fileItemId);
+    const copy = this.copyMutex.runExclusive(`${userId}:${source.contentHash}`, () =>
+      this.uploadOriginal(userId, source, parentId),
+    );
+    return (await this.context.tasks.waitUntilDeadline('copy file', copy)) ?? null;
+  }
+
+  private async uploadOriginal(
+    userId: string,
+    source: FileItemRow,
+    parentId: string | null,
+  ): Promise<FileItem | null> {
+    const handle = await fs.open(await getIntactOriginalPath(this.context.dataDirectory, source));
+    try {
+      const { upload } = await this.uploadService.createUpload(userId, {
+        parentId,
+        name: source.name,
+        sizeBytes: source.sizeBytes,
+        contentHash: source.contentHash ?? '',
+        mimeType: source.mimeType,
+        takenAt: formatTakenAt(source),
+      });
+      const { id, offset } = upload;
+      const body = handle.createReadStream({ start: offset, highWaterMark: STREAM_BUFFER_BYTES });
+      const result = await this.uploadService.writeChunk(userId, id, offset, body);
+      if (result.offset < source.sizeBytes) {
+        await this.uploadService.cancelUpload(userId, id);
+        throw new Error(`fileItemId ${source.id} is unreadable from offset ${result.offset}`);
+      }
+      return result.fileItem;
+    } finally {
+      await handle.close();
+    }
+  }
+}
