@@ -1,5 +1,7 @@
 import type { NoPreviewReason } from './previews';
 
+import type { Captcha } from './accounts';
+
 /** Every error code of the API, with its HTTP status. */
 export const ERROR_STATUSES = {
   invalid_input: 400,
@@ -14,6 +16,7 @@ export const ERROR_STATUSES = {
   file_corrupted: 409,
   member_limit_exceeded: 409,
   offset_mismatch: 409,
+  username_taken: 409,
   quota_exceeded: 413,
   precondition_failed: 412,
   range_not_satisfiable: 416,
@@ -40,7 +43,7 @@ export interface ErrorDetails {
   /** `quota_exceeded`, `disk_full`: the bytes that emptying the caller's Trash releases. */
   trashBytes?: number;
   /** `captcha_incorrect`, `credentials_invalid`: the captcha for the next attempt. */
-  captcha?: { id: string; image: string };
+  captcha?: Captcha;
   /** `account_locked`: the end of the lockout. */
   retryAt?: string;
 }

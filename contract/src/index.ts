@@ -4,6 +4,7 @@ export * from './cast';
 export * from './common';
 export * from './device';
 export * from './device-code';
+export * from './device-status';
 export * from './errors';
 export * from './files';
 export * from './network';

@@ -1,5 +1,4 @@
 import { DAY_MS, GIGABYTE, MINUTE_MS, type FileItem } from '@homestow/contract';
-import { hashPassword } from '../../server/src/features/users/password';
 import type { RunningServer } from '../../server/src/server';
 import type { Services } from '../../server/src/services';
 import { DEMO_FAMILY } from './demo-family';
@@ -26,17 +25,11 @@ async function seedPhotos(services: Services, userId: string): Promise<FileItem[
 }
 
 async function seedMember(
-  { context, services, deviceCode }: RunningServer,
+  { services, deviceCode }: RunningServer,
   username: string,
 ): Promise<string> {
-  const passwordHash = await hashPassword(DEMO_FAMILY.password);
-  const member = await context.database.runTransaction(transaction =>
-    services.user.insertUser(
-      { deviceId: deviceCode, username, passwordHash, role: 'member', quotaBytes: 50 * GIGABYTE },
-      transaction,
-    ),
-  );
-  return member.id;
+  const request = { username, password: DEMO_FAMILY.password, quotaBytes: 50 * GIGABYTE };
+  return (await services.user.createMember(deviceCode, request)).id;
 }
 
 /** Claims the drive for the demo family and fills it. A claimed drive is left as it is. */

@@ -2,6 +2,8 @@ import type { IncomingMessage } from 'node:http';
 import { MAX_JSON_BYTES } from '@homestow/contract';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
+import { createAdminRouter } from './features/admin/admin.routes';
+import { createDeviceStatusRouter } from './features/admin/device-status.routes';
 import { createBackupRouter } from './features/backup/backup.routes';
 import { createPublicDeviceRouter } from './features/device/device.routes';
 import { createFileTreeRouter } from './features/files/file-tree.routes';
@@ -58,6 +60,8 @@ export function createHttpApp(context: ServerContext, services: Services): Expre
   app.use(createNotificationRouter(services.notification, services.push));
   app.use(createSessionRouter(services.session));
   app.use(createUserRouter(services.user));
+  app.use(createDeviceStatusRouter(services.deviceStatus));
+  app.use(createAdminRouter(services.user));
 
   app.use(request => {
     throw new ApiError('not_found', `no route matches this ${request.method} request`);

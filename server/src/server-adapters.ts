@@ -1,9 +1,12 @@
+import type { DiskHealthReader } from './features/health/disk-health-reader';
+import { SmartctlDiskHealthReader } from './features/health/smartctl-disk-health-reader';
 import type { PushSender } from './features/notifications/push-sender';
 import { MdnsAdvertiser, type ServiceAdvertiser } from './network/mdns-advertiser';
 import { StatfsDiskSpaceReader, type DiskSpaceReader } from './storage/disk-space';
 
 /** The server's interfaces to hardware and to other hosts. The entry point passes them in. */
 export interface ServerAdapters {
+  diskHealthReader: DiskHealthReader;
   diskSpaceReader: DiskSpaceReader;
   pushSender?: PushSender;
   serviceAdvertiser: ServiceAdvertiser;
@@ -11,6 +14,7 @@ export interface ServerAdapters {
 
 export function createProductionAdapters(): ServerAdapters {
   return {
+    diskHealthReader: new SmartctlDiskHealthReader(),
     diskSpaceReader: new StatfsDiskSpaceReader(),
     serviceAdvertiser: new MdnsAdvertiser(),
   };

@@ -1,3 +1,4 @@
+import { DeviceStatusService } from './features/admin/device-status.service';
 import { BackupService } from './features/backup/backup.service';
 import type { DeviceKey } from './features/device/device-key';
 import { DeviceService } from './features/device/device.service';
@@ -7,6 +8,7 @@ import { FileListService } from './features/files/file-list.service';
 import { FileTreeRepository } from './features/files/file-tree.repository';
 import { FileTreeService } from './features/files/file-tree.service';
 import { FileRepository } from './features/files/file.repository';
+import { HealthService } from './features/health/health.service';
 import { EventHub } from './features/notifications/event-hub';
 import { NotificationService } from './features/notifications/notification.service';
 import { PushService } from './features/notifications/push.service';
@@ -33,6 +35,7 @@ export class Services {
   readonly user: UserService;
   readonly session: SessionService;
   readonly quota: QuotaService;
+  readonly health: HealthService;
   readonly remoteAccess: RemoteAccessService;
   readonly device: DeviceService;
   readonly eventHub: EventHub;
@@ -49,6 +52,7 @@ export class Services {
   readonly mediaWorkerPool: MediaWorkerPool;
   readonly thumbnail: ThumbnailService;
   readonly mediaIndex: MediaIndexService;
+  readonly deviceStatus: DeviceStatusService;
 
   constructor(context: ServerContext, deviceKey: DeviceKey, adapters: ServerAdapters) {
     const { database } = context;
@@ -58,6 +62,7 @@ export class Services {
     this.user = new UserService(context);
     this.session = new SessionService(context);
     this.quota = new QuotaService(context, diskReserve, this.user);
+    this.health = new HealthService(context, adapters.diskSpaceReader, adapters.diskHealthReader);
     this.remoteAccess = new RemoteAccessService(context, deviceKey);
     this.device = new DeviceService(context, deviceKey, this.user, this.session, this.quota);
 
@@ -91,10 +96,13 @@ export class Services {
       mediaQueue,
       this.mediaWorkerPool,
     );
+
+    this.deviceStatus = new DeviceStatusService(this.device, this.health);
   }
 
   /** Runs crash recovery and starts background work. The CLI does not call this. */
   async start(): Promise<void> {
+    this.health.start();
     this.eventHub.start();
     this.notification.start();
     await this.upload.start();

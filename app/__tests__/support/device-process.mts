@@ -4,9 +4,9 @@ import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 import { renderDemoPhoto } from '../../../dev/demo/demo-photo';
+import { createMemberSession } from '../../../dev/server/create-member-session';
 import { startDevServer } from '../../../dev/server/dev-server';
 import { getTimestamp } from '../../../server/src/database/timestamp';
-import { hashPassword } from '../../../server/src/features/users/password';
 
 const servers = new Map();
 
@@ -54,17 +54,12 @@ const commands = {
 
   readAdapter: (id, adapterName) => servers.get(id).adapters[adapterName],
 
-  async createMember(id, { username, password, quotaBytes }) {
-    const { context, services, deviceCode } = servers.get(id);
-    const passwordHash = await hashPassword(password);
-    return context.database.runTransaction(async transaction => {
-      const newUser = { deviceId: deviceCode, username, passwordHash, role: 'member', quotaBytes };
-      return services.session.createSession(
-        await services.user.insertUser(newUser, transaction),
-        null,
-        transaction,
-      );
-    });
+  createMember: (id, request) => createMemberSession(servers.get(id), request),
+
+  setDiskHealth(id, diskHealth) {
+    const { adapters, services } = servers.get(id);
+    adapters.diskHealthReader.diskHealth = diskHealth;
+    return services.health.checkDiskHealth();
   },
 
   expireAccessTokens(id) {

@@ -1,9 +1,11 @@
 import type { ServerAdapters } from '../../../server/src/server-adapters';
+import { FakeDiskHealthReader } from './fake-disk-health-reader';
 import { FakeDiskSpaceReader } from './fake-disk-space-reader';
 import { FakePushSender } from './fake-push-sender';
 import { FakeServiceAdvertiser } from './fake-service-advertiser';
 
 export class FakeServerAdapters implements ServerAdapters {
+  readonly diskHealthReader = new FakeDiskHealthReader();
   readonly diskSpaceReader = new FakeDiskSpaceReader();
   readonly pushSender = new FakePushSender();
   readonly serviceAdvertiser = new FakeServiceAdvertiser();

@@ -4,6 +4,7 @@ import { DeviceConnection } from '../../data/device-connection';
 import { QueryCache } from '../../data/query-cache';
 import type { AppAdapters } from '../../domain/adapters/app-adapters';
 import type { DeviceProfile } from '../../domain/device-profile';
+import { AdminService } from './admin.service';
 import { BackupEngine } from './backup/backup-engine';
 import { FileService } from './file.service';
 import { ProfileService } from './profile.service';
@@ -18,6 +19,7 @@ export class AccountServices {
   readonly apiClient: ApiClient;
   readonly queryCache: QueryCache;
   readonly profile: ProfileService;
+  readonly admin: AdminService;
   readonly files: FileService;
   readonly backup: BackupEngine;
 
@@ -35,7 +37,8 @@ export class AccountServices {
     const { accountKey, apiClient, queryCache } = this;
 
     const uploadEngine = new UploadEngine(apiClient, adapters.fileTransfer, queryCache);
-    this.profile = new ProfileService(apiClient);
+    this.profile = new ProfileService(apiClient, queryCache);
+    this.admin = new AdminService(apiClient, queryCache);
     this.files = new FileService(apiClient);
     this.backup = new BackupEngine(accountKey, adapters, apiClient, uploadEngine);
   }

@@ -18,6 +18,7 @@ export type HomeTabParams = {
 
 export type AccountStackParams = {
   Home: NavigatorScreenParams<HomeTabParams> | undefined;
+  Admin: undefined;
   /** Open it with `useOpenViewer`. */
   Viewer: undefined;
 };

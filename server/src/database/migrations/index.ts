@@ -1,5 +1,6 @@
 import { ACCOUNTS_STATEMENTS } from './001-accounts';
 import { FILES_STATEMENTS } from './002-files';
+import { SIGN_IN_STATEMENTS } from './003-sign-in';
 import { TRASH_STATEMENTS } from './004-trash';
 import { NOTIFICATIONS_STATEMENTS } from './005-notifications';
 import { CIRCLES_STATEMENTS } from './009-circles';
@@ -8,6 +9,7 @@ import { CIRCLES_STATEMENTS } from './009-circles';
 export const MIGRATIONS: Record<string, string[]> = {
   '001-accounts': ACCOUNTS_STATEMENTS,
   '002-files': FILES_STATEMENTS,
+  '003-sign-in': SIGN_IN_STATEMENTS,
   '004-trash': TRASH_STATEMENTS,
   '005-notifications': NOTIFICATIONS_STATEMENTS,
   '009-circles': CIRCLES_STATEMENTS,

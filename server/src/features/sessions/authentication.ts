@@ -1,7 +1,7 @@
 import type { IncomingMessage } from 'node:http';
 import querystring from 'node:querystring';
 import { CLIENT_MODEL_HEADER, createNameSchema } from '@homestow/contract';
-import type { RequestHandler } from 'express';
+import type { NextFunction, Request, RequestHandler } from 'express';
 import { ApiError } from '../../http/api-error';
 import type { AuthenticatedUser, SessionService } from './session.service';
 
@@ -33,4 +33,16 @@ export function requireSession(sessionService: SessionService): RequestHandler {
     request.user = await sessionService.authenticateAccessToken(getBearerToken(request));
     next();
   };
+}
+
+/** Route middleware that admits only the drive's owner. */
+export function requireOwner(
+  { user }: Pick<Request, 'user'>,
+  _response: unknown,
+  next: NextFunction,
+): void {
+  if (user.role !== 'owner') {
+    throw new ApiError('forbidden', `this route requires the role owner; the role is ${user.role}`);
+  }
+  next();
 }

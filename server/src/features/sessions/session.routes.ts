@@ -1,4 +1,4 @@
-import { refreshSessionSchema } from '@homestow/contract';
+import { pageQuerySchema, refreshSessionSchema } from '@homestow/contract';
 import { Router } from 'express';
 import { limitRequestRate } from '../../http/rate-limit';
 import type { SessionService } from './session.service';
@@ -18,7 +18,17 @@ export function createSessionRouter(sessionService: SessionService): Router {
   const router = Router();
 
   router.post('/auth/sign-out', async (request, response) => {
-    await sessionService.revokeSession(request.user.sessionId);
+    await sessionService.revokeSession(request.user.id, request.user.sessionId);
+    response.sendStatus(204);
+  });
+
+  router.get('/me/sessions', async (request, response) => {
+    const query = pageQuerySchema.parse(request.query);
+    response.json(await sessionService.listSessions(request.user, query));
+  });
+
+  router.delete('/me/sessions/:id', async (request, response) => {
+    await sessionService.revokeSession(request.user.id, request.params.id.toLowerCase());
     response.sendStatus(204);
   });
 

@@ -1,7 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, HOUR_MS, type Session, type User, type UserRole } from '@homestow/contract';
+import {
+  DAY_MS,
+  HOUR_MS,
+  type Page,
+  type PageQuery,
+  type Session,
+  type SessionSummary,
+  type User,
+  type UserRole,
+} from '@homestow/contract';
 import type { Transaction } from 'sequelize';
+import { z } from 'zod';
 import type { TableModel } from '../../database/database';
+import { createPage, decodeCursor } from '../../database/keyset-page';
 import { getTimestamp } from '../../database/timestamp';
 import { ApiError } from '../../http/api-error';
 import type { ServerContext } from '../../server-context';
@@ -25,7 +36,7 @@ export class SessionService {
   }
 
   async createSession(
-    user: User,
+    user: Pick<User, 'id' | 'deviceId'>,
     clientModel: string | null,
     transaction: Transaction,
   ): Promise<Session> {
@@ -79,11 +90,69 @@ export class SessionService {
     return user;
   }
 
-  async revokeSession(sessionId: string): Promise<void> {
-    await this.context.database.runTransaction(transaction =>
-      this.sessionModel.destroy({ where: { id: sessionId }, transaction }),
+  /** For access that outlasts one request, such as a socket. It also sees the CLI's revocations. */
+  async isSessionActive(sessionId: string): Promise<boolean> {
+    const sessionCount = await this.context.database.selectNumber(
+      'SELECT COUNT(*) FROM sessions WHERE id = $sessionId AND refreshedAt > $cutoff',
+      { sessionId, cutoff: getTimestamp(-REFRESH_TOKEN_LIFETIME_MS) },
     );
-    await this.context.events.emit('sessionsRevoked', { sessionIds: [sessionId] });
+    return sessionCount > 0;
+  }
+
+  /** Lists the oldest session first. */
+  async listSessions(
+    user: AuthenticatedUser,
+    { cursor, limit }: PageQuery,
+  ): Promise<Page<SessionSummary>> {
+    const rows = await this.context.database.selectRows<Omit<SessionSummary, 'isCurrent'>>(
+      `SELECT id, clientModel, refreshedAt AS lastActiveAt, createdAt FROM sessions
+       WHERE userId = $userId AND createdAt || id > $sortKey
+       ORDER BY createdAt, id LIMIT $rowCount`,
+      {
+        userId: user.id,
+        sortKey: cursor ? decodeCursor(cursor, z.string()) : '',
+        rowCount: limit + 1,
+      },
+    );
+    const sessions = rows.map(row => ({ ...row, isCurrent: row.id === user.sessionId }));
+    return createPage(sessions, limit, session => session.createdAt + session.id);
+  }
+
+  async revokeSession(userId: string, sessionId: string): Promise<void> {
+    const { database, events } = this.context;
+    const rowCount = await database.runTransaction(transaction =>
+      database.executeStatement(
+        'DELETE FROM sessions WHERE id = $sessionId AND userId = $userId',
+        { sessionId, userId },
+        transaction,
+      ),
+    );
+    if (rowCount === 0) {
+      throw new ApiError('not_found', `sessionId ${sessionId} does not exist`);
+    }
+    await events.emit('sessionsRevoked', { sessionIds: [sessionId] });
+  }
+
+  /**
+   * Revokes every session of the user except `retainedSessionId`. `beforeCommit` makes the change
+   * that requires the revocation, in the same transaction.
+   */
+  async revokeUserSessions(
+    userId: string,
+    retainedSessionId: string | null,
+    beforeCommit: (transaction: Transaction) => Promise<unknown>,
+  ): Promise<void> {
+    const { database, events } = this.context;
+    const sessionIds = await database.runTransaction(async transaction => {
+      const rows = await database.selectRows<{ id: string }>(
+        'DELETE FROM sessions WHERE userId = $userId AND id IS NOT $retainedSessionId RETURNING id',
+        { userId, retainedSessionId },
+        transaction,
+      );
+      await beforeCommit(transaction);
+      return rows.map(row => row.id);
+    });
+    await events.emit('sessionsRevoked', { sessionIds });
   }
 }
 

@@ -8,5 +8,9 @@ export function createUserRouter(userService: UserService): Router {
     response.json(await userService.getUser(request.user.id));
   });
 
+  router.get('/me/usage', async (request, response) => {
+    response.json(await userService.getStorageUsage(request.user.id));
+  });
+
   return router;
 }

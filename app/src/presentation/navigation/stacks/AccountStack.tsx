@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { AdminScreen } from '../../screens/admin/AdminScreen';
 import { ViewerScreen } from '../../screens/viewer/ViewerScreen';
 import { HomeTabs } from '../HomeTabs';
 import type { AccountStackParams } from '../route-params';
@@ -10,6 +11,7 @@ export function AccountStack(): React.JSX.Element {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Home" component={HomeTabs} />
+      <Stack.Screen name="Admin" component={AdminScreen} />
       <Stack.Screen
         name="Viewer"
         component={ViewerScreen}

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { RefreshControl } from 'react-native';
+import { QueryPlaceholder } from '../../components/QueryPlaceholder';
+import { ScreenLayout } from '../../components/ScreenLayout';
+import { ScrollContent } from '../../components/ScrollContent';
+import { useDevice } from '../../hooks/useDevice';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { DeviceStatusCard } from './DeviceStatusCard';
+import { DiskUsageCard } from './DiskUsageCard';
+
+export function AdminScreen(): React.JSX.Element {
+  const { t } = useTranslation();
+  const deviceQuery = useDevice();
+  const refreshProps = usePullToRefresh(deviceQuery.refetch);
+  const device = deviceQuery.data;
+
+  return (
+    <ScreenLayout title={t('admin.title')}>
+      <ScrollContent refreshControl={<RefreshControl {...refreshProps} />}>
+        {device ? (
+          <>
+            <DiskUsageCard device={device} />
+            <DeviceStatusCard device={device} />
+          </>
+        ) : (
+          <QueryPlaceholder query={deviceQuery} />
+        )}
+      </ScrollContent>
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,32 @@
+export type DeviceHealth = 'ok' | 'warning' | 'failed';
+
+/** Each cause of a health other than `ok`, with the health that it causes, most urgent first. */
+export const HEALTH_PROBLEMS = {
+  disk_failing: 'failed',
+  disk_degraded: 'warning',
+  low_space: 'warning',
+} as const satisfies Record<string, DeviceHealth>;
+
+export type HealthProblem = keyof typeof HEALTH_PROBLEMS;
+
+/** The response of `GET /device`. */
+export interface Device {
+  /** The device code. */
+  id: string;
+  name: string;
+  model: string;
+  diskTotalBytes: number;
+  diskUsedBytes: number;
+  health: DeviceHealth;
+  /** In the order of `HEALTH_PROBLEMS`. */
+  healthProblems: HealthProblem[];
+  /** False where SMART cannot be read. */
+  isDiskMonitored: boolean;
+  /** The version of the server. */
+  firmware: string;
+  /** The programs that previews need and the drive lacks. */
+  missingPrograms: string[];
+  lastSeenAt: string;
+  /** The listener that answered. Only the app can observe `offline`. */
+  reachability: 'local' | 'remote' | 'offline';
+}

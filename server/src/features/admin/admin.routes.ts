@@ -1,0 +1,25 @@
+import { createUserSchema, pageQuerySchema, updateUserSchema } from '@homestow/contract';
+import { Router } from 'express';
+import { requireOwner } from '../sessions/authentication';
+import type { UserService } from '../users/user.service';
+
+export function createAdminRouter(userService: UserService): Router {
+  const router = Router();
+
+  router.get('/users', requireOwner, async (request, response) => {
+    response.json(await userService.listUsers(pageQuerySchema.parse(request.query)));
+  });
+
+  router.post('/users', requireOwner, async (request, response) => {
+    const newMember = createUserSchema.parse(request.body);
+    const { deviceId } = await userService.getUser(request.user.id);
+    response.status(201).json(await userService.createMember(deviceId, newMember));
+  });
+
+  router.patch('/users/:id', requireOwner, async (request, response) => {
+    const { quotaBytes } = updateUserSchema.parse(request.body);
+    response.json(await userService.updateQuota(request.params.id, quotaBytes));
+  });
+
+  return router;
+}

@@ -1,0 +1,68 @@
+// Every registered route is in one of the four tables below; route-access.test.ts enforces that.
+import { getSuccessBody } from './test-client';
+import { createJpeg } from './test-images';
+
+/** The routes that answer without an access token. */
+export const PUBLIC_ROUTES = ['GET /device/identity', 'POST /devices/claim', 'POST /auth/refresh'];
+
+/** The routes that answer 403 to a member. */
+export const OWNER_ROUTES = ['GET /users', 'POST /users', 'PATCH /users/:id'];
+
+/** The routes that take no id, in the path, the query or the body. */
+export const ROUTES_WITHOUT_IDS = [
+  'GET /device',
+  'GET /me',
+  'GET /me/sessions',
+  'GET /me/usage',
+  'POST /auth/sign-out',
+  'POST /backup/directory',
+  'POST /backup/hash-check',
+];
+
+async function createFileId(client) {
+  return (await client.uploadFile('notes.txt')).id;
+}
+
+async function createPhotoId(client) {
+  return (await client.uploadFile('photo.jpg', await createJpeg())).id;
+}
+
+async function createDirectoryId(client) {
+  return getSuccessBody(await client.post('/backup/directory', { name: 'Tax' })).id;
+}
+
+async function createUploadId(client) {
+  return getSuccessBody(await client.createUpload('draft.txt', 'draft')).id;
+}
+
+async function getSessionId(client) {
+  return getSuccessBody(await client.get('/me/sessions')).items[0].id;
+}
+
+/**
+ * One request for each id that a route takes. `caller` sends it, with an id that belongs to
+ * `holder`. The key is the route, followed by the name of the id when it is not in the path.
+ */
+export const REQUESTS_WITH_IDS = {
+  'DELETE /me/sessions/:id': async (caller, holder) =>
+    caller.delete(`/me/sessions/${await getSessionId(holder)}`),
+
+  'GET /files parentId': async (caller, holder) =>
+    caller.get(`/files?parentId=${await createDirectoryId(holder)}`),
+  'GET /files/:id': async (caller, holder) => caller.get(`/files/${await createFileId(holder)}`),
+  'GET /files/:id/stream': async (caller, holder) =>
+    caller.get(`/files/${await createFileId(holder)}/stream`),
+  'GET /files/:id/thumbnail': async (caller, holder) =>
+    caller.get(`/files/${await createPhotoId(holder)}/thumbnail`),
+  'GET /files/:id/image': async (caller, holder) =>
+    caller.get(`/files/${await createPhotoId(holder)}/image`),
+
+  'POST /uploads parentId': async (caller, holder) =>
+    caller.createUpload('draft.txt', 'draft', { parentId: await createDirectoryId(holder) }),
+  'GET /uploads/:id': async (caller, holder) =>
+    caller.get(`/uploads/${await createUploadId(holder)}`),
+  'PUT /uploads/:id': async (caller, holder) =>
+    caller.sendChunk(await createUploadId(holder), 0, 'draft'),
+  'DELETE /uploads/:id': async (caller, holder) =>
+    caller.delete(`/uploads/${await createUploadId(holder)}`),
+};
