@@ -1,8 +1,9 @@
 import { z } from 'zod';
-import { contentHashSchema } from './common';
+import { contentHashSchema, createNameSchema } from './common';
 import { fileNameSchema } from './files';
 
 export const MAX_HASHES_PER_REQUEST = 1_000;
+const MAX_ASSET_ID_LENGTH = 512;
 
 export const hashCheckSchema = z.object({
   contentHashes: z.array(contentHashSchema).max(MAX_HASHES_PER_REQUEST),
@@ -15,3 +16,5 @@ export interface HashCheckResult {
 }
 
 export const backupDirectorySchema = z.object({ name: fileNameSchema });
+
+export const backupFailureSchema = z.object({ localAssetId: createNameSchema(MAX_ASSET_ID_LENGTH) });

@@ -1,4 +1,4 @@
-import { backupDirectorySchema, hashCheckSchema } from '@homestow/contract';
+import { backupDirectorySchema, backupFailureSchema, hashCheckSchema } from '@homestow/contract';
 import { Router } from 'express';
 import type { BackupService } from './backup.service';
 
@@ -13,6 +13,12 @@ export function createBackupRouter(backupService: BackupService): Router {
   router.post('/backup/directory', async (request, response) => {
     const { name } = backupDirectorySchema.parse(request.body);
     response.json(await backupService.ensureBackupDirectory(request.user.id, name));
+  });
+
+  router.post('/backup/failures', async (request, response) => {
+    const { localAssetId } = backupFailureSchema.parse(request.body);
+    await backupService.reportFailure(request.user.id, localAssetId);
+    response.status(204).end();
   });
 
   return router;

@@ -4,25 +4,45 @@ import type { ServerContext } from '../../server-context';
 import { serializeFileItem, type FileItemRow } from '../files/file-item.model';
 import { appendCopyNumber } from '../files/file-name';
 import type { FileRepository } from '../files/file.repository';
+import type { NotificationService } from '../notifications/notification.service';
+
+/** An existing file, or a tombstone. */
+type HashRow =
+  | { contentHash: string; fileItemId: string }
+  | { contentHash: string; fileItemId: null };
 
 export class BackupService {
   constructor(
     private readonly context: ServerContext,
     private readonly fileRepository: FileRepository,
+    private readonly notificationService: NotificationService,
   ) {}
 
   /** Reads only the caller's files: a drive-wide answer would reveal those of other users. */
   async checkHashes(userId: string, contentHashes: string[]): Promise<HashCheckResult> {
-    const existingFiles = await this.context.database.selectRows<{
-      contentHash: string;
-      fileItemId: string;
-    }>(
-      `SELECT contentHash, MIN(id) AS fileItemId FROM file_items
-       WHERE ownerId = $userId AND contentHash IN (SELECT value FROM json_each($contentHashes))
-       AND trashedAt IS NULL AND corruptedAt IS NULL GROUP BY contentHash`,
+    // One statement reads one snapshot, so a concurrent deletion cannot put a hash in both lists.
+    const rows = await this.context.database.selectRows<HashRow>(
+      `WITH requested AS (SELECT value FROM json_each($contentHashes))
+       SELECT contentHash, MIN(id) AS fileItemId FROM file_items
+       WHERE ownerId = $userId AND contentHash IN requested
+         AND trashedAt IS NULL AND corruptedAt IS NULL
+       GROUP BY contentHash
+       UNION ALL
+       SELECT contentHash, NULL FROM backup_tombstones AS tombstone
+       WHERE ownerId = $userId AND contentHash IN requested AND NOT EXISTS (
+         SELECT 1 FROM file_items
+         WHERE ownerId = $userId AND contentHash = tombstone.contentHash AND trashedAt IS NULL
+       )`,
       { userId, contentHashes },
     );
-    return { existingFiles, deletedContentHashes: [] };
+    return {
+      existingFiles: rows.filter(row => row.fileItemId !== null),
+      deletedContentHashes: rows.filter(row => row.fileItemId === null).map(row => row.contentHash),
+    };
+  }
+
+  reportFailure(userId: string, localAssetId: string): Promise<void> {
+    return this.notificationService.notifyBackupFailed(userId, localAssetId);
   }
 
   async ensureBackupDirectory(userId: string, name: string): Promise<FileItem> {
