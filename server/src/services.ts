@@ -84,7 +84,7 @@ export class Services {
     const uploadReservation = new UploadReservationService(database, this.fileAccess, this.quota);
     this.upload = new UploadService(context, uploadReservation, fileRepository, fileCommit);
     this.fileCopy = new FileCopyService(context, this.fileAccess, this.upload);
-    this.backup = new BackupService(context, fileRepository);
+    this.backup = new BackupService(context, fileRepository, this.notification);
 
     const mediaQueue = new MediaQueue();
     this.mediaWorkerPool = new MediaWorkerPool(context.tasks.shutdownSignal);

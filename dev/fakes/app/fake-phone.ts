@@ -1,4 +1,5 @@
 import type { AppAdapters } from '../../../app/src/domain/adapters/app-adapters';
+import { FakeAppLifecycle } from './fake-app-lifecycle';
 import { FakeBackupRecordStore } from './fake-backup-record-store';
 import { FakeFileSystem } from './fake-file-system';
 import { FakeFileTransfer } from './fake-file-transfer';
@@ -11,6 +12,7 @@ import { FakeStorage } from './fake-storage';
 export class FakePhone implements AppAdapters {
   readonly fileSystem = new FakeFileSystem();
 
+  readonly appLifecycle = new FakeAppLifecycle();
   readonly backupRecordStore = new FakeBackupRecordStore();
   readonly cacheStorage = new FakeStorage();
   readonly fileTransfer = new FakeFileTransfer(this.fileSystem);

@@ -1,3 +1,4 @@
+import type { AppLifecycle } from './app-lifecycle';
 import type { BackupRecordStore } from './backup-record-store';
 import type { FileTransfer } from './file-transfer';
 import type { CacheStorage, KeyValueStorage } from './key-value-storage';
@@ -9,6 +10,7 @@ import type { ServiceBrowser } from './service-browser';
 
 /** The app's interfaces to the phone. The entry point passes them in. */
 export interface AppAdapters {
+  appLifecycle: AppLifecycle;
   backupRecordStore: BackupRecordStore;
   cacheStorage: CacheStorage;
   fileTransfer: FileTransfer;

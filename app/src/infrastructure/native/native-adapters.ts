@@ -1,5 +1,6 @@
 import type Realm from 'realm';
 import type { AppAdapters } from '../../domain/adapters/app-adapters';
+import { AppStateLifecycle } from './app-state-lifecycle';
 import { createSettingsStorage } from './async-storage';
 import { BlobUtilFileTransfer } from './blob-util-file-transfer';
 import { CameraRollPhotoLibrary } from './camera-roll/camera-roll-photo-library';
@@ -13,6 +14,7 @@ import { ZeroconfServiceBrowser } from './zeroconf-service-browser';
 
 export function createNativeAdapters(realm: Realm): AppAdapters {
   return {
+    appLifecycle: new AppStateLifecycle(),
     backupRecordStore: new RealmBackupRecordStore(realm),
     cacheStorage: new RealmCacheStorage(realm),
     fileTransfer: new BlobUtilFileTransfer(),
