@@ -6,9 +6,11 @@ import { name as appName } from './app.json';
 import { createNativeAdapters } from './src/infrastructure/native/native-adapters';
 import { openRealm } from './src/infrastructure/native/realm/open-realm';
 import { AppServices } from './src/infrastructure/services/app-services';
+import { createTranslate } from './src/presentation/i18n/create-translate';
 
 const realm = openRealm();
 const defaultRelayHost = parseRelayHost(HOMESTOW_DEFAULT_RELAY_DOMAIN ?? '');
-const services = new AppServices(createNativeAdapters(realm), defaultRelayHost);
+const adapters = createNativeAdapters(realm, createTranslate());
+const services = new AppServices(adapters, defaultRelayHost);
 
 AppRegistry.registerComponent(appName, () => createRootComponent(services, realm));

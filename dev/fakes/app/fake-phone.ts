@@ -1,10 +1,13 @@
 import type { AppAdapters } from '../../../app/src/domain/adapters/app-adapters';
+import { createTranslate } from '../../../app/src/presentation/i18n/create-translate';
 import { FakeAppLifecycle } from './fake-app-lifecycle';
 import { FakeBackupRecordStore } from './fake-backup-record-store';
 import { FakeFileSystem } from './fake-file-system';
 import { FakeFileTransfer } from './fake-file-transfer';
+import { FakeLocalNotifier } from './fake-local-notifier';
 import { FakeNetworkMonitor } from './fake-network-monitor';
 import { FakePhotoLibrary } from './fake-photo-library';
+import { FakePushMessaging } from './fake-push-messaging';
 import { FakeServiceBrowser } from './fake-service-browser';
 import { FakeStorage } from './fake-storage';
 
@@ -16,9 +19,11 @@ export class FakePhone implements AppAdapters {
   readonly backupRecordStore = new FakeBackupRecordStore();
   readonly cacheStorage = new FakeStorage();
   readonly fileTransfer = new FakeFileTransfer(this.fileSystem);
+  readonly localNotifier = new FakeLocalNotifier();
   readonly networkMonitor = new FakeNetworkMonitor();
   readonly phoneInfo = { model: 'Demo phone', appVersion: '1.0.0' };
   readonly photoLibrary = new FakePhotoLibrary(this.fileSystem);
+  readonly pushMessaging = new FakePushMessaging();
   readonly randomSource = {
     generateBytes: (byteCount: number): Uint8Array =>
       crypto.getRandomValues(new Uint8Array(byteCount)),
@@ -26,4 +31,5 @@ export class FakePhone implements AppAdapters {
   readonly secureStorage = new FakeStorage();
   readonly serviceBrowser = new FakeServiceBrowser();
   readonly settingsStorage = new FakeStorage();
+  readonly translate = createTranslate();
 }

@@ -1,10 +1,13 @@
+import type { Translate } from '../translate';
 import type { AppLifecycle } from './app-lifecycle';
 import type { BackupRecordStore } from './backup-record-store';
 import type { FileTransfer } from './file-transfer';
 import type { CacheStorage, KeyValueStorage } from './key-value-storage';
+import type { LocalNotifier } from './local-notifier';
 import type { NetworkMonitor } from './network-monitor';
 import type { PhoneInfo } from './phone-info';
 import type { PhotoLibrary } from './photo-library';
+import type { PushMessaging } from './push-messaging';
 import type { RandomSource } from './random-source';
 import type { ServiceBrowser } from './service-browser';
 
@@ -14,11 +17,14 @@ export interface AppAdapters {
   backupRecordStore: BackupRecordStore;
   cacheStorage: CacheStorage;
   fileTransfer: FileTransfer;
+  localNotifier: LocalNotifier;
   networkMonitor: NetworkMonitor;
   phoneInfo: PhoneInfo;
   photoLibrary: PhotoLibrary;
+  pushMessaging: PushMessaging;
   randomSource: RandomSource;
   secureStorage: KeyValueStorage;
   serviceBrowser: ServiceBrowser;
   settingsStorage: KeyValueStorage;
+  translate: Translate;
 }

@@ -1,29 +1,35 @@
 import type Realm from 'realm';
 import type { AppAdapters } from '../../domain/adapters/app-adapters';
+import type { Translate } from '../../domain/translate';
 import { AppStateLifecycle } from './app-state-lifecycle';
 import { createSettingsStorage } from './async-storage';
 import { BlobUtilFileTransfer } from './blob-util-file-transfer';
 import { CameraRollPhotoLibrary } from './camera-roll/camera-roll-photo-library';
 import { readPhoneInfo } from './device-info';
+import { FirebasePushMessaging } from './firebase/firebase-push-messaging';
 import { KeychainStorage } from './keychain-storage';
 import { NativeRandomSource } from './native-random-source';
 import { NetInfoNetworkMonitor } from './netinfo-network-monitor';
+import { NotifeeLocalNotifier } from './notifee/notifee-local-notifier';
 import { RealmBackupRecordStore } from './realm/realm-backup-record-store';
 import { RealmCacheStorage } from './realm/realm-cache-storage';
 import { ZeroconfServiceBrowser } from './zeroconf-service-browser';
 
-export function createNativeAdapters(realm: Realm): AppAdapters {
+export function createNativeAdapters(realm: Realm, translate: Translate): AppAdapters {
   return {
     appLifecycle: new AppStateLifecycle(),
     backupRecordStore: new RealmBackupRecordStore(realm),
     cacheStorage: new RealmCacheStorage(realm),
     fileTransfer: new BlobUtilFileTransfer(),
+    localNotifier: new NotifeeLocalNotifier(),
     networkMonitor: new NetInfoNetworkMonitor(),
     phoneInfo: readPhoneInfo(),
     photoLibrary: new CameraRollPhotoLibrary(),
+    pushMessaging: new FirebasePushMessaging(),
     randomSource: new NativeRandomSource(),
     secureStorage: new KeychainStorage(),
     serviceBrowser: new ZeroconfServiceBrowser(),
     settingsStorage: createSettingsStorage(),
+    translate,
   };
 }

@@ -7,6 +7,9 @@ import type { DeviceProfile } from '../../domain/device-profile';
 import { AdminService } from './admin.service';
 import { BackupEngine } from './backup/backup-engine';
 import { FileService } from './file.service';
+import { LiveUpdateService } from './notifications/live-update.service';
+import { NotificationService } from './notifications/notification.service';
+import { PushRegistrationService } from './notifications/push-registration.service';
 import { ProfileService } from './profile.service';
 import { UploadEngine } from './upload-engine';
 
@@ -18,6 +21,9 @@ export class AccountServices {
   readonly connection: DeviceConnection;
   readonly apiClient: ApiClient;
   readonly queryCache: QueryCache;
+  readonly notifications: NotificationService;
+  readonly pushRegistration: PushRegistrationService;
+  readonly liveUpdates: LiveUpdateService;
   readonly profile: ProfileService;
   readonly admin: AdminService;
   readonly files: FileService;
@@ -36,6 +42,17 @@ export class AccountServices {
     this.queryCache = new QueryCache(this.accountKey, adapters.cacheStorage);
     const { accountKey, apiClient, queryCache } = this;
 
+    this.notifications = new NotificationService(accountKey, adapters, apiClient);
+    this.pushRegistration = new PushRegistrationService(adapters.pushMessaging, apiClient);
+    this.liveUpdates = new LiveUpdateService(
+      this.connection,
+      apiClient,
+      adapters.appLifecycle,
+      queryCache,
+      this.notifications,
+      this.pushRegistration,
+    );
+
     const uploadEngine = new UploadEngine(apiClient, adapters.fileTransfer, queryCache);
     this.profile = new ProfileService(apiClient, queryCache);
     this.admin = new AdminService(apiClient, queryCache);
@@ -51,11 +68,15 @@ export class AccountServices {
       }
     });
     this.connection.start();
+    this.pushRegistration.start();
     await this.backup.start();
   }
 
   /** Stops all timers, subscriptions and transfers. */
   async stop(): Promise<void> {
+    this.liveUpdates.stop();
+    this.notifications.stop();
+    this.pushRegistration.stop();
     await this.backup.stop();
     this.connection.stop();
     this.queryCache.stop();
@@ -64,5 +85,7 @@ export class AccountServices {
   /** Deletes what the next user of this phone must not see. Call it after `stop`. */
   async deleteCachedData(): Promise<void> {
     await this.queryCache.deletePersistedQueries();
+    await this.notifications.clearNotificationCenter();
+    this.pushRegistration.invalidateToken();
   }
 }

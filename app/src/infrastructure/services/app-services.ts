@@ -1,4 +1,5 @@
 import type { AppAdapters } from '../../domain/adapters/app-adapters';
+import type { PushMessage } from '../../domain/adapters/push-messaging';
 import { DiscoveryService } from './discovery.service';
 import { SessionService } from './session.service';
 
@@ -14,5 +15,11 @@ export class AppServices {
   ) {
     this.discovery = new DiscoveryService(adapters, defaultRelayHost);
     this.session = new SessionService(adapters);
+    adapters.pushMessaging.setBackgroundHandler(message => this.handlePushMessage(message));
+  }
+
+  private async handlePushMessage(message: PushMessage): Promise<void> {
+    await this.session.restoreSession();
+    await this.session.store.getState().account?.notifications.handlePushMessage(message);
   }
 }

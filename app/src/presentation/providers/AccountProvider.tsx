@@ -25,6 +25,11 @@ export function AccountProvider({
     return () => subscription.remove();
   }, [queryClient]);
 
+  useEffect(() => {
+    account.liveUpdates.start();
+    return () => account.liveUpdates.stop();
+  }, [account]);
+
   return (
     <AccountContext value={account}>
       <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>

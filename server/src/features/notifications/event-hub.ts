@@ -90,13 +90,16 @@ export class EventHub {
     userIds.forEach(userId => this.sendEvent(userId, event));
   }
 
+  /** Also finds the sessions that the CLI revoked, whose events do not reach this process. */
   async sendHeartbeats(): Promise<void> {
     for (const subscriber of [...this.subscribers]) {
       if (subscriber.isAwaitingPong) {
         subscriber.socket.terminate();
-      } else {
+      } else if (await this.sessionService.isSessionActive(subscriber.sessionId)) {
         subscriber.isAwaitingPong = true;
         subscriber.socket.ping();
+      } else {
+        this.closeSession(subscriber.sessionId);
       }
     }
   }

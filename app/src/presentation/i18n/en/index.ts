@@ -6,6 +6,7 @@ export { errors } from './errors';
 export { files } from './files';
 export { health } from './health';
 export { me, usage } from './me';
+export { notifications } from './notifications';
 export { photos } from './photos';
 export { discovery, ownerSetup, welcome } from './setup';
 export { validation } from './validation';
