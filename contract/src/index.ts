@@ -9,6 +9,7 @@ export * from './errors';
 export * from './files';
 export * from './network';
 export * from './notifications';
+export * from './photos';
 export * from './playback';
 export * from './previews';
 export * from './remote-access';

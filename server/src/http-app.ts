@@ -9,6 +9,7 @@ import { createPublicDeviceRouter } from './features/device/device.routes';
 import { createFileTreeRouter } from './features/files/file-tree.routes';
 import { createFileRouter } from './features/files/file.routes';
 import { createNotificationRouter } from './features/notifications/notification.routes';
+import { createPhotoRouter } from './features/photos/photo.routes';
 import { createPreviewRouter } from './features/previews/preview.routes';
 import { requireSession } from './features/sessions/authentication';
 import { createPublicSessionRouter, createSessionRouter } from './features/sessions/session.routes';
@@ -55,6 +56,7 @@ export function createHttpApp(context: ServerContext, services: Services): Expre
   app.use(createFileTreeRouter(services.fileTree));
   app.use(createFileCopyRouter(services.fileCopy));
   app.use(createTrashRouter(services.trash));
+  app.use(createPhotoRouter(services.photo));
   app.use(createUploadRouter(services.upload));
   app.use(createBackupRouter(services.backup));
   app.use(createNotificationRouter(services.notification, services.push));

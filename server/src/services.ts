@@ -12,6 +12,7 @@ import { HealthService } from './features/health/health.service';
 import { EventHub } from './features/notifications/event-hub';
 import { NotificationService } from './features/notifications/notification.service';
 import { PushService } from './features/notifications/push.service';
+import { PhotoService } from './features/photos/photo.service';
 import { MediaIndexService } from './features/previews/media-index.service';
 import { ThumbnailService } from './features/previews/thumbnail.service';
 import { QuotaService } from './features/quota/quota.service';
@@ -43,6 +44,7 @@ export class Services {
   readonly notification: NotificationService;
   readonly fileAccess: FileAccessService;
   readonly fileList: FileListService;
+  readonly photo: PhotoService;
   readonly fileTree: FileTreeService;
   readonly filePurge: FilePurgeService;
   readonly trash: TrashService;
@@ -74,6 +76,7 @@ export class Services {
     const fileCommit = new FileCommitService(context, fileRepository);
     this.fileAccess = new FileAccessService(fileRepository);
     this.fileList = new FileListService(database, this.fileAccess);
+    this.photo = new PhotoService(database);
     const treeRepository = new FileTreeRepository(database);
     this.fileTree = new FileTreeService(context, fileRepository, treeRepository, this.fileAccess);
 
