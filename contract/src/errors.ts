@@ -8,6 +8,8 @@ export const ERROR_STATUSES = {
   captcha_incorrect: 400,
   credentials_invalid: 400,
   depth_limit_exceeded: 400,
+  selection_empty: 400,
+  selection_too_large: 400,
   unauthenticated: 401,
   forbidden: 403,
   not_found: 404,

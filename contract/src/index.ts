@@ -1,6 +1,7 @@
 export * from './accounts';
 export * from './backup';
 export * from './cast';
+export * from './circles';
 export * from './common';
 export * from './device';
 export * from './device-code';

@@ -5,6 +5,8 @@ import helmet from 'helmet';
 import { createAdminRouter } from './features/admin/admin.routes';
 import { createDeviceStatusRouter } from './features/admin/device-status.routes';
 import { createBackupRouter } from './features/backup/backup.routes';
+import { createCircleRouter } from './features/circles/circle.routes';
+import { createPostRouter } from './features/circles/post.routes';
 import { createPublicDeviceRouter } from './features/device/device.routes';
 import { createFileTreeRouter } from './features/files/file-tree.routes';
 import { createFileRouter } from './features/files/file.routes';
@@ -59,6 +61,8 @@ export function createHttpApp(context: ServerContext, services: Services): Expre
   app.use(createPhotoRouter(services.photo));
   app.use(createUploadRouter(services.upload));
   app.use(createBackupRouter(services.backup));
+  app.use(createCircleRouter(services.circles.list, services.circles.circle));
+  app.use(createPostRouter(services.circles.feed, services.circles.post, services.circles.comment));
   app.use(createNotificationRouter(services.notification, services.push));
   app.use(createSessionRouter(services.session));
   app.use(createUserRouter(services.user));

@@ -1,10 +1,12 @@
 import { DeviceStatusService } from './features/admin/device-status.service';
 import { BackupService } from './features/backup/backup.service';
+import { CircleServices } from './features/circles/circle-services';
 import type { DeviceKey } from './features/device/device-key';
 import { DeviceService } from './features/device/device.service';
 import { FileAccessService } from './features/files/file-access.service';
 import { FileCommitService } from './features/files/file-commit.service';
 import { FileListService } from './features/files/file-list.service';
+import { FileSelectionService } from './features/files/file-selection.service';
 import { FileTreeRepository } from './features/files/file-tree.repository';
 import { FileTreeService } from './features/files/file-tree.service';
 import { FileRepository } from './features/files/file.repository';
@@ -45,6 +47,7 @@ export class Services {
   readonly fileAccess: FileAccessService;
   readonly fileList: FileListService;
   readonly photo: PhotoService;
+  readonly fileSelection: FileSelectionService;
   readonly fileTree: FileTreeService;
   readonly filePurge: FilePurgeService;
   readonly trash: TrashService;
@@ -54,6 +57,7 @@ export class Services {
   readonly mediaWorkerPool: MediaWorkerPool;
   readonly thumbnail: ThumbnailService;
   readonly mediaIndex: MediaIndexService;
+  readonly circles: CircleServices;
   readonly deviceStatus: DeviceStatusService;
 
   constructor(context: ServerContext, deviceKey: DeviceKey, adapters: ServerAdapters) {
@@ -74,10 +78,11 @@ export class Services {
 
     const fileRepository = new FileRepository(database);
     const fileCommit = new FileCommitService(context, fileRepository);
-    this.fileAccess = new FileAccessService(fileRepository);
+    const treeRepository = new FileTreeRepository(database);
+    this.fileAccess = new FileAccessService(database, fileRepository, treeRepository);
     this.fileList = new FileListService(database, this.fileAccess);
     this.photo = new PhotoService(database);
-    const treeRepository = new FileTreeRepository(database);
+    this.fileSelection = new FileSelectionService(database, treeRepository);
     this.fileTree = new FileTreeService(context, fileRepository, treeRepository, this.fileAccess);
 
     const trashQueue = new TrashQueue(database, treeRepository);
@@ -100,6 +105,8 @@ export class Services {
       this.mediaWorkerPool,
     );
 
+    this.circles = new CircleServices(context, this);
+
     this.deviceStatus = new DeviceStatusService(this.device, this.health);
   }
 
@@ -108,6 +115,7 @@ export class Services {
     this.health.start();
     this.eventHub.start();
     this.notification.start();
+    this.circles.event.start();
     await this.upload.start();
     this.trash.start();
     this.mediaIndex.start();

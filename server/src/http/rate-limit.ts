@@ -1,11 +1,15 @@
 import { MINUTE_MS } from '@homestow/contract';
 import type { RequestHandler } from 'express';
-import { rateLimit } from 'express-rate-limit';
+import { rateLimit, type Options } from 'express-rate-limit';
 import { ApiError } from './api-error';
 
-/** Limits the requests of each client address. Every call creates a separate counter. */
-export function limitRequestRate(requestsPerMinute: number): RequestHandler {
+/** Counts by client address unless `options` differ. Every call creates a separate counter. */
+export function limitRequestRate(
+  requestsPerMinute: number,
+  options: Partial<Pick<Options, 'keyGenerator' | 'skipSuccessfulRequests'>> = {},
+): RequestHandler {
   return rateLimit({
+    ...options,
     windowMs: MINUTE_MS,
     limit: requestsPerMinute,
     standardHeaders: true,

@@ -1,6 +1,8 @@
 import type { Transaction } from 'sequelize';
+import type { Database } from '../../database/database';
 import { ApiError } from '../../http/api-error';
 import type { FileItemRow } from './file-item.model';
+import type { FileTreeRepository } from './file-tree.repository';
 import type { FileRepository } from './file.repository';
 
 /**
@@ -8,7 +10,11 @@ import type { FileRepository } from './file.repository';
  * see, or that is in Trash, raises the same error as one that does not exist.
  */
 export class FileAccessService {
-  constructor(private readonly fileRepository: FileRepository) {}
+  constructor(
+    private readonly database: Database,
+    private readonly fileRepository: FileRepository,
+    private readonly treeRepository: FileTreeRepository,
+  ) {}
 
   /** Grants changing, posting and linking a file or a directory. */
   async getOwnedItem(
@@ -36,12 +42,32 @@ export class FileAccessService {
     }
   }
 
-  /** Grants reading a file's content and its renditions. */
+  /**
+   * Grants reading and copying a file's content and its renditions: to its owner, and to the
+   * members of a circle to which it is posted.
+   */
   async getReadableFile(userId: string, fileItemId: string): Promise<FileItemRow> {
-    const row = await this.getOwnedItem(userId, fileItemId);
+    const row = await this.fileRepository.findById(fileItemId);
+    if (!row || row.trashedAt !== null || !(await this.isReader(userId, row))) {
+      throw new ApiError('not_found', `fileItemId ${fileItemId} does not exist`);
+    }
     if (row.isFolder) {
       throw new ApiError('not_found', `fileItemId ${fileItemId} is a directory and has no content`);
     }
     return row;
+  }
+
+  private async isReader(userId: string, row: FileItemRow): Promise<boolean> {
+    if (row.ownerId === userId) {
+      return true;
+    }
+    const share = await this.database.selectRow(
+      `SELECT 1 FROM post_items CROSS JOIN posts ON posts.id = postId
+       CROSS JOIN circle_members USING (circleId)
+       WHERE fileItemId = $fileItemId AND removedAt IS NULL AND userId = $userId LIMIT 1`,
+      { userId, fileItemId: row.id },
+    );
+    // A large directory moves to Trash in batches, but its files stop being shared with the first.
+    return share !== undefined && (await this.treeRepository.findPath(row.parentId)) !== undefined;
   }
 }
