@@ -1,12 +1,31 @@
 import { createHash } from 'node:crypto';
-import { createReadStream } from 'node:fs';
+import { createReadStream, type PathLike } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
-import { STREAM_BUFFER_BYTES } from './file-system';
+import { hasErrorCode, STREAM_BUFFER_BYTES } from './file-system';
+
+/** Errors that describe this process rather than the file. */
+const PROCESS_ERROR_CODES = ['ABORT_ERR', 'EMFILE', 'ENFILE', 'ENOMEM'];
 
 /** Returns the file's SHA-256 in hexadecimal. */
-export async function hashFile(filePath: string, signal?: AbortSignal): Promise<string> {
+export async function hashFile(filePath: PathLike, signal?: AbortSignal): Promise<string> {
   const hash = createHash('sha256');
   const source = createReadStream(filePath, { highWaterMark: STREAM_BUFFER_BYTES });
   await pipeline(source, hash, { signal });
   return hash.digest('hex');
+}
+
+/** Returns false for a file that is missing, unreadable or does not match `contentHash`. */
+export async function isFileIntact(
+  filePath: PathLike,
+  contentHash: string,
+  signal?: AbortSignal,
+): Promise<boolean> {
+  try {
+    return (await hashFile(filePath, signal)) === contentHash;
+  } catch (error) {
+    if (PROCESS_ERROR_CODES.some(code => hasErrorCode(error, code))) {
+      throw error;
+    }
+    return false;
+  }
 }
