@@ -1,15 +1,14 @@
-import fs from 'node:fs/promises';
+import { OperatorError, type Logger } from '@homestow/runtime';
 import Emittery from 'emittery';
 import { BackgroundTasks } from './background-tasks';
 import type { Configuration } from './configuration';
 import type { Database } from './database/database';
 import { openDatabase } from './database/open-database';
-import { loadDeviceKey, type DeviceKey } from './features/device/device-key';
-import type { Logger } from './logger';
-import { OperatorError } from './operator-error';
+import { loadDeviceKey, readDeviceCode, type DeviceKey } from './features/device/device-key';
 import type { ServerContext } from './server-context';
 import { DataDirectory } from './storage/data-directory';
-import { getFileSize } from './storage/file-system';
+import { listContentNames } from './storage/directory-content';
+import { getFileSize, statIfExists } from './storage/file-system';
 
 export interface ContextOptions {
   configuration: Configuration;
@@ -21,7 +20,7 @@ export interface ContextOptions {
 /** A new database beside originals would offer the drive to be claimed and hide every file. */
 async function assertNoOriginals(dataDirectory: DataDirectory): Promise<void> {
   const { databasePath, originalsDirectory } = dataDirectory;
-  if ((await fs.readdir(originalsDirectory)).length > 0) {
+  if ((await listContentNames(originalsDirectory)).length > 0) {
     throw new OperatorError(
       `The database ${databasePath} is missing or empty, but ${originalsDirectory} is not. ` +
         'Put the database back, or run restore-replica with an empty data directory.',
@@ -40,15 +39,15 @@ async function loadMatchingDeviceKey(
     await assertNoOriginals(dataDirectory);
     return loadDeviceKey(deviceKeyPath);
   }
-  const deviceKey = (await getFileSize(deviceKeyPath)) > 0 && (await loadDeviceKey(deviceKeyPath));
-  if (!deviceKey || deviceKey.deviceCode !== device.id) {
-    const condition = deviceKey ? `belongs to device ${deviceKey.deviceCode}` : 'is missing';
+  const deviceCode = await readDeviceCode(deviceKeyPath);
+  if (deviceCode !== device.id) {
+    const condition = deviceCode ? `belongs to device ${deviceCode}` : 'is missing or unreadable';
     throw new OperatorError(
       `The database belongs to device ${device.id}, but the device key ${deviceKeyPath} ` +
         `${condition}. Copy device-key.pem from the replica.`,
     );
   }
-  return deviceKey;
+  return loadDeviceKey(deviceKeyPath);
 }
 
 /** Checks and opens the data directory, for the server or the CLI. Starts no background work. */
@@ -58,6 +57,11 @@ export async function openContext(
   const { configuration, logger } = options;
   const dataDirectory = new DataDirectory(configuration.dataDirectory);
   await dataDirectory.createDirectories();
+  if (await statIfExists(dataDirectory.restoreMarkerPath)) {
+    throw new OperatorError(
+      `The restore of ${dataDirectory.rootDirectory} is unfinished. Run restore-replica again.`,
+    );
+  }
   if ((await getFileSize(dataDirectory.databasePath)) === 0) {
     await assertNoOriginals(dataDirectory);
   }

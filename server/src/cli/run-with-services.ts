@@ -1,24 +1,45 @@
-import { parseConfiguration } from '../configuration';
-import { createLogger } from '../logger';
+import { createLogger, OperatorError } from '@homestow/runtime';
+import { parseConfiguration, type Configuration } from '../configuration';
+import { ApiError } from '../http/api-error';
 import { openContext } from '../open-context';
-import { OperatorError } from '../operator-error';
 import { createProductionAdapters } from '../server-adapters';
 import type { ServerContext } from '../server-context';
 import { Services } from '../services';
 import { DataDirectory } from '../storage/data-directory';
-import { getFileSize } from '../storage/file-system';
+import { isDiskFullError } from '../storage/disk-space';
+import { describeError, statIfExists } from '../storage/file-system';
+
+/** A mistyped path must not create a drive, and root must not create files the server cannot use. */
+async function assertOwnedDatabase({ dataDirectory }: Configuration): Promise<void> {
+  const stats = await statIfExists(new DataDirectory(dataDirectory).databasePath);
+  if (!stats?.size) {
+    throw new OperatorError(`HOMESTOW_DATA_DIRECTORY ${dataDirectory} holds no Homestow database.`);
+  }
+  if (process.getuid && process.getuid() !== stats.uid) {
+    throw new OperatorError(
+      `Run this command as the account that owns ${dataDirectory}, with uid ${stats.uid}.`,
+    );
+  }
+}
+
+/** A full disk, a quota or a failed system call is no bug, so it is printed without a stack trace. */
+export function convertToOperatorError(error: unknown): unknown {
+  if (error instanceof ApiError) {
+    return new OperatorError(`${error.code}: ${error.message}`);
+  }
+  if (error instanceof Error && error.name === 'AbortError') {
+    return new OperatorError('Interrupted. Run the command again to continue.');
+  }
+  const isSystemError = isDiskFullError(error) || (error instanceof Error && 'syscall' in error);
+  return isSystemError ? new OperatorError(describeError(error)) : error;
+}
 
 /** Runs `command` on an existing drive, whose server may be running. */
 export async function runWithServices(
   command: (services: Services, context: ServerContext) => Promise<void>,
 ): Promise<void> {
   const configuration = parseConfiguration(process.env);
-  const { databasePath } = new DataDirectory(configuration.dataDirectory);
-  if ((await getFileSize(databasePath)) === 0) {
-    throw new OperatorError(
-      `HOMESTOW_DATA_DIRECTORY ${configuration.dataDirectory} holds no Homestow database.`,
-    );
-  }
+  await assertOwnedDatabase(configuration);
   const logger = createLogger('error', process.stderr);
   const { context, deviceKey } = await openContext({ configuration, logger });
   const services = new Services(context, deviceKey, createProductionAdapters());

@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { QueryTypes, Sequelize, Transaction, type Model, type ModelStatic } from 'sequelize';
+import sqlite3 from 'sqlite3';
 
 /** The Sequelize model of a table whose rows have the type `Row`. */
 export type TableModel<Row extends object> = ModelStatic<Model<Row>>;
@@ -25,16 +26,27 @@ export class Database {
   readonly sequelize: Sequelize;
   private readonly writeMutex = new Mutex();
 
-  constructor(databasePath: string) {
+  constructor(databasePath: string, { mustExist = false }: { mustExist?: boolean } = {}) {
     this.sequelize = new Sequelize({
       dialect: 'sqlite',
       storage: databasePath,
+      dialectOptions: mustExist ? { mode: sqlite3.OPEN_READWRITE } : {},
       logging: false,
       define: { timestamps: false },
       transactionType: Transaction.TYPES.IMMEDIATE,
       // The CLI is a second writer. The driver waits 1 s for SQLite's lock on each attempt.
       retry: { match: [/SQLITE_BUSY/], max: 30 },
     });
+    // After a failed COMMIT or ROLLBACK, Sequelize destroys the connection through a pool that its
+    // SQLite dialect does not use. The connection would stay open and could keep the write lock.
+    const { connectionManager } = this.sequelize;
+    connectionManager.destroyConnection = async connection =>
+      connectionManager.releaseConnection(connection);
+  }
+
+  /** If this fails, do not call `close`: it never resolves for a file that did not open. */
+  async connect(): Promise<void> {
+    await this.sequelize.connectionManager.getConnection({ type: 'read' });
   }
 
   selectRows<Row extends object>(

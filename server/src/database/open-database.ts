@@ -1,4 +1,7 @@
+import { OperatorError } from '@homestow/runtime';
+import { DatabaseError } from 'sequelize';
 import { Umzug } from 'umzug';
+import { hasErrorCode } from '../storage/file-system';
 import { Database } from './database';
 import { MIGRATIONS } from './migrations';
 
@@ -16,8 +19,20 @@ function applyMigration(database: Database, name: string, statements: string[]):
   });
 }
 
-async function migrateDatabase(database: Database): Promise<void> {
+async function assertKnownSchema(database: Database, databasePath: string): Promise<void> {
+  const appliedNames = await listAppliedMigrations(database);
+  const unknownNames = appliedNames.filter(name => !Object.hasOwn(MIGRATIONS, name));
+  if (unknownNames.length > 0) {
+    throw new OperatorError(
+      `The database ${databasePath} has a newer schema than this version of Homestow ` +
+        `(unknown migrations: ${unknownNames.join(', ')}). Install the newer version again.`,
+    );
+  }
+}
+
+async function migrateDatabase(database: Database, databasePath: string): Promise<void> {
   await database.sequelize.query('CREATE TABLE IF NOT EXISTS migrations (name TEXT PRIMARY KEY)');
+  await assertKnownSchema(database, databasePath);
   const umzug = new Umzug({
     logger: undefined,
     migrations: Object.entries(MIGRATIONS).map(([name, statements]) => ({
@@ -35,10 +50,29 @@ async function migrateDatabase(database: Database): Promise<void> {
   await umzug.up();
 }
 
+function isCorruptionError(error: unknown): boolean {
+  return (
+    error instanceof DatabaseError &&
+    ['SQLITE_CORRUPT', 'SQLITE_NOTADB'].some(code => hasErrorCode(error.parent, code))
+  );
+}
+
 export async function openDatabase(databasePath: string): Promise<Database> {
   const database = new Database(databasePath);
-  // WAL mode persists in the file. `synchronous=FULL` is the default of every connection.
-  await database.sequelize.query('PRAGMA journal_mode = WAL');
-  await migrateDatabase(database);
-  return database;
+  await database.connect();
+  try {
+    // WAL mode persists in the file. `synchronous=FULL` is the default of every connection.
+    await database.sequelize.query('PRAGMA journal_mode = WAL');
+    await migrateDatabase(database, databasePath);
+    return database;
+  } catch (error) {
+    await database.close();
+    if (isCorruptionError(error)) {
+      throw new OperatorError(
+        `The database ${databasePath} is corrupted. Keep this data directory, and run ` +
+          'restore-replica with an empty one.',
+      );
+    }
+    throw error;
+  }
 }

@@ -1,9 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import { createDirectoryDurably } from './durable-file';
+import { createSubdirectoryDurably, syncPath } from './durable-file';
 
 /** Spreads ids over 256 subdirectories. */
-function getShardedPath(directory: string, id: string): string {
+export function getShardedPath(directory: string, id: string): string {
   return path.join(directory, id.slice(0, 2), id);
 }
 
@@ -11,6 +12,8 @@ function getShardedPath(directory: string, id: string): string {
 export class DataDirectory {
   readonly databasePath: string;
   readonly deviceKeyPath: string;
+  /** Exists from the start of a restore to its end. */
+  readonly restoreMarkerPath: string;
   readonly originalsDirectory: string;
   readonly uploadsDirectory: string;
   readonly thumbnailsDirectory: string;
@@ -19,6 +22,7 @@ export class DataDirectory {
   constructor(readonly rootDirectory: string) {
     this.databasePath = path.join(rootDirectory, 'homestow.sqlite');
     this.deviceKeyPath = path.join(rootDirectory, 'device-key.pem');
+    this.restoreMarkerPath = path.join(rootDirectory, 'restore-in-progress');
     this.originalsDirectory = path.join(rootDirectory, 'originals');
     this.uploadsDirectory = path.join(rootDirectory, 'uploads');
     this.thumbnailsDirectory = path.join(rootDirectory, 'cache', 'thumbnails');
@@ -26,14 +30,16 @@ export class DataDirectory {
   }
 
   async createDirectories(): Promise<void> {
-    await createDirectoryDurably(this.originalsDirectory);
-    await createDirectoryDurably(this.uploadsDirectory);
+    if (await fs.mkdir(this.rootDirectory, { recursive: true })) {
+      await syncPath(path.dirname(this.rootDirectory));
+    }
+    await createSubdirectoryDurably(this.originalsDirectory);
+    await createSubdirectoryDurably(this.uploadsDirectory);
     // Other accounts on the host must not read the database or the originals.
     await fs.chmod(this.rootDirectory, 0o700);
   }
 
-  /** Each lock admits one process: one server, one replica sync and one import. */
-  getLockPath(lockName: 'server' | 'replica' | 'import'): string {
+  getLockPath(lockName: string): string {
     return path.join(this.rootDirectory, `${lockName}.lock`);
   }
 
@@ -43,6 +49,11 @@ export class DataDirectory {
 
   getUploadPath(uploadId: string): string {
     return path.join(this.uploadsDirectory, uploadId);
+  }
+
+  /** A file that a crash leaves at this path expires like an unfinished upload. */
+  createTemporaryPath(): string {
+    return this.getUploadPath(randomUUID());
   }
 
   getThumbnailPath(fileItemId: string): string {

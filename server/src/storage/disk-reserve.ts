@@ -2,7 +2,7 @@ import { MEGABYTE } from '@homestow/contract';
 import type { Transaction } from 'sequelize';
 import { ApiError } from '../http/api-error';
 import type { ServerContext } from '../server-context';
-import type { DiskSpaceReader } from './disk-space';
+import type { DiskSpace, DiskSpaceReader } from './disk-space';
 import { getFileSize } from './file-system';
 
 /** Free space that only the database may use. A very small volume reserves a tenth instead. */
@@ -10,6 +10,19 @@ export const DISK_RESERVE_BYTES = 256 * MEGABYTE;
 
 /** Bounds the stat() calls of one check. Smaller uploads count with their whole size. */
 const MAX_INSPECTED_UPLOADS = 100;
+
+export function subtractReserve({ freeBytes, totalBytes }: DiskSpace): number {
+  return freeBytes - Math.min(DISK_RESERVE_BYTES, Math.floor(totalBytes / 10));
+}
+
+function assertBytesFit(sizeBytes: number, availableBytes: number): void {
+  if (sizeBytes > availableBytes) {
+    throw new ApiError(
+      'disk_full',
+      `sizeBytes ${sizeBytes} exceeds the ${availableBytes} bytes available`,
+    );
+  }
+}
 
 /** The disk space that originals and the cache may use. Every writer of files checks it first. */
 export class DiskReserve {
@@ -21,8 +34,7 @@ export class DiskReserve {
   /** The free bytes above the reserve; negative when other programs have used part of it. */
   async getUsableBytes(): Promise<number> {
     const { rootDirectory } = this.context.dataDirectory;
-    const { freeBytes, totalBytes } = await this.diskSpaceReader.readDiskSpace(rootDirectory);
-    return freeBytes - Math.min(DISK_RESERVE_BYTES, Math.floor(totalBytes / 10));
+    return subtractReserve(await this.diskSpaceReader.readDiskSpace(rootDirectory));
   }
 
   /** The usable bytes that no unfinished upload has reserved. */
@@ -34,13 +46,12 @@ export class DiskReserve {
 
   /** Throws `disk_full` unless `sizeBytes` more bytes fit. */
   async assertBytesAvailable(sizeBytes: number): Promise<void> {
-    const availableBytes = await this.getAvailableBytes();
-    if (sizeBytes > availableBytes) {
-      throw new ApiError(
-        'disk_full',
-        `sizeBytes ${sizeBytes} exceeds the ${availableBytes} bytes available`,
-      );
-    }
+    assertBytesFit(sizeBytes, await this.getAvailableBytes());
+  }
+
+  /** The same check for bytes that an upload has already reserved. */
+  async assertBytesUsable(sizeBytes: number): Promise<void> {
+    assertBytesFit(sizeBytes, Math.max(0, await this.getUsableBytes()));
   }
 
   /** The bytes that unfinished uploads have reserved and not yet written. */

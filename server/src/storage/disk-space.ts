@@ -1,4 +1,6 @@
 import fs from 'node:fs/promises';
+import { DatabaseError } from 'sequelize';
+import { hasErrorCode } from './file-system';
 
 export interface DiskSpace {
   totalBytes: number;
@@ -14,4 +16,10 @@ export class StatfsDiskSpaceReader implements DiskSpaceReader {
     const { bsize, blocks, bavail } = await fs.statfs(directory);
     return { totalBytes: blocks * bsize, freeBytes: bavail * bsize };
   }
+}
+
+export function isDiskFullError(error: unknown): boolean {
+  return error instanceof DatabaseError
+    ? hasErrorCode(error.parent, 'SQLITE_FULL')
+    : ['ENOSPC', 'EDQUOT', 'disk_full'].some(code => hasErrorCode(error, code));
 }

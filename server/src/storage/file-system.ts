@@ -23,3 +23,12 @@ export async function statIfExists(filePath: string): Promise<Stats | null> {
 export async function getFileSize(filePath: string): Promise<number> {
   return (await statIfExists(filePath))?.size ?? 0;
 }
+
+export async function isOnSameFileSystem(firstPath: string, secondPath: string): Promise<boolean> {
+  return (await fs.stat(firstPath)).dev === (await fs.stat(secondPath)).dev;
+}
+
+/** For the operator's terminal only: the message of a file system error quotes paths. */
+export function describeError(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
+}

@@ -19,10 +19,11 @@ export class QuotaService {
   /** The caller inserts its reservation in the same `transaction`. */
   async assertSpaceAvailable(
     userId: string,
-    sizeBytes: number,
+    { sizeBytes, isRepair }: { sizeBytes: number; isRepair: boolean },
     transaction: Transaction,
   ): Promise<void> {
-    const quotaBytes = await this.getAvailableQuotaBytes(userId, transaction);
+    // A repair replaces bytes that `usedBytes` already counts.
+    const quotaBytes = isRepair ? Infinity : await this.getAvailableQuotaBytes(userId, transaction);
     const diskBytes = await this.getAvailableDiskBytes(transaction);
     const availableBytes = Math.min(quotaBytes, diskBytes);
     if (sizeBytes > availableBytes) {

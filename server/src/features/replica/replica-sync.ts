@@ -25,6 +25,7 @@ export class ReplicaSync {
     private readonly context: ServerContext,
     private readonly corruptionService: CorruptionService,
     private readonly replica: ReplicaDirectory,
+    private readonly onProgress?: (copiedCount: number) => void,
   ) {}
 
   /** Data precedes its reference: the snapshot is taken first, but published last. */
@@ -77,6 +78,7 @@ export class ReplicaSync {
       const sourcePath = dataDirectory.getOriginalPath(original.id);
       if (await this.replica.storeOriginal(original, sourcePath, signal)) {
         copiedCount++;
+        this.onProgress?.(copiedCount);
       } else {
         failedIds.push(original.id);
         await this.corruptionService.markCorrupted(original);

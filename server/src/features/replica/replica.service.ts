@@ -82,10 +82,10 @@ export class ReplicaService {
     return replica.initializeIfEmpty(await this.getIdentity());
   }
 
-  async syncReplica(): Promise<SyncResult> {
+  async syncReplica(onProgress?: (copiedCount: number) => void): Promise<SyncResult> {
     const { configuration, dataDirectory, logger, tasks } = this.context;
     const replica = getConfiguredReplica(configuration);
-    const sync = new ReplicaSync(this.context, this.corruptionService, replica);
+    const sync = new ReplicaSync(this.context, this.corruptionService, replica, onProgress);
     return runWithLock(dataDirectory, 'replica', async () => {
       try {
         const result = await sync.runSync(await this.getIdentity());

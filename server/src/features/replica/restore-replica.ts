@@ -25,6 +25,7 @@ export interface RestoreOptions {
   diskSpaceReader: DiskSpaceReader;
   /** Defaults to the newest intact snapshot. */
   serialNumber?: number;
+  onProgress?(fileCount: number): void;
 }
 
 export interface RestoreResult {
@@ -101,10 +102,11 @@ async function assertOriginalsFit(
 
 /** Returns the ids of the originals of which the replica has no intact copy. */
 async function restoreOriginals(
-  { replica, dataDirectory }: RestoreOptions,
+  { replica, dataDirectory, onProgress }: RestoreOptions,
   database: Database,
 ): Promise<string[]> {
   const corruptedIds: string[] = [];
+  let fileCount = 0;
   await forEachConcurrently(iterateOriginals(database), async ({ id, contentHash }) => {
     const targetPath = dataDirectory.getOriginalPath(id);
     const request = { sourcePath: replica.getOriginalPath(id), targetPath, contentHash };
@@ -116,6 +118,7 @@ async function restoreOriginals(
       await replica.readIdentity();
       corruptedIds.push(id);
     }
+    onProgress?.(++fileCount);
   });
   return corruptedIds;
 }

@@ -24,8 +24,7 @@ export async function runWithDatabase<Result>(
   operation: (database: Database) => Promise<Result>,
 ): Promise<Result> {
   const database = new Database(databasePath, { mustExist: true });
-  // close() never resolves for a connection that failed to open.
-  await database.sequelize.authenticate();
+  await database.connect();
   try {
     return await operation(database);
   } finally {

@@ -6,6 +6,8 @@ import { pipeline } from 'node:stream/promises';
 import { LRUCache } from 'lru-cache';
 import { ApiError } from '../../http/api-error';
 import type { DataDirectory } from '../../storage/data-directory';
+import type { DiskReserve } from '../../storage/disk-reserve';
+import { isDiskFullError } from '../../storage/disk-space';
 import { getFileSize, statIfExists, STREAM_BUFFER_BYTES } from '../../storage/file-system';
 import { hashFile } from '../../storage/hash-file';
 import type { UploadRow } from './upload.model';
@@ -17,7 +19,10 @@ export class PartialFileStore {
   /** The running hash of each whole partial file. It spares the commit a second read. */
   private readonly runningHashes = new LRUCache<string, Hash>({ max: MAX_CACHED_HASHES });
 
-  constructor(private readonly dataDirectory: DataDirectory) {}
+  constructor(
+    private readonly dataDirectory: DataDirectory,
+    private readonly diskReserve: DiskReserve,
+  ) {}
 
   getSize(uploadId: string): Promise<number> {
     return getFileSize(this.dataDirectory.getUploadPath(uploadId));
@@ -33,6 +38,8 @@ export class PartialFileStore {
    * that arrived are kept and the call resolves.
    */
   async appendBytes(upload: UploadRow, offset: number, body: Readable): Promise<void> {
+    // Another program may have filled the disk since the reservation.
+    await this.diskReserve.assertBytesUsable(upload.sizeBytes - offset);
     const hash = offset === 0 ? createHash('sha256') : this.runningHashes.get(upload.id);
     this.runningHashes.delete(upload.id);
     let endOffset = offset;
@@ -56,10 +63,18 @@ export class PartialFileStore {
     }
 
     const filePath = this.dataDirectory.getUploadPath(upload.id);
-    await pipeline(
-      readBody,
-      createWriteStream(filePath, { flags: 'a', highWaterMark: STREAM_BUFFER_BYTES }),
-    );
+    try {
+      await pipeline(
+        readBody,
+        createWriteStream(filePath, { flags: 'a', highWaterMark: STREAM_BUFFER_BYTES }),
+      );
+    } catch (error) {
+      // The database needs the space that the partial chunk took.
+      if (isDiskFullError(error) && (await this.getSize(upload.id)) > offset) {
+        await this.truncateFile(upload.id, offset);
+      }
+      throw error;
+    }
     if (endOffset > upload.sizeBytes) {
       await this.truncateFile(upload.id, offset);
       throw new ApiError('invalid_input', `body: extends past sizeBytes ${upload.sizeBytes}`, {

@@ -5,6 +5,7 @@ import type { Database, TableModel } from '../../database/database';
 import { getTimestamp } from '../../database/timestamp';
 import { ApiError } from '../../http/api-error';
 import type { FileAccessService } from '../files/file-access.service';
+import { getNameKey } from '../files/file-name';
 import type { QuotaService } from '../quota/quota.service';
 import { defineUploadModel, type UploadRow } from './upload.model';
 
@@ -24,28 +25,31 @@ export class UploadReservationService {
   reserveUpload(
     ownerId: string,
     request: CreateUploadRequest,
+    options: { isImport?: boolean } = {},
   ): Promise<{ row: UploadRow; isNew: boolean }> {
     const { parentId, name, sizeBytes, contentHash } = request;
-    const identity = { ownerId, parentId, name, sizeBytes, contentHash };
+    const isImport = options.isImport ? 1 : 0;
+    const identity = { ownerId, parentId, name, sizeBytes, contentHash, isImport } as const;
     return this.database.runTransaction(async transaction => {
       await this.fileAccessService.assertOwnedDirectory(ownerId, parentId, transaction);
       const existingRow = await this.database.selectRow<UploadRow>(
         `SELECT * FROM uploads WHERE ownerId = $ownerId AND contentHash = $contentHash
          AND sizeBytes = $sizeBytes AND parentId IS $parentId AND name = $name
-         AND fileItemId IS NULL`,
+         AND isImport = $isImport AND fileItemId IS NULL`,
         identity,
         transaction,
       );
       if (existingRow) {
         return { row: existingRow, isNew: false };
       }
-      await this.quotaService.assertSpaceAvailable(ownerId, sizeBytes, transaction);
+      const isRepair = await this.isRepairRequest(ownerId, request, transaction);
+      await this.quotaService.assertSpaceAvailable(ownerId, { sizeBytes, isRepair }, transaction);
       const row: UploadRow = {
         ...identity,
         id: randomUUID(),
         declaredMimeType: request.mimeType ?? null,
         declaredTakenAt: request.takenAt ?? null,
-        skipDuplicate: request.skipDuplicate ? 1 : 0,
+        skipDuplicate: request.skipDuplicate || isRepair ? 1 : 0,
         fileItemId: null,
         createdAt: getTimestamp(),
       };
@@ -70,12 +74,25 @@ export class UploadReservationService {
   }
 
   async markCommitted(id: string, fileItemId: string, transaction: Transaction): Promise<void> {
-    await this.uploadModel.update({ fileItemId }, { where: { id }, transaction });
+    const [rowCount] = await this.uploadModel.update(
+      { fileItemId },
+      { where: { id }, transaction },
+    );
+    // The removal of the user has withdrawn the reservation.
+    if (rowCount === 0) {
+      throw new ApiError('not_found', `uploadId ${id} does not exist`);
+    }
   }
 
   async deleteUpload(id: string): Promise<void> {
     await this.database.runTransaction(transaction =>
       this.uploadModel.destroy({ where: { id }, transaction }),
+    );
+  }
+
+  async deleteOwnerUploads(ownerId: string): Promise<void> {
+    await this.database.runTransaction(transaction =>
+      this.uploadModel.destroy({ where: { ownerId }, transaction }),
     );
   }
 
@@ -87,6 +104,27 @@ export class UploadReservationService {
         { createdBefore },
         transaction,
       ),
+    );
+  }
+
+  /** A backup of a corrupted file's content, or an upload to its location, adds no file. */
+  private async isRepairRequest(
+    ownerId: string,
+    { parentId, name, sizeBytes, contentHash, skipDuplicate }: CreateUploadRequest,
+    transaction: Transaction,
+  ): Promise<boolean> {
+    const corruptedFiles = await this.database.selectRows<{
+      parentId: string | null;
+      nameKey: string;
+    }>(
+      `SELECT parentId, nameKey FROM file_items WHERE ownerId = $ownerId
+       AND contentHash = $contentHash AND sizeBytes = $sizeBytes
+       AND corruptedAt IS NOT NULL AND trashedAt IS NULL`,
+      { ownerId, contentHash, sizeBytes },
+      transaction,
+    );
+    return corruptedFiles.some(
+      file => skipDuplicate || (file.parentId === parentId && file.nameKey === getNameKey(name)),
     );
   }
 }

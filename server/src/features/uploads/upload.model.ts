@@ -6,6 +6,8 @@ import type { StagedFile } from '../files/staged-file';
 export interface UploadRow extends StagedFile {
   /** Null until the upload is committed. While null, the row reserves `sizeBytes`. */
   fileItemId: string | null;
+  /** 1: the row belongs to `import-files`, which is another process. */
+  isImport: 0 | 1;
   createdAt: string;
 }
 
@@ -23,6 +25,7 @@ export function defineUploadModel(sequelize: Sequelize): TableModel<UploadRow> {
       declaredTakenAt: DataTypes.TEXT,
       skipDuplicate: DataTypes.INTEGER,
       fileItemId: DataTypes.TEXT,
+      isImport: DataTypes.INTEGER,
       createdAt: DataTypes.TEXT,
     },
     { tableName: 'uploads' },

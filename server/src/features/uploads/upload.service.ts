@@ -1,8 +1,8 @@
 import type { Readable } from 'node:stream';
-import { DAY_MS, type CreateUploadRequest, type Upload } from '@homestow/contract';
-import { getTimestamp } from '../../database/timestamp';
+import type { CreateUploadRequest, Upload } from '@homestow/contract';
 import { ApiError } from '../../http/api-error';
 import type { ServerContext } from '../../server-context';
+import type { DiskReserve } from '../../storage/disk-reserve';
 import type { FileCommitService } from '../files/file-commit.service';
 import { serializeFileItem, type FileItemRow } from '../files/file-item.model';
 import type { FileRepository } from '../files/file.repository';
@@ -10,9 +10,6 @@ import { KeyedMutex } from './keyed-mutex';
 import { PartialFileStore } from './partial-file-store';
 import type { UploadReservationService } from './upload-reservation.service';
 import type { UploadRow } from './upload.model';
-
-/** An upload that receives no bytes for this long is deleted. */
-const UPLOAD_EXPIRY_MS = 3 * DAY_MS;
 
 function describeUnfinishedUpload({ id, sizeBytes }: UploadRow, offset: number): Upload {
   return { id, offset, sizeBytes, fileItem: null };
@@ -35,17 +32,19 @@ export class UploadService {
     private readonly reservationService: UploadReservationService,
     private readonly fileRepository: FileRepository,
     private readonly fileCommitService: FileCommitService,
+    diskReserve: DiskReserve,
   ) {
-    this.partialFiles = new PartialFileStore(context.dataDirectory);
+    this.partialFiles = new PartialFileStore(context.dataDirectory, diskReserve);
   }
 
   /** Must finish before a listener accepts requests. */
   async start(): Promise<void> {
     for (const upload of await this.reservationService.listUnfinishedUploads()) {
-      await this.partialFiles.reclaimOriginal(upload.id);
+      // A running import may be between its rename and its transaction.
+      if (!upload.isImport) {
+        await this.partialFiles.reclaimOriginal(upload.id);
+      }
     }
-    this.context.tasks.startTask('expire uploads', () => this.expireUploads());
-    this.context.tasks.scheduleTask('expire uploads', '@hourly', () => this.expireUploads());
   }
 
   async createUpload(
@@ -84,22 +83,19 @@ export class UploadService {
 
   async cancelUpload(userId: string, uploadId: string): Promise<void> {
     const row = await this.reservationService.getOwnedUpload(userId, uploadId);
-    this.abortActiveChunk(row.id);
-    await this.uploadMutex.runExclusive(row.id, async () => {
-      await this.partialFiles.removeFile(row.id);
-      await this.reservationService.deleteUpload(row.id);
-    });
+    await this.discardUpload(row.id);
   }
 
-  private async expireUploads(): Promise<void> {
-    const cutoff = getTimestamp(-UPLOAD_EXPIRY_MS);
-    for (const row of await this.reservationService.listUnfinishedUploads()) {
-      const lastWriteTimeMs = await this.partialFiles.getLastWriteTimeMs(row.id);
-      if (row.createdAt < cutoff && lastWriteTimeMs < Date.parse(cutoff)) {
-        await this.cancelUpload(row.ownerId, row.id);
+  /** Deletes an upload with its uncommitted bytes. It performs no access check. */
+  async discardUpload(uploadId: string): Promise<void> {
+    this.abortActiveChunk(uploadId);
+    await this.uploadMutex.runExclusive(uploadId, async () => {
+      if (!(await this.fileRepository.findById(uploadId))) {
+        await this.partialFiles.reclaimOriginal(uploadId);
       }
-    }
-    await this.reservationService.deleteCommittedUploads(cutoff);
+      await this.partialFiles.removeFile(uploadId);
+      await this.reservationService.deleteUpload(uploadId);
+    });
   }
 
   /** Runs `operation` with the upload's lock, on its row as it is once the lock is held. */
