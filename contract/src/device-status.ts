@@ -1,10 +1,14 @@
+import type { ReplicaStatus, VerificationStatus } from './durability';
+
 export type DeviceHealth = 'ok' | 'warning' | 'failed';
 
 /** Each cause of a health other than `ok`, with the health that it causes, most urgent first. */
 export const HEALTH_PROBLEMS = {
   disk_failing: 'failed',
   disk_degraded: 'warning',
+  files_corrupted: 'warning',
   low_space: 'warning',
+  replica_outdated: 'warning',
 } as const satisfies Record<string, DeviceHealth>;
 
 export type HealthProblem = keyof typeof HEALTH_PROBLEMS;
@@ -22,6 +26,8 @@ export interface Device {
   healthProblems: HealthProblem[];
   /** False where SMART cannot be read. */
   isDiskMonitored: boolean;
+  replica: ReplicaStatus;
+  verification: VerificationStatus;
   /** The version of the server. */
   firmware: string;
   /** The programs that previews need and the drive lacks. */

@@ -6,6 +6,7 @@ export * from './common';
 export * from './device';
 export * from './device-code';
 export * from './device-status';
+export * from './durability';
 export * from './errors';
 export * from './files';
 export * from './network';

@@ -10,12 +10,14 @@ import {
   relayUrlSchema,
 } from '@homestow/runtime';
 import { z } from 'zod';
+import { isWithinDirectory } from './storage/directory-content';
 
 const configurationSchema = z
   .object({
     HOMESTOW_HOST: listenHostSchema.default('0.0.0.0'),
     HOMESTOW_PORT: portSchema.default(DEFAULT_PORT),
     HOMESTOW_DATA_DIRECTORY: z.string().default('data'),
+    HOMESTOW_REPLICA_DIRECTORY: z.string().optional(),
     HOMESTOW_LOG_LEVEL: logLevelSchema,
     HOMESTOW_RELAY_URL: relayUrlSchema.optional(),
     HOMESTOW_RELAY_TOKEN: relayTokenSchema.optional(),
@@ -25,10 +27,21 @@ const configurationSchema = z
     path: ['HOMESTOW_RELAY_TOKEN'],
     error: 'is required when HOMESTOW_RELAY_URL is set',
   })
+  .refine(
+    ({ HOMESTOW_DATA_DIRECTORY: data, HOMESTOW_REPLICA_DIRECTORY: replica }) =>
+      !replica || !(isWithinDirectory(replica, data) || isWithinDirectory(data, replica)),
+    {
+      path: ['HOMESTOW_REPLICA_DIRECTORY'],
+      error: 'must neither contain HOMESTOW_DATA_DIRECTORY nor be within it',
+    },
+  )
   .transform(variables => ({
     host: variables.HOMESTOW_HOST,
     port: variables.HOMESTOW_PORT,
     dataDirectory: path.resolve(variables.HOMESTOW_DATA_DIRECTORY),
+    replicaDirectory: variables.HOMESTOW_REPLICA_DIRECTORY
+      ? path.resolve(variables.HOMESTOW_REPLICA_DIRECTORY)
+      : null,
     logLevel: variables.HOMESTOW_LOG_LEVEL,
     relay:
       variables.HOMESTOW_RELAY_URL && variables.HOMESTOW_RELAY_TOKEN

@@ -12,6 +12,7 @@ import { createFileTreeRouter } from './features/files/file-tree.routes';
 import { createFileRouter } from './features/files/file.routes';
 import { createNotificationRouter } from './features/notifications/notification.routes';
 import { createPhotoRouter } from './features/photos/photo.routes';
+import { createIntegrityRouter } from './features/integrity/integrity.routes';
 import { createPreviewRouter } from './features/previews/preview.routes';
 import { requireSession } from './features/sessions/authentication';
 import { createPublicSessionRouter, createSessionRouter } from './features/sessions/session.routes';
@@ -39,6 +40,7 @@ export function createHttpApp(context: ServerContext, services: Services): Expre
   const app = express();
   app.set('etag', false);
   app.use(createRequestLogger(context.logger));
+  app.use(services.requestActivity.trackRequest);
   app.use(helmet());
   // The phone's HTTP cache outlives a sign-out. The app has its own caches, for each user.
   app.use((_request, response, next) => {
@@ -59,6 +61,7 @@ export function createHttpApp(context: ServerContext, services: Services): Expre
   app.use(createFileCopyRouter(services.fileCopy));
   app.use(createTrashRouter(services.trash));
   app.use(createPhotoRouter(services.photo));
+  app.use(createIntegrityRouter(services.corruption));
   app.use(createUploadRouter(services.upload));
   app.use(createBackupRouter(services.backup));
   app.use(createCircleRouter(services.circles.list, services.circles.circle));

@@ -5,12 +5,11 @@ import { createHttpApp } from './http-app';
 import { startLocalListener, stopListener } from './http/listener';
 import { isLoopbackAddress } from './network/local-addresses';
 import { openContext, type ContextOptions } from './open-context';
-import { OperatorError } from './operator-error';
 import type { ServerAdapters } from './server-adapters';
 import type { ServerContext } from './server-context';
 import { Services } from './services';
 import { DataDirectory } from './storage/data-directory';
-import { tryAcquireLock, type FileLock } from './storage/file-lock';
+import { acquireLock, type FileLock } from './storage/file-lock';
 
 export interface ServerOptions extends ContextOptions {
   adapters: ServerAdapters;
@@ -63,12 +62,7 @@ async function startLockedServer(options: ServerOptions, lock: FileLock): Promis
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const dataDirectory = new DataDirectory(options.configuration.dataDirectory);
   await dataDirectory.createDirectories();
-  const lock = await tryAcquireLock(dataDirectory.getLockPath('server'));
-  if (!lock) {
-    throw new OperatorError(
-      `Another server, or restore-replica, is already running on ${dataDirectory.rootDirectory}.`,
-    );
-  }
+  const lock = await acquireLock(dataDirectory, 'server');
   try {
     return await startLockedServer(options, lock);
   } catch (error) {

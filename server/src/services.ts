@@ -1,8 +1,12 @@
 import { DeviceStatusService } from './features/admin/device-status.service';
+import { EntryImporter } from './features/archive/entry-importer';
+import { ExportService } from './features/archive/export.service';
+import { ImportService } from './features/archive/import.service';
 import { BackupService } from './features/backup/backup.service';
 import { CircleServices } from './features/circles/circle-services';
 import type { DeviceKey } from './features/device/device-key';
 import { DeviceService } from './features/device/device.service';
+import { CorruptionService } from './features/files/corruption.service';
 import { FileAccessService } from './features/files/file-access.service';
 import { FileCommitService } from './features/files/file-commit.service';
 import { FileListService } from './features/files/file-list.service';
@@ -11,6 +15,8 @@ import { FileTreeRepository } from './features/files/file-tree.repository';
 import { FileTreeService } from './features/files/file-tree.service';
 import { FileRepository } from './features/files/file.repository';
 import { HealthService } from './features/health/health.service';
+import { OriginalVerifier } from './features/integrity/original-verifier';
+import { VerificationService } from './features/integrity/verification.service';
 import { EventHub } from './features/notifications/event-hub';
 import { NotificationService } from './features/notifications/notification.service';
 import { PushService } from './features/notifications/push.service';
@@ -19,14 +25,17 @@ import { MediaIndexService } from './features/previews/media-index.service';
 import { ThumbnailService } from './features/previews/thumbnail.service';
 import { QuotaService } from './features/quota/quota.service';
 import { RemoteAccessService } from './features/remote-access/remote-access.service';
+import { ReplicaService } from './features/replica/replica.service';
 import { SessionService } from './features/sessions/session.service';
 import { FilePurgeService } from './features/trash/file-purge.service';
 import { TrashQueue } from './features/trash/trash-queue';
 import { TrashService } from './features/trash/trash.service';
 import { FileCopyService } from './features/uploads/file-copy.service';
+import { UploadCleanupService } from './features/uploads/upload-cleanup.service';
 import { UploadReservationService } from './features/uploads/upload-reservation.service';
 import { UploadService } from './features/uploads/upload.service';
 import { UserService } from './features/users/user.service';
+import { RequestActivity } from './http/request-activity';
 import { MediaQueue } from './media/media-queue';
 import { MediaWorkerPool } from './media/media-worker-pool';
 import type { ServerAdapters } from './server-adapters';
@@ -35,6 +44,7 @@ import { DiskReserve } from './storage/disk-reserve';
 
 /** Constructs every service, in dependency order. Construction starts no background work. */
 export class Services {
+  readonly requestActivity = new RequestActivity();
   readonly user: UserService;
   readonly session: SessionService;
   readonly quota: QuotaService;
@@ -51,13 +61,19 @@ export class Services {
   readonly fileTree: FileTreeService;
   readonly filePurge: FilePurgeService;
   readonly trash: TrashService;
+  readonly corruption: CorruptionService;
   readonly upload: UploadService;
+  readonly uploadCleanup: UploadCleanupService;
   readonly fileCopy: FileCopyService;
   readonly backup: BackupService;
   readonly mediaWorkerPool: MediaWorkerPool;
   readonly thumbnail: ThumbnailService;
   readonly mediaIndex: MediaIndexService;
   readonly circles: CircleServices;
+  readonly replica: ReplicaService;
+  readonly verification: VerificationService;
+  readonly fileImport: ImportService;
+  readonly fileExport: ExportService;
   readonly deviceStatus: DeviceStatusService;
 
   constructor(context: ServerContext, deviceKey: DeviceKey, adapters: ServerAdapters) {
@@ -77,7 +93,8 @@ export class Services {
     this.notification = new NotificationService(context, this.eventHub, this.push);
 
     const fileRepository = new FileRepository(database);
-    const fileCommit = new FileCommitService(context, fileRepository);
+    this.corruption = new CorruptionService(context);
+    const fileCommit = new FileCommitService(context, fileRepository, this.corruption);
     const treeRepository = new FileTreeRepository(database);
     this.fileAccess = new FileAccessService(database, fileRepository, treeRepository);
     this.fileList = new FileListService(database, this.fileAccess);
@@ -90,7 +107,14 @@ export class Services {
     this.trash = new TrashService(context, treeRepository, trashQueue, this.filePurge);
 
     const uploadReservation = new UploadReservationService(database, this.fileAccess, this.quota);
-    this.upload = new UploadService(context, uploadReservation, fileRepository, fileCommit);
+    this.upload = new UploadService(
+      context,
+      uploadReservation,
+      fileRepository,
+      fileCommit,
+      diskReserve,
+    );
+    this.uploadCleanup = new UploadCleanupService(context, uploadReservation, this.upload);
     this.fileCopy = new FileCopyService(context, this.fileAccess, this.upload);
     this.backup = new BackupService(context, fileRepository, this.notification);
 
@@ -107,7 +131,31 @@ export class Services {
 
     this.circles = new CircleServices(context, this);
 
-    this.deviceStatus = new DeviceStatusService(this.device, this.health);
+    this.replica = new ReplicaService(context, deviceKey.deviceCode, this.corruption);
+    this.verification = new VerificationService(
+      context,
+      new OriginalVerifier(context, this.corruption, diskReserve),
+      this.corruption,
+      this.replica,
+      this.requestActivity,
+    );
+    const entryImporter = new EntryImporter(
+      context,
+      fileRepository,
+      this.fileAccess,
+      fileCommit,
+      uploadReservation,
+      this.upload,
+    );
+    this.fileImport = new ImportService(context, entryImporter, this.uploadCleanup);
+    this.fileExport = new ExportService(context, diskReserve);
+
+    this.deviceStatus = new DeviceStatusService(
+      this.device,
+      this.health,
+      this.replica,
+      this.verification,
+    );
   }
 
   /** Runs crash recovery and starts background work. The CLI does not call this. */
@@ -117,6 +165,9 @@ export class Services {
     this.notification.start();
     this.circles.event.start();
     await this.upload.start();
+    this.uploadCleanup.start();
+    this.replica.start();
+    this.verification.start();
     this.trash.start();
     this.mediaIndex.start();
   }

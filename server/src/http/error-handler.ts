@@ -1,18 +1,11 @@
 import { ERROR_STATUSES, MAX_JSON_BYTES, type ErrorResponse } from '@homestow/contract';
 import type { ErrorRequestHandler } from 'express';
-import { DatabaseError } from 'sequelize';
 import { ZodError } from 'zod';
 import type { Logger } from '../logger';
-import { hasErrorCode } from '../storage/file-system';
+import { isDiskFullError } from '../storage/disk-space';
 import { ApiError } from './api-error';
 
 const FILE_RESPONSE_HEADERS = ['Content-Type', 'Content-Disposition', 'ETag', 'Last-Modified'];
-
-function isDiskFullError(error: unknown): boolean {
-  return error instanceof DatabaseError
-    ? hasErrorCode(error.parent, 'SQLITE_FULL')
-    : hasErrorCode(error, 'ENOSPC') || hasErrorCode(error, 'EDQUOT');
-}
 
 function convertToApiError(error: unknown): ApiError {
   if (error instanceof ApiError) {

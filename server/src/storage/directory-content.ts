@@ -18,7 +18,7 @@ export async function listContentNames(directory: string): Promise<string[]> {
   }
 }
 
-/** Compares absolute paths. A directory is within itself. */
+/** Does not resolve symbolic links. A directory is within itself. */
 export function isWithinDirectory(targetPath: string, directory: string): boolean {
   return path.relative(directory, targetPath).split(path.sep)[0] !== '..';
 }

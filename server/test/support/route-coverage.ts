@@ -10,6 +10,7 @@ export const OWNER_ROUTES = ['GET /users', 'POST /users', 'PATCH /users/:id'];
 
 /** The routes that take no id, in the path, the query or the body. */
 export const ROUTES_WITHOUT_IDS = [
+  'GET /corrupted-files',
   'GET /device',
   'GET /me',
   'GET /me/sessions',

@@ -6,6 +6,7 @@ import { NOTIFICATIONS_STATEMENTS } from './005-notifications';
 import { BACKUP_STATEMENTS } from './006-backup';
 import { PHOTOS_STATEMENTS } from './008-photos';
 import { CIRCLES_STATEMENTS } from './009-circles';
+import { INTEGRITY_STATEMENTS } from './011-integrity';
 
 /** The SQL statements of each migration, in order. A released migration never changes. */
 export const MIGRATIONS: Record<string, string[]> = {
@@ -17,4 +18,5 @@ export const MIGRATIONS: Record<string, string[]> = {
   '006-backup': BACKUP_STATEMENTS,
   '008-photos': PHOTOS_STATEMENTS,
   '009-circles': CIRCLES_STATEMENTS,
+  '011-integrity': INTEGRITY_STATEMENTS,
 };

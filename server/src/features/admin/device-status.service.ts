@@ -4,6 +4,8 @@ import { getTimestamp } from '../../database/timestamp';
 import { listMissingPrograms } from '../../media/programs';
 import type { DeviceService } from '../device/device.service';
 import type { HealthService } from '../health/health.service';
+import type { VerificationService } from '../integrity/verification.service';
+import type { ReplicaService } from '../replica/replica.service';
 
 function summarizeHealth(problems: HealthProblem[]): Pick<Device, 'health' | 'healthProblems'> {
   const problemsByUrgency = Object.keys(HEALTH_PROBLEMS) as HealthProblem[];
@@ -17,17 +19,30 @@ export class DeviceStatusService {
   constructor(
     private readonly deviceService: DeviceService,
     private readonly healthService: HealthService,
+    private readonly replicaService: ReplicaService,
+    private readonly verificationService: VerificationService,
   ) {}
 
   async getDevice(reachability: Device['reachability']): Promise<Device> {
     const { deviceCode, name, model } = await this.deviceService.getIdentity();
     const { healthProblems, ...diskStatus } = await this.healthService.getDiskStatus();
+    const replica = await this.replicaService.getStatus();
+    const verification = await this.verificationService.getStatus();
+    if (verification.corruptedFileCount > 0) {
+      healthProblems.push('files_corrupted');
+    }
+    // A replica is optional, but the owner relies on one that has worked before.
+    if (replica.lastSyncedAt && replica.state !== 'ok') {
+      healthProblems.push('replica_outdated');
+    }
     return {
       id: deviceCode,
       name,
       model,
       ...diskStatus,
       ...summarizeHealth(healthProblems),
+      replica,
+      verification,
       firmware: serverPackage.version,
       missingPrograms: await listMissingPrograms(),
       lastSeenAt: getTimestamp(),

@@ -39,11 +39,7 @@ async function createKeyFile(keyPath: string): Promise<void> {
   await syncPath(path.dirname(keyPath));
 }
 
-/** Loads the drive's key from `keyPath`, and generates it on the first start. */
-export async function loadDeviceKey(keyPath: string): Promise<DeviceKey> {
-  if (!(await statIfExists(keyPath))) {
-    await createKeyFile(keyPath);
-  }
+async function readDeviceKey(keyPath: string): Promise<DeviceKey> {
   const privateKey = createPrivateKey(await fs.readFile(keyPath));
   const rawPublicKey = createPublicKey(privateKey)
     .export({ type: 'spki', format: 'der' })
@@ -53,4 +49,20 @@ export async function loadDeviceKey(keyPath: string): Promise<DeviceKey> {
     publicKey: rawPublicKey.toString('hex'),
     signMessage: message => sign(null, Buffer.from(message), privateKey).toString('hex'),
   };
+}
+
+/** Loads the drive's key from `keyPath`, and generates it on the first start. */
+export async function loadDeviceKey(keyPath: string): Promise<DeviceKey> {
+  if (!(await statIfExists(keyPath))) {
+    await createKeyFile(keyPath);
+  }
+  return readDeviceKey(keyPath);
+}
+
+/** Returns null if `keyPath` is missing, unreadable or not a key. */
+export function readDeviceCode(keyPath: string): Promise<string | null> {
+  return readDeviceKey(keyPath).then(
+    deviceKey => deviceKey.deviceCode,
+    () => null,
+  );
 }

@@ -1,14 +1,18 @@
 import fs from 'node:fs/promises';
 import type { Transaction } from 'sequelize';
+import { getTimestamp } from '../../database/timestamp';
 import { getCurrentCaptureTime, parseCaptureTime } from '../../media/capture-time';
 import type { ServerContext } from '../../server-context';
 import { moveFileDurably } from '../../storage/durable-file';
+import type { CorruptionService } from './corruption.service';
 import type { FileItemRow } from './file-item.model';
 import { FileTreeRepository } from './file-tree.repository';
 import type { FileRepository } from './file.repository';
 import { getCategory, resolveMimeType } from './mime-type';
 import type { StagedFile } from './staged-file';
 
+/** `modifiedAt` defaults to the time of the commit. */
+type DatedFile = StagedFile & { modifiedAt?: string };
 type TransactionCallback = (row: FileItemRow, transaction: Transaction) => Promise<unknown>;
 
 /** The one path by which bytes become an original. */
@@ -18,6 +22,7 @@ export class FileCommitService {
   constructor(
     private readonly context: ServerContext,
     private readonly fileRepository: FileRepository,
+    private readonly corruptionService: CorruptionService,
   ) {
     this.treeRepository = new FileTreeRepository(context.database);
   }
@@ -27,11 +32,12 @@ export class FileCommitService {
    * same transaction. The caller has verified the size and the hash of the staged file, which is
    * consumed whether or not the commit succeeds.
    */
-  async commitFile(file: StagedFile, beforeCommit: TransactionCallback): Promise<FileItemRow> {
+  async commitFile(file: DatedFile, beforeCommit: TransactionCallback): Promise<FileItemRow> {
     const { database, dataDirectory, events } = this.context;
     const stagedPath = dataDirectory.getUploadPath(file.id);
     let row: FileItemRow | undefined;
     try {
+      await this.corruptionService.repairFromStagedFile(file);
       const mimeType = await resolveMimeType(stagedPath, file.name, file.declaredMimeType);
       await moveFileDurably(stagedPath, dataDirectory.getOriginalPath(file.id));
       row = await database.runTransaction(async transaction => {
@@ -49,7 +55,7 @@ export class FileCommitService {
   }
 
   private async findOrInsertRow(
-    file: StagedFile,
+    file: DatedFile,
     mimeType: string,
     transaction: Transaction,
   ): Promise<FileItemRow> {
@@ -82,6 +88,7 @@ export class FileCommitService {
         mimeType,
         category,
         mediaStatus,
+        modifiedAt: file.modifiedAt ?? getTimestamp(),
         ...captureTime,
       },
       transaction,
