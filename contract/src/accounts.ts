@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { describeRule } from './common';
+import { describeRule, MINUTE_MS } from './common';
 import { deviceCodeSchema } from './device-code';
 import { FILE_CATEGORIES } from './files';
 
@@ -8,6 +8,9 @@ export const MAX_USERNAME_LENGTH = 32;
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 256;
 const MAX_CAPTCHA_ANSWER_LENGTH = 32;
+
+export const CAPTCHA_LIFETIME_MS = 10 * MINUTE_MS;
+export const LOCKOUT_DURATION_MS = 15 * MINUTE_MS;
 
 /** Request header with the phone's model, percent-encoded. It labels a new session. */
 export const CLIENT_MODEL_HEADER = 'x-client-model';

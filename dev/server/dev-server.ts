@@ -3,6 +3,7 @@ import { parseConfiguration } from '../../server/src/configuration';
 import { createLogger } from '../../server/src/logger';
 import { MdnsAdvertiser } from '../../server/src/network/mdns-advertiser';
 import { startServer, type RunningServer } from '../../server/src/server';
+import { DEFAULT_CAPTCHA_ANSWER } from '../fakes/server/fake-captcha-text-source';
 import { FakeServerAdapters } from '../fakes/server/fake-server-adapters';
 
 export interface DevServer extends RunningServer {
@@ -23,6 +24,8 @@ export async function startDevServer(
     ...environment,
   });
   const adapters = new FakeServerAdapters();
+  adapters.captchaTextSource.answer =
+    environment.HOMESTOW_DEV_CAPTCHA_ANSWER?.trim() || DEFAULT_CAPTCHA_ANSWER;
   const server = await startServer({
     configuration,
     databasePath,

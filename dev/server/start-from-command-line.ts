@@ -26,5 +26,6 @@ export async function startFromCommandLine(): Promise<DevServer> {
     console.log(`Members:      ${DEMO_FAMILY.memberUsernames.join(', ')}`);
     console.log(`Password:     ${DEMO_FAMILY.password}`);
   }
+  console.log(`Captcha:      ${server.adapters.captchaTextSource.answer}`);
   return server;
 }

@@ -16,6 +16,7 @@ import { createIntegrityRouter } from './features/integrity/integrity.routes';
 import { createPreviewRouter } from './features/previews/preview.routes';
 import { requireSession } from './features/sessions/authentication';
 import { createPublicSessionRouter, createSessionRouter } from './features/sessions/session.routes';
+import { createPasswordRouter, createPublicSignInRouter } from './features/sign-in/sign-in.routes';
 import { createTrashRouter } from './features/trash/trash.routes';
 import { createFileCopyRouter } from './features/uploads/file-copy.routes';
 import { createUploadRouter } from './features/uploads/upload.routes';
@@ -51,6 +52,7 @@ export function createHttpApp(context: ServerContext, services: Services): Expre
   app.use(express.json({ limit: MAX_JSON_BYTES, type: hasJsonBody }));
 
   app.use(createPublicDeviceRouter(services.device));
+  app.use(createPublicSignInRouter(services.captcha, services.signIn));
   app.use(createPublicSessionRouter(services.session));
 
   app.use(requireSession(services.session));
@@ -69,8 +71,9 @@ export function createHttpApp(context: ServerContext, services: Services): Expre
   app.use(createNotificationRouter(services.notification, services.push));
   app.use(createSessionRouter(services.session));
   app.use(createUserRouter(services.user));
+  app.use(createPasswordRouter(services.password));
   app.use(createDeviceStatusRouter(services.deviceStatus));
-  app.use(createAdminRouter(services.user));
+  app.use(createAdminRouter(services.user, services.userRemoval));
 
   app.use(request => {
     throw new ApiError('not_found', `no route matches this ${request.method} request`);

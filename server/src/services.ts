@@ -1,4 +1,5 @@
 import { DeviceStatusService } from './features/admin/device-status.service';
+import { UserRemovalService } from './features/admin/user-removal.service';
 import { EntryImporter } from './features/archive/entry-importer';
 import { ExportService } from './features/archive/export.service';
 import { ImportService } from './features/archive/import.service';
@@ -27,6 +28,10 @@ import { QuotaService } from './features/quota/quota.service';
 import { RemoteAccessService } from './features/remote-access/remote-access.service';
 import { ReplicaService } from './features/replica/replica.service';
 import { SessionService } from './features/sessions/session.service';
+import { CaptchaService } from './features/sign-in/captcha.service';
+import { LockoutService } from './features/sign-in/lockout.service';
+import { PasswordService } from './features/sign-in/password.service';
+import { SignInService } from './features/sign-in/sign-in.service';
 import { FilePurgeService } from './features/trash/file-purge.service';
 import { TrashQueue } from './features/trash/trash-queue';
 import { TrashService } from './features/trash/trash.service';
@@ -51,6 +56,9 @@ export class Services {
   readonly health: HealthService;
   readonly remoteAccess: RemoteAccessService;
   readonly device: DeviceService;
+  readonly captcha: CaptchaService;
+  readonly signIn: SignInService;
+  readonly password: PasswordService;
   readonly eventHub: EventHub;
   readonly push: PushService;
   readonly notification: NotificationService;
@@ -75,6 +83,7 @@ export class Services {
   readonly fileImport: ImportService;
   readonly fileExport: ExportService;
   readonly deviceStatus: DeviceStatusService;
+  readonly userRemoval: UserRemovalService;
 
   constructor(context: ServerContext, deviceKey: DeviceKey, adapters: ServerAdapters) {
     const { database } = context;
@@ -87,6 +96,11 @@ export class Services {
     this.health = new HealthService(context, adapters.diskSpaceReader, adapters.diskHealthReader);
     this.remoteAccess = new RemoteAccessService(context, deviceKey);
     this.device = new DeviceService(context, deviceKey, this.user, this.session, this.quota);
+
+    const lockout = new LockoutService(database);
+    this.captcha = new CaptchaService(adapters.captchaTextSource);
+    this.signIn = new SignInService(database, this.user, this.session, this.captcha, lockout);
+    this.password = new PasswordService(this.user, this.session, lockout);
 
     this.eventHub = new EventHub(context, this.session);
     this.push = new PushService(context, this.eventHub, adapters.pushSender);
@@ -150,6 +164,7 @@ export class Services {
     this.fileImport = new ImportService(context, entryImporter, this.uploadCleanup);
     this.fileExport = new ExportService(context, diskReserve);
 
+    this.userRemoval = new UserRemovalService(context, this.user, this.session, this.filePurge);
     this.deviceStatus = new DeviceStatusService(
       this.device,
       this.health,
@@ -170,9 +185,11 @@ export class Services {
     this.verification.start();
     this.trash.start();
     this.mediaIndex.start();
+    this.userRemoval.start();
   }
 
   async stop(): Promise<void> {
+    await this.captcha.stop();
     await this.mediaWorkerPool.stop();
   }
 }

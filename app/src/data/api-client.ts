@@ -2,7 +2,7 @@ import type { Session } from '@homestow/contract';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { HttpResponse } from '../domain/adapters/file-transfer';
 import { isApiError } from '../domain/errors';
-import type { DeviceConnection } from './device-connection';
+import type { DeviceConnection, RequestOptions } from './device-connection';
 import {
   appendQuery,
   parseResponse,
@@ -19,6 +19,8 @@ export interface SessionListener {
 
 type Transport = (baseUrl: string, headers: Record<string, string>) => Promise<HttpResponse>;
 
+const IDEMPOTENT: RequestOptions = { isIdempotent: true };
+
 export function createAuthorizationHeaders(accessToken: string): Record<string, string> {
   return { Authorization: `Bearer ${accessToken}` };
 }
@@ -31,21 +33,21 @@ export class ApiClient {
   constructor(
     private readonly connection: DeviceConnection,
     session: Session,
-    private readonly sessionListener: SessionListener,
+    private readonly sessionListener?: SessionListener,
   ) {
     this.sessionStore = createStore(() => session);
   }
 
   get<Body>(path: string, query: QueryParameters = {}): Promise<Body> {
-    return this.sendJson('GET', appendQuery(path, query));
+    return this.sendJson('GET', appendQuery(path, query), undefined, IDEMPOTENT);
   }
 
-  post<Body = void>(path: string, body?: object): Promise<Body> {
-    return this.sendJson('POST', path, body);
+  post<Body = void>(path: string, body?: object, options?: RequestOptions): Promise<Body> {
+    return this.sendJson('POST', path, body, options);
   }
 
   put<Body = void>(path: string, body?: object): Promise<Body> {
-    return this.sendJson('PUT', path, body);
+    return this.sendJson('PUT', path, body, IDEMPOTENT);
   }
 
   patch<Body = void>(path: string, body: object): Promise<Body> {
@@ -56,11 +58,15 @@ export class ApiClient {
     return this.sendJson('DELETE', path);
   }
 
-  /** Sends a request through `transport`. After a 401 it refreshes the session and sends it again. */
-  async sendRequest<Body>(transport: Transport): Promise<Body> {
+  /**
+   * Sends a request through `transport`. After a 401 it refreshes the session and sends it again.
+   * The default `options` suit file transfers, which are all safe to repeat.
+   */
+  async sendRequest<Body>(transport: Transport, options = IDEMPOTENT): Promise<Body> {
     const sendWithToken = (accessToken: string): Promise<HttpResponse> =>
-      this.connection.runRequest(baseUrl =>
-        transport(baseUrl, createAuthorizationHeaders(accessToken)),
+      this.connection.runRequest(
+        baseUrl => transport(baseUrl, createAuthorizationHeaders(accessToken)),
+        options,
       );
 
     const { accessToken } = this.sessionStore.getState();
@@ -80,9 +86,15 @@ export class ApiClient {
     }
   }
 
-  private sendJson<Body>(method: HttpMethod, path: string, body?: object): Promise<Body> {
-    return this.sendRequest((baseUrl, headers) =>
-      sendHttpRequest({ method, url: baseUrl + path, headers, body }),
+  private sendJson<Body>(
+    method: HttpMethod,
+    path: string,
+    body?: object,
+    options: RequestOptions = {},
+  ): Promise<Body> {
+    return this.sendRequest(
+      (baseUrl, headers) => sendHttpRequest({ method, url: baseUrl + path, headers, body }),
+      options,
     );
   }
 
@@ -98,17 +110,19 @@ export class ApiClient {
 
   private async refreshSession(): Promise<void> {
     const { refreshToken } = this.sessionStore.getState();
-    const response = await this.connection.runRequest(baseUrl =>
-      sendHttpRequest({ method: 'POST', url: `${baseUrl}/auth/refresh`, body: { refreshToken } }),
+    const response = await this.connection.runRequest(
+      baseUrl =>
+        sendHttpRequest({ method: 'POST', url: `${baseUrl}/auth/refresh`, body: { refreshToken } }),
+      IDEMPOTENT,
     );
     try {
       this.sessionStore.setState(parseResponse<Session>(response));
     } catch (error) {
       if (isApiError(error, 'unauthenticated')) {
-        this.sessionListener.onSessionRejected();
+        this.sessionListener?.onSessionRejected();
       }
       throw error;
     }
-    await this.sessionListener.onSessionRefreshed(this.sessionStore.getState());
+    await this.sessionListener?.onSessionRefreshed(this.sessionStore.getState());
   }
 }

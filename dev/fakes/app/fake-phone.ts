@@ -4,6 +4,7 @@ import { FakeAppLifecycle } from './fake-app-lifecycle';
 import { FakeBackupRecordStore } from './fake-backup-record-store';
 import { FakeFileSystem } from './fake-file-system';
 import { FakeFileTransfer } from './fake-file-transfer';
+import { FakeImageCache } from './fake-image-cache';
 import { FakeLocalNotifier } from './fake-local-notifier';
 import { FakeNetworkMonitor } from './fake-network-monitor';
 import { FakePhotoLibrary } from './fake-photo-library';
@@ -19,6 +20,7 @@ export class FakePhone implements AppAdapters {
   readonly backupRecordStore = new FakeBackupRecordStore();
   readonly cacheStorage = new FakeStorage();
   readonly fileTransfer = new FakeFileTransfer(this.fileSystem);
+  readonly imageCache = new FakeImageCache();
   readonly localNotifier = new FakeLocalNotifier();
   readonly networkMonitor = new FakeNetworkMonitor();
   readonly phoneInfo = { model: 'Demo phone', appVersion: '1.0.0' };

@@ -1,10 +1,12 @@
 import type { ServerAdapters } from '../../../server/src/server-adapters';
+import { FakeCaptchaTextSource } from './fake-captcha-text-source';
 import { FakeDiskHealthReader } from './fake-disk-health-reader';
 import { FakeDiskSpaceReader } from './fake-disk-space-reader';
 import { FakePushSender } from './fake-push-sender';
 import { FakeServiceAdvertiser } from './fake-service-advertiser';
 
 export class FakeServerAdapters implements ServerAdapters {
+  readonly captchaTextSource = new FakeCaptchaTextSource();
   readonly diskHealthReader = new FakeDiskHealthReader();
   readonly diskSpaceReader = new FakeDiskSpaceReader();
   readonly pushSender = new FakePushSender();

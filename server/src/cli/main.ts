@@ -3,6 +3,7 @@ import { parseConfiguration } from '../configuration';
 import { exitWithError } from '../process-lifecycle';
 import { exportFiles, importFiles } from './archive-commands';
 import { printLabel } from './print-label';
+import { resetPassword } from './reset-password';
 import { restoreFromReplica } from './restore-replica';
 import { convertToOperatorError } from './run-with-services';
 import { syncReplica } from './sync-replica';
@@ -16,6 +17,11 @@ program
   .command('print-label')
   .description("print the drive's device code, addresses and QR label")
   .action(() => printLabel(parseConfiguration(process.env)));
+
+program
+  .command('reset-password <username>')
+  .description('give a user a temporary password, unlock them and sign out their phones')
+  .action(resetPassword);
 
 program
   .command('verify-checksums')

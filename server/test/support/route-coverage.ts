@@ -3,10 +3,16 @@ import { getSuccessBody } from './test-client';
 import { createJpeg } from './test-images';
 
 /** The routes that answer without an access token. */
-export const PUBLIC_ROUTES = ['GET /device/identity', 'POST /devices/claim', 'POST /auth/refresh'];
+export const PUBLIC_ROUTES = [
+  'GET /device/identity',
+  'POST /devices/claim',
+  'GET /captcha',
+  'POST /auth/sign-in',
+  'POST /auth/refresh',
+];
 
 /** The routes that answer 403 to a member. */
-export const OWNER_ROUTES = ['GET /users', 'POST /users', 'PATCH /users/:id'];
+export const OWNER_ROUTES = ['GET /users', 'POST /users', 'PATCH /users/:id', 'DELETE /users/:id'];
 
 /** The routes that take no id, in the path, the query or the body. */
 export const ROUTES_WITHOUT_IDS = [
@@ -15,6 +21,7 @@ export const ROUTES_WITHOUT_IDS = [
   'GET /me',
   'GET /me/sessions',
   'GET /me/usage',
+  'POST /me/password',
   'POST /auth/sign-out',
   'POST /backup/directory',
   'POST /backup/hash-check',

@@ -2,6 +2,7 @@ import type { Translate } from '../translate';
 import type { AppLifecycle } from './app-lifecycle';
 import type { BackupRecordStore } from './backup-record-store';
 import type { FileTransfer } from './file-transfer';
+import type { ImageCache } from './image-cache';
 import type { CacheStorage, KeyValueStorage } from './key-value-storage';
 import type { LocalNotifier } from './local-notifier';
 import type { NetworkMonitor } from './network-monitor';
@@ -17,6 +18,7 @@ export interface AppAdapters {
   backupRecordStore: BackupRecordStore;
   cacheStorage: CacheStorage;
   fileTransfer: FileTransfer;
+  imageCache: ImageCache;
   localNotifier: LocalNotifier;
   networkMonitor: NetworkMonitor;
   phoneInfo: PhoneInfo;

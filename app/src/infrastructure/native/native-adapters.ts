@@ -6,6 +6,7 @@ import { createSettingsStorage } from './async-storage';
 import { BlobUtilFileTransfer } from './blob-util-file-transfer';
 import { CameraRollPhotoLibrary } from './camera-roll/camera-roll-photo-library';
 import { readPhoneInfo } from './device-info';
+import { FastImageCache } from './fast-image-cache';
 import { FirebasePushMessaging } from './firebase/firebase-push-messaging';
 import { KeychainStorage } from './keychain-storage';
 import { NativeRandomSource } from './native-random-source';
@@ -21,6 +22,7 @@ export function createNativeAdapters(realm: Realm, translate: Translate): AppAda
     backupRecordStore: new RealmBackupRecordStore(realm),
     cacheStorage: new RealmCacheStorage(realm),
     fileTransfer: new BlobUtilFileTransfer(),
+    imageCache: new FastImageCache(),
     localNotifier: new NotifeeLocalNotifier(),
     networkMonitor: new NetInfoNetworkMonitor(),
     phoneInfo: readPhoneInfo(),

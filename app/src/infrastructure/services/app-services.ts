@@ -2,11 +2,13 @@ import type { AppAdapters } from '../../domain/adapters/app-adapters';
 import type { PushMessage } from '../../domain/adapters/push-messaging';
 import { DiscoveryService } from './discovery.service';
 import { SessionService } from './session.service';
+import { SignInService } from './sign-in.service';
 
 /** The services that exist with or without a session. A process has one instance. */
 export class AppServices {
   readonly discovery: DiscoveryService;
   readonly session: SessionService;
+  readonly signIn: SignInService;
 
   /** `defaultRelayHost` is the relay at which a typed device code is looked up away from home. */
   constructor(
@@ -15,6 +17,7 @@ export class AppServices {
   ) {
     this.discovery = new DiscoveryService(adapters, defaultRelayHost);
     this.session = new SessionService(adapters);
+    this.signIn = new SignInService(adapters, this.discovery, this.session);
     adapters.pushMessaging.setBackgroundHandler(message => this.handlePushMessage(message));
   }
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../hooks/useTheme';
+import { AccountBanners } from './AccountBanners';
 import { ConnectionBanner } from './ConnectionBanner';
 import type { IconButtonProps } from './IconButton';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -39,6 +40,7 @@ export function ScreenLayout({
           leadingAction={leadingAction ?? (isTab ? undefined : backAction)}
         />
         <ConnectionBanner />
+        {isTab && <AccountBanners />}
         {children}
       </SafeAreaView>
     </KeyboardAvoidingView>

@@ -7,7 +7,8 @@ import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
 
 export interface SettingsRowProps {
-  icon: IconName;
+  /** The name of an icon, or a view such as an avatar. */
+  icon: IconName | React.JSX.Element;
   title: string;
   subtitle?: string;
   tone?: Tone;
@@ -15,6 +16,8 @@ export interface SettingsRowProps {
   trailingContent?: ReactNode;
   onPress?(): void;
   isDisabled?: boolean;
+  /** Shown under the subtitle. */
+  children?: ReactNode;
 }
 
 export function SettingsRow({
@@ -25,10 +28,11 @@ export function SettingsRow({
   trailingContent,
   onPress,
   isDisabled,
+  children,
 }: SettingsRowProps): React.JSX.Element {
   const content = (
     <>
-      <IconTile icon={icon} tone={tone} />
+      {typeof icon === 'string' ? <IconTile icon={icon} tone={tone} /> : icon}
       <View style={styles.text}>
         <ThemedText variant="bodyStrong" color={tone === 'danger' ? 'danger' : 'text'}>
           {title}
@@ -38,6 +42,7 @@ export function SettingsRow({
             {subtitle}
           </ThemedText>
         )}
+        {children && <View style={styles.details}>{children}</View>}
       </View>
       {trailingContent ?? (onPress && <Icon name="chevron-right" color="textSecondary" />)}
     </>
@@ -60,4 +65,5 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
   },
   text: { flex: 1 },
+  details: { marginTop: SPACE.xs },
 });

@@ -12,3 +12,19 @@ export const NEW_PASSWORD_INPUT_PROPS: TextInputProps = {
   autoComplete: 'new-password',
   secureTextEntry: true,
 };
+
+export const CURRENT_PASSWORD_INPUT_PROPS: TextInputProps = {
+  ...NEW_PASSWORD_INPUT_PROPS,
+  autoComplete: 'current-password',
+};
+
+export const NO_AUTOFILL_INPUT_PROPS: TextInputProps = {
+  ...USERNAME_INPUT_PROPS,
+  autoComplete: 'off',
+  importantForAutofill: 'no',
+};
+
+export const CODE_INPUT_PROPS: TextInputProps = {
+  ...NO_AUTOFILL_INPUT_PROPS,
+  autoCapitalize: 'characters',
+};

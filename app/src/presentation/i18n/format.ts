@@ -4,6 +4,7 @@ const DATE_TIME_FORMAT = new Intl.DateTimeFormat(undefined, {
   dateStyle: 'medium',
   timeStyle: 'short',
 });
+const TIME_FORMAT = new Intl.DateTimeFormat(undefined, { timeStyle: 'short' });
 const NUMBER_FORMAT = new Intl.NumberFormat(undefined, { maximumFractionDigits: 1 });
 
 const BYTE_UNITS = ['B', 'kB', 'MB', 'GB', 'TB', 'PB'];
@@ -21,6 +22,10 @@ export function formatBytes(sizeBytes: number): string {
 
 export function formatDate(timestamp: string): string {
   return DATE_FORMAT.format(new Date(timestamp));
+}
+
+export function formatTime(timestamp: string): string {
+  return TIME_FORMAT.format(new Date(timestamp));
 }
 
 export function formatDateTime(timestamp: string): string {

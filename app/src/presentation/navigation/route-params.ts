@@ -6,6 +6,8 @@ export type EntryStackParams = {
   Welcome: undefined;
   DeviceDiscovery: undefined;
   OwnerSetup: { device: DeviceProfile };
+  /** Without `device`, the screen offers the last-used drive. */
+  SignIn: { device: DeviceProfile } | undefined;
 };
 
 export type HomeTabParams = {
@@ -19,6 +21,9 @@ export type HomeTabParams = {
 export type AccountStackParams = {
   Home: NavigatorScreenParams<HomeTabParams> | undefined;
   Admin: undefined;
+  AddUser: undefined;
+  ChangePassword: undefined;
+  Sessions: undefined;
   /** Open it with `useOpenViewer`. */
   Viewer: undefined;
 };

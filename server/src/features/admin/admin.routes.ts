@@ -2,8 +2,12 @@ import { createUserSchema, pageQuerySchema, updateUserSchema } from '@homestow/c
 import { Router } from 'express';
 import { requireOwner } from '../sessions/authentication';
 import type { UserService } from '../users/user.service';
+import type { UserRemovalService } from './user-removal.service';
 
-export function createAdminRouter(userService: UserService): Router {
+export function createAdminRouter(
+  userService: UserService,
+  userRemovalService: UserRemovalService,
+): Router {
   const router = Router();
 
   router.get('/users', requireOwner, async (request, response) => {
@@ -19,6 +23,11 @@ export function createAdminRouter(userService: UserService): Router {
   router.patch('/users/:id', requireOwner, async (request, response) => {
     const { quotaBytes } = updateUserSchema.parse(request.body);
     response.json(await userService.updateQuota(request.params.id, quotaBytes));
+  });
+
+  router.delete('/users/:id', requireOwner, async (request, response) => {
+    await userRemovalService.removeUser(request.params.id);
+    response.sendStatus(204);
   });
 
   return router;

@@ -33,7 +33,7 @@ export const users = {
   added: '{{username}} can now sign in.',
   showLabel: 'QR label',
   you: '{{username}} (you)',
-  usageLabel: 'Quota used by {{username}}',
+  usageLabel: 'Quota used',
   privacyNote: 'Everyone has a private space. You see how much they store, never what.',
   initialPassword: 'Initial password',
   initialPasswordHint: 'Tell them this password. They’ll be asked to change it.',

@@ -8,6 +8,7 @@ export const common = {
   loadFailed: 'Couldn’t load this',
   openSettings: 'Open settings',
   retry: 'Retry',
+  showMore: 'Show more',
   showPassword: 'Show password',
   tryAgain: 'Try again',
 };

@@ -1,6 +1,12 @@
 /** By `FailureReason`. A reason without an entry shows `unexpected`. */
 export const errors = {
+  account_locked_one:
+    'This account is locked after too many failed attempts. Try again in a minute, at {{time}}.',
+  account_locked_other:
+    'This account is locked after too many failed attempts. Try again in {{count}} minutes, at {{time}}.',
   already_claimed: 'This drive is already set up. Go back and sign in instead.',
+  captcha_incorrect: 'That code didn’t match the picture. Try the new one.',
+  credentials_invalid: 'Wrong username or password. Check them, then type the new code.',
   depth_limit_exceeded: 'Folders can be nested at most 64 levels deep.',
   disk_full: 'Not enough space',
   file_corrupted: 'This file is damaged on the drive.',
@@ -13,4 +19,5 @@ export const errors = {
   unauthenticated: 'Please sign in again.',
   unexpected: 'Something went wrong. Try again.',
   unreachable: 'Can’t reach your drive. Check that it’s switched on and connected.',
+  username_taken: 'Someone on this drive already has that username.',
 };

@@ -36,9 +36,6 @@ export const ownerSetup = {
   subtitle: 'You’ll be its owner, and can add the rest of the family afterwards.',
   deviceName: 'Drive name',
   defaultDeviceName: 'Home drive',
-  username: 'Username',
-  usernameHint: 'Letters, digits and underscores.',
-  password: 'Password',
   passwordConfirmation: 'Confirm password',
   submit: 'Finish setup',
 };

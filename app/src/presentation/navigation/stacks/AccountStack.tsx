@@ -1,5 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { AddUserScreen } from '../../screens/admin/AddUserScreen';
 import { AdminScreen } from '../../screens/admin/AdminScreen';
+import { ChangePasswordScreen } from '../../screens/me/ChangePasswordScreen';
+import { SessionsScreen } from '../../screens/me/SessionsScreen';
 import { ViewerScreen } from '../../screens/viewer/ViewerScreen';
 import { HomeTabs } from '../HomeTabs';
 import type { AccountStackParams } from '../route-params';
@@ -12,6 +15,9 @@ export function AccountStack(): React.JSX.Element {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Home" component={HomeTabs} />
       <Stack.Screen name="Admin" component={AdminScreen} />
+      <Stack.Screen name="AddUser" component={AddUserScreen} />
+      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+      <Stack.Screen name="Sessions" component={SessionsScreen} />
       <Stack.Screen
         name="Viewer"
         component={ViewerScreen}

@@ -5,13 +5,16 @@ import { ScreenLayout } from '../../components/ScreenLayout';
 import { ScrollContent } from '../../components/ScrollContent';
 import { useDevice } from '../../hooks/useDevice';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useAccount } from '../../providers/AccountProvider';
 import { DeviceStatusCard } from './DeviceStatusCard';
 import { DiskUsageCard } from './DiskUsageCard';
+import { UserListCard } from './UserListCard';
 
 export function AdminScreen(): React.JSX.Element {
   const { t } = useTranslation();
+  const { queryCache } = useAccount();
   const deviceQuery = useDevice();
-  const refreshProps = usePullToRefresh(deviceQuery.refetch);
+  const refreshProps = usePullToRefresh(() => queryCache.invalidateTopic('device'));
   const device = deviceQuery.data;
 
   return (
@@ -21,6 +24,7 @@ export function AdminScreen(): React.JSX.Element {
           <>
             <DiskUsageCard device={device} />
             <DeviceStatusCard device={device} />
+            <UserListCard />
           </>
         ) : (
           <QueryPlaceholder query={deviceQuery} />

@@ -1,35 +1,24 @@
-import { parseDeviceLabel } from '@homestow/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DiscoveredDevice } from '../../../infrastructure/services/discovery.service';
 import { ActionButton } from '../../components/ActionButton';
 import { EntryLayout } from '../../components/EntryLayout';
-import { QrScanSheet } from '../../components/QrScanSheet';
 import { useOverlay } from '../../hooks/useOverlay';
 import type { EntryScreenProps } from '../../navigation/route-params';
-import { useServices } from '../../providers/AppContext';
 import { DeviceScanResults } from './DeviceScanResults';
 import { ManualEntrySheet } from './ManualEntrySheet';
+import { useLabelScan } from './useLabelScan';
 
 export function DeviceDiscoveryScreen({
   navigation,
 }: EntryScreenProps<'DeviceDiscovery'>): React.JSX.Element {
   const { t } = useTranslation();
-  const { discovery } = useServices();
   const { openSheet } = useOverlay();
+  const scanLabel = useLabelScan(selectDevice);
   const [scanCount, setScanCount] = useState(0);
 
-  function selectDevice({ profile }: DiscoveredDevice): void {
-    navigation.navigate('OwnerSetup', { device: profile });
-  }
-
-  async function handleScan(text: string): Promise<string | null> {
-    const label = parseDeviceLabel(text);
-    if (!label) {
-      return t('discovery.notALabel');
-    }
-    selectDevice(await discovery.findDeviceByCode(label.deviceCode));
-    return null;
+  function selectDevice({ identity, profile }: DiscoveredDevice): void {
+    navigation.navigate(identity.claimed ? 'SignIn' : 'OwnerSetup', { device: profile });
   }
 
   return (
@@ -43,15 +32,7 @@ export function DeviceDiscoveryScreen({
         variant="secondary"
         icon="qrcode-scan"
         label={t('discovery.scanLabel')}
-        onPress={() =>
-          openSheet(
-            <QrScanSheet
-              title={t('discovery.scanLabel')}
-              hint={t('discovery.scanHint')}
-              onScan={handleScan}
-            />,
-          )
-        }
+        onPress={scanLabel}
       />
       <ActionButton
         variant="secondary"

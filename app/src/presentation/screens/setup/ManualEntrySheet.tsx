@@ -5,6 +5,7 @@ import type { DiscoveredDevice } from '../../../infrastructure/services/discover
 import { BottomSheet } from '../../components/BottomSheet';
 import { FormField } from '../../components/FormField';
 import { SubmitButton } from '../../components/SubmitButton';
+import { CODE_INPUT_PROPS } from '../../constants/input-props';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../providers/AppContext';
@@ -24,7 +25,7 @@ interface ManualEntrySheetProps {
 
 export function ManualEntrySheet({ onDeviceFound }: ManualEntrySheetProps): React.JSX.Element {
   const { t } = useTranslation();
-  const { discovery } = useServices();
+  const { discovery, signIn } = useServices();
   const { closeSheet } = useOverlay();
   const form = useSchemaForm({
     initialValues: { codeOrAddress: '' },
@@ -33,7 +34,7 @@ export function ManualEntrySheet({ onDeviceFound }: ManualEntrySheetProps): Reac
       const endpoint = parseLocalUrl(codeOrAddress);
       const device = endpoint
         ? await discovery.findDeviceByUrl(endpoint.url)
-        : await discovery.findDeviceByCode(deviceCodeSchema.parse(codeOrAddress));
+        : await signIn.findDevice(deviceCodeSchema.parse(codeOrAddress));
       closeSheet();
       onDeviceFound(device);
     },
@@ -47,10 +48,7 @@ export function ManualEntrySheet({ onDeviceFound }: ManualEntrySheetProps): Reac
         label={t('discovery.codeOrAddress')}
         hint={t('discovery.codeOrAddressHint')}
         autoFocus
-        autoCapitalize="characters"
-        autoCorrect={false}
-        returnKeyType="go"
-        onSubmitEditing={form.submitForm}
+        {...CODE_INPUT_PROPS}
       />
       <SubmitButton form={form} label={t('discovery.connect')} />
     </BottomSheet>

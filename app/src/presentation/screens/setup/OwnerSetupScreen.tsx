@@ -1,6 +1,9 @@
-import { claimDeviceSchema, describeRule } from '@homestow/contract';
+import { claimDeviceSchema, MIN_PASSWORD_LENGTH } from '@homestow/contract';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import {
+  PASSWORD_CONFIRMATION_FIELD,
+  PASSWORD_MISMATCH_RULE,
+} from '../../../domain/password-confirmation';
 import { EntryLayout } from '../../components/EntryLayout';
 import { FormField } from '../../components/FormField';
 import { SubmitButton } from '../../components/SubmitButton';
@@ -10,11 +13,8 @@ import type { EntryScreenProps } from '../../navigation/route-params';
 import { useServices } from '../../providers/AppContext';
 
 const ownerSetupSchema = claimDeviceSchema
-  .extend({ passwordConfirmation: z.string().normalize('NFC') })
-  .refine(values => values.password === values.passwordConfirmation, {
-    ...describeRule('mismatch', 'must equal password'),
-    path: ['passwordConfirmation'],
-  });
+  .extend(PASSWORD_CONFIRMATION_FIELD)
+  .refine(values => values.password === values.passwordConfirmation, PASSWORD_MISMATCH_RULE);
 
 export function OwnerSetupScreen({ route }: EntryScreenProps<'OwnerSetup'>): React.JSX.Element {
   const { t } = useTranslation();
@@ -37,22 +37,21 @@ export function OwnerSetupScreen({ route }: EntryScreenProps<'OwnerSetup'>): Rea
       <FormField
         form={form}
         name="username"
-        label={t('ownerSetup.username')}
-        hint={t('ownerSetup.usernameHint')}
+        label={t('credentials.username')}
+        hint={t('credentials.usernameHint')}
         {...USERNAME_INPUT_PROPS}
       />
       <FormField
         form={form}
         name="password"
-        label={t('ownerSetup.password')}
+        label={t('credentials.password')}
+        hint={t('credentials.passwordHint', { minimum: MIN_PASSWORD_LENGTH })}
         {...NEW_PASSWORD_INPUT_PROPS}
       />
       <FormField
         form={form}
         name="passwordConfirmation"
         label={t('ownerSetup.passwordConfirmation')}
-        returnKeyType="go"
-        onSubmitEditing={form.submitForm}
         {...NEW_PASSWORD_INPUT_PROPS}
       />
       <SubmitButton form={form} label={t('ownerSetup.submit')} />

@@ -47,6 +47,11 @@ export function WelcomeScreen({ navigation }: EntryScreenProps<'Welcome'>): Reac
           label={t('welcome.setUp')}
           onPress={() => navigation.navigate('DeviceDiscovery')}
         />
+        <ActionButton
+          variant="secondary"
+          label={t('signIn.title')}
+          onPress={() => navigation.navigate('SignIn')}
+        />
       </ScrollContent>
     </SafeAreaView>
   );

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { quotaTextSchema } from '../../../domain/quota-text';
+import { FormField } from '../../components/FormField';
+import { CODE_INPUT_PROPS } from '../../constants/input-props';
+import type { SchemaForm } from '../../hooks/useSchemaForm';
+import { formatBytes } from '../../i18n/format';
+
+interface QuotaFieldProps<Values> {
+  form: SchemaForm<Values>;
+  usedBytes?: number;
+  autoFocus?: boolean;
+}
+
+/** The form's `quota` field. Its hint shows how the typed text is understood. */
+export function QuotaField<Values extends { quota: string }>({
+  form,
+  usedBytes = 0,
+  autoFocus,
+}: QuotaFieldProps<Values>): React.JSX.Element {
+  const { t } = useTranslation();
+
+  function getHint(): string {
+    const quotaBytes = quotaTextSchema.safeParse(form.values.quota).data;
+    if (!quotaBytes) {
+      return t('users.quotaHint');
+    }
+    return quotaBytes < usedBytes
+      ? t('users.quotaBelowUsage', { size: formatBytes(usedBytes) })
+      : t('users.quotaPreview', { size: formatBytes(quotaBytes) });
+  }
+
+  return (
+    <FormField
+      form={form}
+      name="quota"
+      label={t('users.quota')}
+      placeholder={t('users.quotaPlaceholder')}
+      hint={getHint()}
+      autoFocus={autoFocus}
+      selectTextOnFocus
+      {...CODE_INPUT_PROPS}
+    />
+  );
+}
