@@ -44,6 +44,8 @@ export interface ErrorDetails {
   offset?: number;
   /** `quota_exceeded`, `disk_full`: the bytes that emptying the caller's Trash releases. */
   trashBytes?: number;
+  /** `quota_exceeded`, `disk_full`: the bytes to release before the request can succeed. */
+  shortfallBytes?: number;
   /** `captcha_incorrect`, `credentials_invalid`: the captcha for the next attempt. */
   captcha?: Captcha;
   /** `account_locked`: the end of the lockout. */

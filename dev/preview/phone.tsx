@@ -4,6 +4,7 @@ import { AppServices } from '../../app/src/infrastructure/services/app-services'
 import { HomestowApp } from '../../app/src/presentation/HomestowApp';
 import { FakePhone } from '../fakes/app/fake-phone';
 import { FAKE_VIEWS } from '../fakes/app/fake-views';
+import { connectBrowserFiles } from './browser-files';
 import { getElement } from './get-element';
 import { HeaderWebSocket } from './header-web-socket';
 import { BrowserImage } from './views/BrowserImage';
@@ -30,6 +31,7 @@ function persistStorage(phone: FakePhone): void {
 const fakePhone = new FakePhone();
 fakePhone.serviceBrowser.advertisedUrls = [window.location.origin];
 persistStorage(fakePhone);
+connectBrowserFiles(fakePhone);
 Object.assign(window, { fakePhone, WebSocket: HeaderWebSocket });
 
 createRoot(getElement('root', HTMLElement)).render(

@@ -40,6 +40,8 @@ export class QueryCache {
     const persister = experimental_createQueryPersister({
       prefix: accountKey,
       maxAge: Infinity,
+      // Each typed term is its own query, so stored searches would grow without bound.
+      filters: { predicate: query => query.queryKey[1] !== 'search' },
       serialize: serializeQuery,
       storage: {
         getItem: key => storage.getItem(key),

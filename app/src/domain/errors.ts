@@ -23,6 +23,12 @@ export class CancellationError extends Error {
   override readonly name = 'CancellationError';
 }
 
+export function throwIfCancelled(signal: AbortSignal): void {
+  if (signal.aborted) {
+    throw new CancellationError('the operation was aborted by its signal');
+  }
+}
+
 export function isApiError(error: unknown, ...codes: ErrorCode[]): error is ApiError {
   return error instanceof ApiError && codes.includes(error.code);
 }

@@ -2,6 +2,9 @@ import type { AppAdapters } from '../../../app/src/domain/adapters/app-adapters'
 import { createTranslate } from '../../../app/src/presentation/i18n/create-translate';
 import { FakeAppLifecycle } from './fake-app-lifecycle';
 import { FakeBackupRecordStore } from './fake-backup-record-store';
+import { FakeGalleryWriter, FakeShareSheet } from './fake-export-targets';
+import { FakeFileDownloader } from './fake-file-downloader';
+import { FakeFilePicker } from './fake-file-picker';
 import { FakeFileSystem } from './fake-file-system';
 import { FakeFileTransfer } from './fake-file-transfer';
 import { FakeImageCache } from './fake-image-cache';
@@ -19,7 +22,10 @@ export class FakePhone implements AppAdapters {
   readonly appLifecycle = new FakeAppLifecycle();
   readonly backupRecordStore = new FakeBackupRecordStore();
   readonly cacheStorage = new FakeStorage();
+  readonly fileDownloader = new FakeFileDownloader(this.fileSystem);
+  readonly filePicker = new FakeFilePicker(this.fileSystem);
   readonly fileTransfer = new FakeFileTransfer(this.fileSystem);
+  readonly galleryWriter = new FakeGalleryWriter(this.fileSystem);
   readonly imageCache = new FakeImageCache();
   readonly localNotifier = new FakeLocalNotifier();
   readonly networkMonitor = new FakeNetworkMonitor();
@@ -33,5 +39,6 @@ export class FakePhone implements AppAdapters {
   readonly secureStorage = new FakeStorage();
   readonly serviceBrowser = new FakeServiceBrowser();
   readonly settingsStorage = new FakeStorage();
+  readonly shareSheet = new FakeShareSheet(this.fileSystem);
   readonly translate = createTranslate();
 }

@@ -1,7 +1,10 @@
 import type { Translate } from '../translate';
 import type { AppLifecycle } from './app-lifecycle';
 import type { BackupRecordStore } from './backup-record-store';
+import type { FileDownloader } from './file-downloader';
+import type { FilePicker } from './file-picker';
 import type { FileTransfer } from './file-transfer';
+import type { GalleryWriter } from './gallery-writer';
 import type { ImageCache } from './image-cache';
 import type { CacheStorage, KeyValueStorage } from './key-value-storage';
 import type { LocalNotifier } from './local-notifier';
@@ -11,13 +14,17 @@ import type { PhotoLibrary } from './photo-library';
 import type { PushMessaging } from './push-messaging';
 import type { RandomSource } from './random-source';
 import type { ServiceBrowser } from './service-browser';
+import type { ShareSheet } from './share-sheet';
 
 /** The app's interfaces to the phone. The entry point passes them in. */
 export interface AppAdapters {
   appLifecycle: AppLifecycle;
   backupRecordStore: BackupRecordStore;
   cacheStorage: CacheStorage;
+  fileDownloader: FileDownloader;
+  filePicker: FilePicker;
   fileTransfer: FileTransfer;
+  galleryWriter: GalleryWriter;
   imageCache: ImageCache;
   localNotifier: LocalNotifier;
   networkMonitor: NetworkMonitor;
@@ -28,5 +35,6 @@ export interface AppAdapters {
   secureStorage: KeyValueStorage;
   serviceBrowser: ServiceBrowser;
   settingsStorage: KeyValueStorage;
+  shareSheet: ShareSheet;
   translate: Translate;
 }

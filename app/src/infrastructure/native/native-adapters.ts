@@ -4,12 +4,16 @@ import type { Translate } from '../../domain/translate';
 import { AppStateLifecycle } from './app-state-lifecycle';
 import { createSettingsStorage } from './async-storage';
 import { BlobUtilFileTransfer } from './blob-util-file-transfer';
+import { CameraRollGalleryWriter } from './camera-roll/camera-roll-gallery-writer';
 import { CameraRollPhotoLibrary } from './camera-roll/camera-roll-photo-library';
 import { readPhoneInfo } from './device-info';
+import { DocumentsFilePicker } from './documents-file-picker';
 import { FastImageCache } from './fast-image-cache';
 import { FirebasePushMessaging } from './firebase/firebase-push-messaging';
+import { FsFileDownloader } from './fs-file-downloader';
 import { KeychainStorage } from './keychain-storage';
 import { NativeRandomSource } from './native-random-source';
+import { NativeShareSheet } from './native-share-sheet';
 import { NetInfoNetworkMonitor } from './netinfo-network-monitor';
 import { NotifeeLocalNotifier } from './notifee/notifee-local-notifier';
 import { RealmBackupRecordStore } from './realm/realm-backup-record-store';
@@ -21,7 +25,10 @@ export function createNativeAdapters(realm: Realm, translate: Translate): AppAda
     appLifecycle: new AppStateLifecycle(),
     backupRecordStore: new RealmBackupRecordStore(realm),
     cacheStorage: new RealmCacheStorage(realm),
+    fileDownloader: new FsFileDownloader(),
+    filePicker: new DocumentsFilePicker(),
     fileTransfer: new BlobUtilFileTransfer(),
+    galleryWriter: new CameraRollGalleryWriter(),
     imageCache: new FastImageCache(),
     localNotifier: new NotifeeLocalNotifier(),
     networkMonitor: new NetInfoNetworkMonitor(),
@@ -32,6 +39,7 @@ export function createNativeAdapters(realm: Realm, translate: Translate): AppAda
     secureStorage: new KeychainStorage(),
     serviceBrowser: new ZeroconfServiceBrowser(),
     settingsStorage: createSettingsStorage(),
+    shareSheet: new NativeShareSheet(),
     translate,
   };
 }

@@ -6,12 +6,15 @@ import type { AppAdapters } from '../../domain/adapters/app-adapters';
 import type { DeviceProfile } from '../../domain/device-profile';
 import { AdminService } from './admin.service';
 import { BackupEngine } from './backup/backup-engine';
+import { DownloadService } from './download.service';
+import { FileViewSettings } from './file-view-settings';
 import { FileService } from './file.service';
 import { LiveUpdateService } from './notifications/live-update.service';
 import { NotificationService } from './notifications/notification.service';
 import { PushRegistrationService } from './notifications/push-registration.service';
 import { ProfileService } from './profile.service';
 import { UploadEngine } from './upload-engine';
+import { UploadQueue } from './upload-queue';
 
 /** The services of one signed-in user on one drive. They are discarded at sign-out. */
 export class AccountServices {
@@ -27,6 +30,9 @@ export class AccountServices {
   readonly profile: ProfileService;
   readonly admin: AdminService;
   readonly files: FileService;
+  readonly fileView: FileViewSettings;
+  readonly uploads: UploadQueue;
+  readonly downloads: DownloadService;
   readonly backup: BackupEngine;
 
   constructor(
@@ -56,7 +62,10 @@ export class AccountServices {
     const uploadEngine = new UploadEngine(apiClient, adapters.fileTransfer, queryCache);
     this.profile = new ProfileService(apiClient, queryCache);
     this.admin = new AdminService(apiClient, queryCache);
-    this.files = new FileService(apiClient);
+    this.files = new FileService(apiClient, queryCache);
+    this.fileView = new FileViewSettings(accountKey, adapters.settingsStorage);
+    this.uploads = new UploadQueue(accountKey, adapters, this.connection, uploadEngine);
+    this.downloads = new DownloadService(adapters, apiClient, this.files);
     this.backup = new BackupEngine(accountKey, adapters, apiClient, uploadEngine);
   }
 
@@ -68,6 +77,9 @@ export class AccountServices {
       }
     });
     this.connection.start();
+    await this.fileView.loadSettings();
+    await this.uploads.start();
+    await this.downloads.removeTemporaryFiles();
     this.pushRegistration.start();
     await this.backup.start();
   }
@@ -78,6 +90,8 @@ export class AccountServices {
     this.notifications.stop();
     this.pushRegistration.stop();
     await this.backup.stop();
+    this.uploads.stop();
+    this.downloads.stop();
     this.connection.stop();
     this.queryCache.stop();
   }
@@ -85,6 +99,8 @@ export class AccountServices {
   /** Deletes what the next user of this phone must not see. Call it after `stop`. */
   async deleteCachedData(): Promise<void> {
     await this.queryCache.deletePersistedQueries();
+    await this.uploads.removeLocalData();
+    await this.downloads.removeTemporaryFiles();
     await this.notifications.clearNotificationCenter();
     this.pushRegistration.invalidateToken();
   }

@@ -14,7 +14,7 @@ import type {
   HttpResponse,
   PutRangeRequest,
 } from '../../domain/adapters/file-transfer';
-import { CancellationError, isApiError } from '../../domain/errors';
+import { isApiError, throwIfCancelled } from '../../domain/errors';
 
 const INACTIVITY_TIMEOUT_MS = 30 * SECOND_MS;
 
@@ -23,13 +23,11 @@ export interface UploadTask {
   request: CreateUploadRequest;
   /** Aborting stops the transfer. The drive keeps the bytes, so the same task resumes later. */
   signal: AbortSignal;
+  /** The id from `onReserved` of an earlier attempt, whose last response may have been lost. */
+  uploadId?: string;
+  /** Completes before the first byte is sent. */
+  onReserved?(uploadId: string): Promise<void>;
   onProgress(sentBytes: number): void;
-}
-
-function throwIfCancelled(signal: AbortSignal): void {
-  if (signal.aborted) {
-    throw new CancellationError('the upload was aborted by its signal');
-  }
 }
 
 /** The client of the resumable upload protocol, for backup and for manual uploads. */
@@ -46,7 +44,7 @@ export class UploadEngine {
   /** Resolves once the drive has stored the file durably. A repeated call resumes the upload. */
   async uploadFile(task: UploadTask): Promise<FileItem> {
     throwIfCancelled(task.signal);
-    let upload = await this.apiClient.post<Upload>('/uploads', task.request);
+    let upload = (await this.findUpload(task.uploadId)) ?? (await this.reserveUpload(task));
     while (!upload.fileItem) {
       throwIfCancelled(task.signal);
       task.onProgress(upload.offset);
@@ -56,7 +54,30 @@ export class UploadEngine {
           : await this.requestCommit(upload);
     }
     this.queryCache.scheduleInvalidation('files');
+    this.queryCache.scheduleInvalidation('account');
     return upload.fileItem;
+  }
+
+  /** Releases the reserved space. If the request fails, the drive does so when the upload expires. */
+  async cancelUpload(uploadId: string): Promise<void> {
+    await this.apiClient.delete(`/uploads/${uploadId}`).catch(() => undefined);
+  }
+
+  private async findUpload(uploadId: string | undefined): Promise<Upload | null> {
+    try {
+      return uploadId ? await this.apiClient.get<Upload>(`/uploads/${uploadId}`) : null;
+    } catch (error) {
+      if (isApiError(error, 'not_found')) {
+        return null;
+      }
+      throw error;
+    }
+  }
+
+  private async reserveUpload(task: UploadTask): Promise<Upload> {
+    const upload = await this.apiClient.post<Upload>('/uploads', task.request);
+    await task.onReserved?.(upload.id);
+    return upload;
   }
 
   /** An empty chunk at the end commits an empty file, and long-polls a commit that is running. */

@@ -9,10 +9,10 @@ import { TEXT_VARIANTS } from '../constants/theme';
 import { useColors } from '../hooks/useTheme';
 import { BackupScreen } from '../screens/backup/BackupScreen';
 import { CirclesScreen } from '../screens/circles/CirclesScreen';
-import { FilesScreen } from '../screens/files/FilesScreen';
 import { MeScreen } from '../screens/me/MeScreen';
 import { PhotosScreen } from '../screens/photos/PhotosScreen';
 import type { HomeTabParams } from './route-params';
+import { FilesStack } from './stacks/FilesStack';
 
 const TAB_BAR_HEIGHT = 56;
 
@@ -48,7 +48,7 @@ export function HomeTabs(): React.JSX.Element {
     >
       <Tabs.Screen
         name="Files"
-        component={FilesScreen}
+        component={FilesStack}
         options={createTabOptions(t('tabs.Files'), 'folder', 'folder-outline')}
       />
       <Tabs.Screen

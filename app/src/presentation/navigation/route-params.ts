@@ -1,3 +1,4 @@
+import type { FileAncestor } from '@homestow/contract';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { DeviceProfile } from '../../domain/device-profile';
@@ -10,8 +11,13 @@ export type EntryStackParams = {
   SignIn: { device: DeviceProfile } | undefined;
 };
 
+export type FilesStackParams = {
+  /** Undefined is the root directory. */
+  Directory: FileAncestor | undefined;
+};
+
 export type HomeTabParams = {
-  Files: undefined;
+  Files: NavigatorScreenParams<FilesStackParams> | undefined;
   Photos: undefined;
   Circles: undefined;
   Backup: undefined;

@@ -8,11 +8,7 @@ export function createFileCopyRouter(fileCopyService: FileCopyService): Router {
   router.post('/files/:id/copy', async (request, response) => {
     const { parentId } = copyFileSchema.parse(request.body);
     const copy = await fileCopyService.copyFile(request.user.id, request.params.id, parentId);
-    if (copy) {
-      response.status(201).json(copy);
-    } else {
-      response.status(202).end();
-    }
+    response.status(copy ? 201 : 202).json(copy);
   });
 
   return router;

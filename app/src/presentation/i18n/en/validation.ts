@@ -1,4 +1,4 @@
-import { MAX_DEVICE_NAME_LENGTH } from '@homestow/contract';
+import { MAX_DEVICE_NAME_LENGTH, MAX_FILE_NAME_LENGTH } from '@homestow/contract';
 
 const passwordLength = {
   too_small: 'Use at least {{minimum}} characters.',
@@ -21,6 +21,13 @@ export const validation = {
   deviceName: {
     empty: 'Give your drive a name.',
     too_big: `Use at most ${MAX_DEVICE_NAME_LENGTH} characters.`,
+  },
+  fileName: {
+    control_character: 'A name can’t contain line breaks or other invisible characters.',
+    dots: 'A name can’t be just “.” or “..”.',
+    empty: 'Enter a name.',
+    slash: 'A name can’t contain “/”.',
+    too_big: `A name has at most ${MAX_FILE_NAME_LENGTH} characters.`,
   },
   newPassword: { ...passwordLength, unchanged: 'Choose a password other than your current one.' },
   password: passwordLength,

@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { AddUserScreen } from '../../screens/admin/AddUserScreen';
 import { AdminScreen } from '../../screens/admin/AdminScreen';
+import { TrashScreen } from '../../screens/files/TrashScreen';
+import { UploadsScreen } from '../../screens/files/UploadsScreen';
 import { ChangePasswordScreen } from '../../screens/me/ChangePasswordScreen';
 import { SessionsScreen } from '../../screens/me/SessionsScreen';
 import { ViewerScreen } from '../../screens/viewer/ViewerScreen';
@@ -14,6 +16,8 @@ export function AccountStack(): React.JSX.Element {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Home" component={HomeTabs} />
+      <Stack.Screen name="Trash" component={TrashScreen} />
+      <Stack.Screen name="Uploads" component={UploadsScreen} />
       <Stack.Screen name="Admin" component={AdminScreen} />
       <Stack.Screen name="AddUser" component={AddUserScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />

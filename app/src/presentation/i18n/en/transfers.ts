@@ -1,0 +1,47 @@
+export const transfers = {
+  byteProgress: '{{done}} of {{total}}',
+};
+
+export const uploads = {
+  title: 'Uploads',
+  upload: 'Upload',
+  progress: 'Upload progress',
+  uploading_one: 'Uploading {{count, number}} file',
+  uploading_other: 'Uploading {{count, number}} files',
+  paused_one: '{{count, number}} upload is waiting for the drive',
+  paused_other: '{{count, number}} uploads are waiting for the drive',
+  finished_one: '{{count, number}} file uploaded',
+  finished_other: '{{count, number}} files uploaded',
+  failed_one: '“{{name}}” wasn’t uploaded.',
+  failed_other: '{{count, number}} files weren’t uploaded.',
+  statuses: { copying: 'Preparing', queued: 'Waiting', done: 'Uploaded', failed: 'Failed' },
+  unreadable: 'Couldn’t read this file. Check this phone’s free space, then pick it again.',
+  details: 'Details',
+  dismiss: 'Dismiss',
+  retryItem: 'Retry {{name}}',
+  cancelItem: 'Cancel {{name}}',
+  removeItem: 'Remove {{name}} from this list',
+  retryAll: 'Retry all',
+  cancelAll: 'Cancel all',
+  cancelAllTitle: 'Cancel all uploads?',
+  cancelAllText: 'Files that are already on the drive stay there.',
+  cancelAllConfirm: 'Stop uploading',
+  clear: 'Clear list',
+  emptyTitle: 'No uploads',
+  emptyText: 'Files that you upload from this phone show their progress here.',
+};
+
+export const downloads = {
+  download: 'Download',
+  share: 'Send to another app',
+  title: 'Downloading',
+  fileProgress: 'File {{fileNumber, number}} of {{fileCount, number}}',
+  progress: 'Download progress',
+  cancel: 'Cancel download',
+  saved_one: 'Saved to this phone’s gallery',
+  saved_other: '{{count, number}} items saved to this phone’s gallery',
+  failed_one: '{{count, number}} file wasn’t downloaded. {{cause}}',
+  failed_other: '{{count, number}} files weren’t downloaded. {{cause}}',
+  noFiles: 'There are no files to download.',
+  permissionDenied: 'Allow Homestow to use your photos to save to the gallery.',
+};
