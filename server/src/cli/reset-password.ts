@@ -1,15 +1,10 @@
-import { usernameSchema } from '@homestow/contract';
-import { OperatorError } from '@homestow/runtime';
 import { runWithServices } from './run-with-services';
+import { resolveUserArgument } from './user-argument';
 
 /** The password is generated, so that it reaches neither the shell history nor the process list. */
-export function resetPassword(usernameText: string): Promise<void> {
+export function resetPassword(username: string): Promise<void> {
   return runWithServices(async services => {
-    const username = usernameSchema.safeParse(usernameText).data;
-    const user = username && (await services.user.findByUsername(username));
-    if (!user) {
-      throw new OperatorError(`No user has the username ${JSON.stringify(usernameText)}.`);
-    }
+    const user = await resolveUserArgument(services, username);
     const password = await services.password.resetPassword(user);
     console.log(`Temporary password for ${user.username}: ${password}`);
     console.log('Their phones are signed out. The app asks for a new password after sign-in.');
