@@ -18,6 +18,8 @@ export const OWNER_ROUTES = ['GET /users', 'POST /users', 'PATCH /users/:id', 'D
 export const ROUTES_WITHOUT_IDS = [
   'GET /corrupted-files',
   'GET /device',
+  'GET /trash',
+  'DELETE /trash',
   'GET /me',
   'GET /me/sessions',
   'GET /me/usage',
@@ -37,6 +39,12 @@ async function createPhotoId(client) {
 
 async function createDirectoryId(client) {
   return getSuccessBody(await client.post('/backup/directory', { name: 'Tax' })).id;
+}
+
+async function createTrashedFileId(client) {
+  const fileItemId = await createFileId(client);
+  await client.delete(`/files/${fileItemId}`);
+  return fileItemId;
 }
 
 async function createUploadId(client) {
@@ -64,6 +72,37 @@ export const REQUESTS_WITH_IDS = {
     caller.get(`/files/${await createPhotoId(holder)}/thumbnail`),
   'GET /files/:id/image': async (caller, holder) =>
     caller.get(`/files/${await createPhotoId(holder)}/image`),
+
+  'POST /files parentId': async (caller, holder) =>
+    caller.post('/files', { name: 'Bills', parentId: await createDirectoryId(holder) }),
+  'PATCH /files/:id': async (caller, holder) =>
+    caller.patch(`/files/${await createFileId(holder)}`, { name: 'renamed.txt' }),
+  'PATCH /files/:id parentId': async (caller, holder) =>
+    caller.patch(`/files/${await createFileId(caller)}`, {
+      parentId: await createDirectoryId(holder),
+    }),
+  'PATCH /files fileItemIds': async (caller, holder) =>
+    caller.patch('/files', { fileItemIds: [await createFileId(holder)], parentId: null }),
+  'PATCH /files parentId': async (caller, holder) =>
+    caller.patch('/files', {
+      fileItemIds: [await createFileId(caller)],
+      parentId: await createDirectoryId(holder),
+    }),
+  'POST /files/:id/copy': async (caller, holder) =>
+    caller.post(`/files/${await createFileId(holder)}/copy`, {}),
+  'POST /files/:id/copy parentId': async (caller, holder) =>
+    caller.post(`/files/${await createFileId(caller)}/copy`, {
+      parentId: await createDirectoryId(holder),
+    }),
+
+  'DELETE /files/:id': async (caller, holder) =>
+    caller.delete(`/files/${await createFileId(holder)}`),
+  'POST /trash fileItemIds': async (caller, holder) =>
+    caller.post('/trash', { fileItemIds: [await createFileId(holder)] }),
+  'POST /trash/restore fileItemIds': async (caller, holder) =>
+    caller.post('/trash/restore', { fileItemIds: [await createTrashedFileId(holder)] }),
+  'POST /trash/purge fileItemIds': async (caller, holder) =>
+    caller.post('/trash/purge', { fileItemIds: [await createTrashedFileId(holder)] }),
 
   'POST /uploads parentId': async (caller, holder) =>
     caller.createUpload('draft.txt', 'draft', { parentId: await createDirectoryId(holder) }),

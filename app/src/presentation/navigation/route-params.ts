@@ -30,6 +30,8 @@ export type AccountStackParams = {
   AddUser: undefined;
   ChangePassword: undefined;
   Sessions: undefined;
+  Trash: undefined;
+  Uploads: undefined;
   /** Open it with `useOpenViewer`. */
   Viewer: undefined;
 };
