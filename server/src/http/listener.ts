@@ -1,9 +1,10 @@
 import { once } from 'node:events';
 import http from 'node:http';
+import type https from 'node:https';
 import { isIP } from 'node:net';
 import { isPrivateAddress, MINUTE_MS, SECOND_MS } from '@homestow/contract';
+import { createUnboundListener, OperatorError } from '@homestow/runtime';
 import type { Express, NextFunction, Request, Response } from 'express';
-import { OperatorError } from '../operator-error';
 import { ApiError } from './api-error';
 
 const INACTIVITY_TIMEOUT_MS = 2 * MINUTE_MS;
@@ -44,7 +45,7 @@ export function guardLocalListener(
 }
 
 /** A transfer times out on inactivity, never on its total duration. */
-export function configureTimeouts(listener: http.Server): void {
+function configureTimeouts(listener: http.Server): void {
   listener.requestTimeout = 0;
   listener.timeout = INACTIVITY_TIMEOUT_MS;
   listener.keepAliveTimeout = INACTIVITY_TIMEOUT_MS;
@@ -64,6 +65,13 @@ export async function startLocalListener(
       `Cannot listen on HOMESTOW_HOST ${host}, HOMESTOW_PORT ${port}: ${String(error)}`,
     );
   }
+  return listener;
+}
+
+/** The relay listener has no port: its connections arrive through the tunnel. */
+export function createRelayListener(app: Express): https.Server {
+  const listener = createUnboundListener(app);
+  configureTimeouts(listener);
   return listener;
 }
 

@@ -1,0 +1,4 @@
+import { inject } from 'vitest';
+import { trustRootCertificate } from './loopback-tls';
+
+trustRootCertificate(inject('sharedRelay').rootCertificate);
