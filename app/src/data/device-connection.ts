@@ -7,6 +7,7 @@ import { locateDevice, type DeviceEndpoint } from './device-locator';
 
 const RECONNECT_INTERVAL_MS = 10 * SECOND_MS;
 const LOCAL_PROBE_INTERVAL_MS = MINUTE_MS;
+const MIN_SUSPENSION_MS = 2 * RECONNECT_INTERVAL_MS;
 
 /** `offline` is the drive's reachability; `phone_offline` means that the phone has no network. */
 export type ConnectionStatus = 'connecting' | 'local' | 'remote' | 'offline' | 'phone_offline';
@@ -31,8 +32,9 @@ export class DeviceConnection {
   readonly store: StoreApi<ConnectionState>;
   private runningProbe: Promise<string> | null = null;
   private networkChangeCount = 0;
+  private lastActivityTime = Date.now();
   private timers: ReturnType<typeof setInterval>[] = [];
-  private unsubscribeFromNetwork?: () => void;
+  private unsubscribeFunctions: (() => void)[] = [];
 
   constructor(
     device: DeviceProfile,
@@ -47,9 +49,11 @@ export class DeviceConnection {
 
   /** Follows network changes, and probes periodically while the drive is unreachable or remote. */
   start(): void {
-    this.unsubscribeFromNetwork = this.adapters.networkMonitor.subscribe(() =>
-      this.handleNetworkChange(),
-    );
+    const { networkMonitor, appLifecycle } = this.adapters;
+    this.unsubscribeFunctions = [
+      networkMonitor.subscribe(() => this.handleNetworkChange()),
+      appLifecycle.subscribe(isForeground => isForeground && this.verifyAddress()),
+    ];
     this.timers = [
       setInterval(() => this.reconnect(), RECONNECT_INTERVAL_MS),
       setInterval(() => this.switchToLocalAddress(), LOCAL_PROBE_INTERVAL_MS),
@@ -58,7 +62,7 @@ export class DeviceConnection {
   }
 
   stop(): void {
-    this.unsubscribeFromNetwork?.();
+    this.unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
     this.timers.forEach(timer => clearInterval(timer));
   }
 
@@ -67,7 +71,7 @@ export class DeviceConnection {
     await this.resolveBaseUrl().catch(() => undefined);
   }
 
-  /** Call it when the app resumes, before any request: a suspended app misses network changes. */
+  /** Checks the address after a period in which the app may have missed a network change. */
   verifyAddress(): void {
     if (this.isRemote()) {
       // TLS authenticates the remote address on every network, so requests need not wait.
@@ -147,7 +151,20 @@ export class DeviceConnection {
     void this.reconnect();
   }
 
+  /**
+   * The reconnect timer gets here periodically, so a longer gap means that the app was suspended.
+   * A background task or a push message resumes it without a lifecycle event.
+   */
+  private verifyAfterSuspension(): void {
+    const gapMs = Date.now() - this.lastActivityTime;
+    this.lastActivityTime += gapMs;
+    if (gapMs > MIN_SUSPENSION_MS) {
+      this.verifyAddress();
+    }
+  }
+
   private async resolveBaseUrl(): Promise<string> {
+    this.verifyAfterSuspension();
     const { baseUrl } = this.store.getState();
     if (baseUrl) {
       return baseUrl;
