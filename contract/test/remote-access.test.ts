@@ -19,7 +19,9 @@ it.each([
 });
 
 it('parses a label with a remote URL in any letter case', () => {
-  const label = parseDeviceLabel(`HOMESTOW:DEVICE:${DEVICE_CODE}:HTTPS://${DEVICE_CODE}.RELAY.EXAMPLE`);
+  const label = parseDeviceLabel(
+    `HOMESTOW:DEVICE:${DEVICE_CODE}:HTTPS://${DEVICE_CODE}.RELAY.EXAMPLE`,
+  );
 
   expect(label.remoteUrl).toBe('https://abcd-efgh-jkmn-pqrs.relay.example');
 });

@@ -7,5 +7,8 @@ function hashText(text: string): Buffer {
 
 /** Compares digests, because timingSafeEqual needs inputs of equal length. */
 export function hasRelayToken(request: IncomingMessage, token: string): boolean {
-  return timingSafeEqual(hashText(request.headers.authorization ?? ''), hashText(`Bearer ${token}`));
+  return timingSafeEqual(
+    hashText(request.headers.authorization ?? ''),
+    hashText(`Bearer ${token}`),
+  );
 }

@@ -1,4 +1,9 @@
-import { AcmeCertificateIssuer, createLogger, exitWithError, stopOnSignal } from '@homestow/runtime';
+import {
+  AcmeCertificateIssuer,
+  createLogger,
+  exitWithError,
+  stopOnSignal,
+} from '@homestow/runtime';
 import { parseRelayConfiguration } from './configuration';
 import { startRelay } from './relay';
 import { RELAY_LIMITS } from './relay-context';

@@ -1,5 +1,9 @@
 import { MINUTE_MS } from '@homestow/contract';
-import { CONTROL_HEARTBEAT_INTERVAL_MS, HANDSHAKE_TIMEOUT_MS, type Logger } from '@homestow/runtime';
+import {
+  CONTROL_HEARTBEAT_INTERVAL_MS,
+  HANDSHAKE_TIMEOUT_MS,
+  type Logger,
+} from '@homestow/runtime';
 import type { RelayConfiguration } from './configuration';
 
 export const RELAY_LIMITS = {

@@ -7,7 +7,10 @@ import { startTestRelay } from './support/test-relay';
 it('needs only a domain and a token, and then listens on port 443', () => {
   const environment = { HOMESTOW_RELAY_URL: 'Relay.Example', HOMESTOW_RELAY_TOKEN: RELAY_TOKEN };
 
-  expect(parseRelayConfiguration(environment)).toMatchObject({ domain: 'relay.example', listenPort: 443 });
+  expect(parseRelayConfiguration(environment)).toMatchObject({
+    domain: 'relay.example',
+    listenPort: 443,
+  });
 });
 
 it('names each missing setting', () => {

@@ -73,11 +73,14 @@ it('retries after 429 and 503', async () => {
 it.each([
   [400, 'INVALID_ARGUMENT'],
   [404, undefined],
-])('reports status %i with errorCode %s as a failure, not as unregistered', async (status, errorCode) => {
-  const { relay } = await startRelayWithFcm(createFcmError(status, errorCode));
+])(
+  'reports status %i with errorCode %s as a failure, not as unregistered',
+  async (status, errorCode) => {
+    const { relay } = await startRelayWithFcm(createFcmError(status, errorCode));
 
-  await expect(sendPush(relay)).rejects.toThrow('status 502');
-});
+    await expect(sendPush(relay)).rejects.toThrow('status 502');
+  },
+);
 
 it('answers 401 for a wrong relay token', async () => {
   const { relay } = await startRelayWithFcm();
@@ -88,7 +91,9 @@ it('answers 401 for a wrong relay token', async () => {
 it('answers 400 for an unknown notification type', async () => {
   const { relay } = await startRelayWithFcm();
 
-  await expect(sendPush(relay, { payload: { ...PAYLOAD, type: 'x' } })).rejects.toThrow('status 400');
+  await expect(sendPush(relay, { payload: { ...PAYLOAD, type: 'x' } })).rejects.toThrow(
+    'status 400',
+  );
 });
 
 it('answers 501 without FCM credentials', async () => {
@@ -97,7 +102,10 @@ it('answers 501 without FCM credentials', async () => {
 
 describe('a device with a relay', () => {
   async function raiseNotification(relay) {
-    const { server, owner } = await startClaimedServer({ relay, adapters: { pushSender: undefined } });
+    const { server, owner } = await startClaimedServer({
+      relay,
+      adapters: { pushSender: undefined },
+    });
     await owner.put('/me/push-token', { pushToken: 'push-token' });
     await owner.post('/backup/failures', { localAssetId: 'asset-1' });
     return server;

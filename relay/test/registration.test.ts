@@ -1,7 +1,12 @@
 import { formatIdentityMessage } from '@homestow/contract';
 import { formatRegistrationMessage } from '@homestow/runtime';
 import { expect, it } from 'vitest';
-import { connectClient, createDeviceKey, openControlSocket, registerDevice } from './support/protocol-client';
+import {
+  connectClient,
+  createDeviceKey,
+  openControlSocket,
+  registerDevice,
+} from './support/protocol-client';
 import { startTestRelay } from './support/test-relay';
 
 const POLICY_VIOLATION = 1008;
@@ -28,7 +33,10 @@ it("rejects a second device that claims the first one's code, and keeps the firs
   const device = await registerDevice(relay);
   const control = await openControlSocket(relay);
 
-  control.sendRegistration({ ...(await createDeviceKey()), deviceCode: device.deviceKey.deviceCode });
+  control.sendRegistration({
+    ...(await createDeviceKey()),
+    deviceCode: device.deviceKey.deviceCode,
+  });
 
   expect(await control.closeCode).toBe(POLICY_VIOLATION);
   await connectClient(relay, device.hostname);

@@ -101,7 +101,9 @@ describe('after a crash and a restart of the relay', () => {
     const { value: playedBytes } = await reader.read();
 
     await restartRelay();
-    const remainder = await server.anonymous.get(body.url, { Range: `bytes=${playedBytes.length}-` });
+    const remainder = await server.anonymous.get(body.url, {
+      Range: `bytes=${playedBytes.length}-`,
+    });
 
     expect(hashContent(Buffer.concat([playedBytes, remainder.body]))).toBe(file.contentHash);
   });

@@ -3,7 +3,11 @@ import https from 'node:https';
 import { describe, expect, it, vi } from 'vitest';
 import { FakeCertificateIssuer } from '../../dev/fakes/server/fake-certificate-issuer';
 import { runCli } from '../../server/test/support/run-cli';
-import { OWNER_CLAIM, startClaimedServer, startTestServer } from '../../server/test/support/test-server';
+import {
+  OWNER_CLAIM,
+  startClaimedServer,
+  startTestServer,
+} from '../../server/test/support/test-server';
 import { ConnectionBroker } from '../src/tunnel/connection-broker';
 import { startTestRelay } from './support/test-relay';
 
@@ -21,7 +25,14 @@ describe('the relay listener', () => {
 
     const { body } = await server.anonymous.get('/device/identity?nonce=abc123');
 
-    expect(Object.keys(body).sort()).toEqual(['apiVersion', 'claimed', 'deviceCode', 'model', 'name', 'publicKey']);
+    expect(Object.keys(body).sort()).toEqual([
+      'apiVersion',
+      'claimed',
+      'deviceCode',
+      'model',
+      'name',
+      'publicKey',
+    ]);
   });
 
   it('limits the request rate of each client address separately', async () => {
@@ -110,7 +121,9 @@ it('prints the remote URL on the label', async () => {
   const relay = await startTestRelay();
   const server = await startTestServer({ relay });
 
-  const { stdout } = await runCli(server.dataDirectory, ['print-label'], { environment: relay.environment });
+  const { stdout } = await runCli(server.dataDirectory, ['print-label'], {
+    environment: relay.environment,
+  });
 
   expect(stdout).toContain(server.url);
 });

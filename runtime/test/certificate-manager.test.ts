@@ -4,7 +4,10 @@ import tls from 'node:tls';
 import { DAY_MS, MINUTE_MS } from '@homestow/contract';
 import { expect, it, onTestFinished } from 'vitest';
 import { FakeCertificateIssuer } from '../../dev/fakes/server/fake-certificate-issuer';
-import { createTemporaryDirectory, listFilePaths } from '../../server/test/support/temporary-directory';
+import {
+  createTemporaryDirectory,
+  listFilePaths,
+} from '../../server/test/support/temporary-directory';
 import { advanceClock } from '../../server/test/support/test-server';
 import { CertificateManager, createLogger } from '../src';
 

@@ -20,7 +20,11 @@ export function createFcmMessage({ pushToken, payload }: PushRequest): object {
     apns: {
       headers: { 'apns-push-type': 'alert', 'apns-priority': '10' },
       payload: {
-        aps: { alert: { body: ALERT_TEXTS[payload.type] }, sound: 'default', 'content-available': 1 },
+        aps: {
+          alert: { body: ALERT_TEXTS[payload.type] },
+          sound: 'default',
+          'content-available': 1,
+        },
       },
     },
   };

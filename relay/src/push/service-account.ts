@@ -71,7 +71,9 @@ export async function loadServiceAccount(credentialsFile: string): Promise<Servi
     throw new OperatorError(`Cannot read ${setting}: ${String(error)}`);
   });
   try {
-    return new ServiceAccount(credentialsSchema.parse(JSON.parse(new TextDecoder().decode(content))));
+    return new ServiceAccount(
+      credentialsSchema.parse(JSON.parse(new TextDecoder().decode(content))),
+    );
   } catch {
     // The parser's own message can quote the private key.
     throw new OperatorError(

@@ -33,7 +33,9 @@ export async function openControlSocket(relay, socketOptions = {}) {
 
   function sendRegistration(deviceKey, message = formatRegistrationMessage(nonce, host)) {
     const { deviceCode, publicKey } = deviceKey;
-    socket.send(JSON.stringify({ deviceCode, publicKey, signature: deviceKey.signMessage(message) }));
+    socket.send(
+      JSON.stringify({ deviceCode, publicKey, signature: deviceKey.signMessage(message) }),
+    );
   }
 
   function acceptConnection(connectionId) {
@@ -53,7 +55,12 @@ export async function registerDevice(relay, { deviceKey, socketOptions } = {}) {
 
 /** Sends a ClientHello for `hostname`. `closure` resolves when the connection ends. */
 export async function connectClient(relay, hostname, localAddress = '127.0.0.1') {
-  const socket = tls.connect({ host: '127.0.0.1', port: relay.port, servername: hostname, localAddress });
+  const socket = tls.connect({
+    host: '127.0.0.1',
+    port: relay.port,
+    servername: hostname,
+    localAddress,
+  });
   onTestFinished(() => socket.destroy());
   const closure = waitForClose(socket);
   await once(socket, 'connect');

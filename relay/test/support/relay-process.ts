@@ -31,6 +31,7 @@ export function createRelayEnvironment(port) {
     HOMESTOW_RELAY_URL: `https://localhost:${port}`,
     HOMESTOW_RELAY_TOKEN: RELAY_TOKEN,
     HOMESTOW_RELAY_LISTEN_HOST: '127.0.0.1',
+    HOMESTOW_RELAY_LISTEN_PORT: String(port),
     HOMESTOW_ACME_DIRECTORY_URL: `https://localhost:${port}/directory`,
     HOMESTOW_FCM_CREDENTIALS_FILE: '',
   };

@@ -26,7 +26,12 @@ export async function startTestRelay({ limits, environment, isTrusted = true } =
   const { stop } = await startRelay(context, issuer);
   onTestFinished(stop);
   await vi.waitUntil(() => logLines.join().includes('certificate issued'), 30_000);
-  return { port, url: `https://localhost:${port}`, environment: createRelayEnvironment(port), logLines };
+  return {
+    port,
+    url: `https://localhost:${port}`,
+    environment: createRelayEnvironment(port),
+    logLines,
+  };
 }
 
 /** Starts the relay in its own process. It stops when the current test ends. */

@@ -1,4 +1,9 @@
-import { deviceCodeSchema, pushPayloadSchema, pushTokenSchema, SECOND_MS } from '@homestow/contract';
+import {
+  deviceCodeSchema,
+  pushPayloadSchema,
+  pushTokenSchema,
+  SECOND_MS,
+} from '@homestow/contract';
 import type { RawData, WebSocket } from 'ws';
 import { z } from 'zod';
 

@@ -7,7 +7,11 @@ import type { PushResult, PushSender } from './push-sender';
 export class RelayPushSender implements PushSender {
   constructor(private readonly relay: RelaySettings) {}
 
-  async sendPush(pushToken: string, payload: PushPayload, signal: AbortSignal): Promise<PushResult> {
+  async sendPush(
+    pushToken: string,
+    payload: PushPayload,
+    signal: AbortSignal,
+  ): Promise<PushResult> {
     const response = await fetch(`https://${this.relay.host}${PUSH_PATH}`, {
       method: 'POST',
       headers: { Authorization: `Bearer ${this.relay.token}`, 'Content-Type': 'application/json' },

@@ -1,0 +1,34 @@
+import { setTimeout } from 'node:timers/promises';
+import { createRelayProcess } from '../../../relay/test/support/relay-process';
+
+const POLL_INTERVAL_MS = 20;
+
+/** The commands of device-process.mts for the relay of a server. */
+export function createRelayCommands(servers) {
+  const relays = new Map();
+  return {
+    async createRelay(id) {
+      const relay = await createRelayProcess();
+      relays.set(id, relay);
+      await relay.installTestCertificate();
+      return { environment: relay.environment, rootCertificate: relay.rootCertificate };
+    },
+
+    startRelay: id => relays.get(id).start(),
+
+    async killRelay(id) {
+      await relays.get(id).stop('SIGKILL');
+    },
+
+    destroyRelay: id => relays.get(id).destroy(),
+
+    async waitForRemoteAccess(id) {
+      const { services, adapters } = servers.get(id);
+      while (services.remoteAccess.getStatus() !== 'online') {
+        await setTimeout(POLL_INTERVAL_MS);
+      }
+      const rootCertificate = await adapters.certificateIssuer.getRootCertificate();
+      return { remoteUrl: services.remoteAccess.getRemoteUrl(), rootCertificate };
+    },
+  };
+}
