@@ -13,8 +13,15 @@ export default defineConfig({
   test: {
     projects: [
       createProject('unit', 60_000, {
-        include: ['{contract,server,relay}/test/**/*.test.ts'],
+        include: ['{contract,runtime,server,relay}/test/**/*.test.ts'],
         exclude: ['**/*.system.test.ts'],
+      }),
+      // Repeats the API tests with every request passing through a relay process.
+      createProject('through-relay', 60_000, {
+        include: ['server/test/**/{file,upload,event,share-link}*.test.ts'],
+        exclude: ['**/*.system.test.ts'],
+        globalSetup: 'relay/test/support/shared-relay.ts',
+        setupFiles: 'relay/test/support/trust-shared-relay.ts',
       }),
       createProject('system', 180_000, { include: ['{server,relay}/test/**/*.system.test.ts'] }),
       createProject('browser', 180_000, {

@@ -1,3 +1,4 @@
+import type { RemoteAccessStatus } from './remote-access';
 import type { ReplicaStatus, VerificationStatus } from './durability';
 
 export type DeviceHealth = 'ok' | 'warning' | 'failed';
@@ -35,4 +36,8 @@ export interface Device {
   lastSeenAt: string;
   /** The listener that answered. Only the app can observe `offline`. */
   reachability: 'local' | 'remote' | 'offline';
+  localUrls: string[];
+  /** Null without a relay. It is set also while the relay is unreachable. */
+  remoteUrl: string | null;
+  remoteAccessStatus: RemoteAccessStatus;
 }

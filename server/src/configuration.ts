@@ -51,6 +51,7 @@ const configurationSchema = z
   }));
 
 export type Configuration = z.output<typeof configurationSchema>;
+export type RelaySettings = NonNullable<Configuration['relay']>;
 
 export function parseConfiguration(environment: NodeJS.ProcessEnv): Configuration {
   return parseEnvironment(configurationSchema, environment);

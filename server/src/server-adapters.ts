@@ -1,3 +1,4 @@
+import { AcmeCertificateIssuer, type CertificateIssuer } from '@homestow/runtime';
 import type { DiskHealthReader } from './features/health/disk-health-reader';
 import { SmartctlDiskHealthReader } from './features/health/smartctl-disk-health-reader';
 import type { PushSender } from './features/notifications/push-sender';
@@ -10,15 +11,18 @@ import { StatfsDiskSpaceReader, type DiskSpaceReader } from './storage/disk-spac
 
 /** The server's interfaces to hardware and to other hosts. The entry point passes them in. */
 export interface ServerAdapters {
+  certificateIssuer: CertificateIssuer;
   captchaTextSource: CaptchaTextSource;
   diskHealthReader: DiskHealthReader;
   diskSpaceReader: DiskSpaceReader;
+  /** Defaults to the configured relay. */
   pushSender?: PushSender;
   serviceAdvertiser: ServiceAdvertiser;
 }
 
 export function createProductionAdapters(): ServerAdapters {
   return {
+    certificateIssuer: new AcmeCertificateIssuer(),
     captchaTextSource: new RandomCaptchaTextSource(),
     diskHealthReader: new SmartctlDiskHealthReader(),
     diskSpaceReader: new StatfsDiskSpaceReader(),

@@ -2,7 +2,7 @@ import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Express } from 'express';
 import { createHttpApp } from './http-app';
-import { startLocalListener, stopListener } from './http/listener';
+import { createRelayListener, startLocalListener, stopListener } from './http/listener';
 import { isLoopbackAddress } from './network/local-addresses';
 import { openContext, type ContextOptions } from './open-context';
 import type { ServerAdapters } from './server-adapters';
@@ -35,8 +35,13 @@ async function startLockedServer(options: ServerOptions, lock: FileLock): Promis
   const httpApp = createHttpApp(context, services);
   const listener = await startLocalListener(httpApp, configuration.host, configuration.port);
   services.eventHub.attachListener(listener);
-
   const address = listener.address() as AddressInfo;
+  services.deviceStatus.listenAddress = address;
+
+  const relayListener = createRelayListener(httpApp);
+  services.eventHub.attachListener(relayListener);
+  await services.remoteAccess.openTunnel(relayListener);
+
   const { deviceCode } = deviceKey;
   if (!isLoopbackAddress(address.address)) {
     tasks.startTask('advertise service', () =>
@@ -47,7 +52,8 @@ async function startLockedServer(options: ServerOptions, lock: FileLock): Promis
 
   async function stop(): Promise<void> {
     services.eventHub.stop();
-    await stopListener(listener);
+    services.remoteAccess.closeTunnel();
+    await Promise.all([stopListener(listener), stopListener(relayListener)]);
     await tasks.stop();
     await adapters.serviceAdvertiser.stop();
     await services.stop();

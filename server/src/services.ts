@@ -21,6 +21,7 @@ import { VerificationService } from './features/integrity/verification.service';
 import { EventHub } from './features/notifications/event-hub';
 import { NotificationService } from './features/notifications/notification.service';
 import { PushService } from './features/notifications/push.service';
+import { RelayPushSender } from './features/notifications/relay-push-sender';
 import { PhotoService } from './features/photos/photo.service';
 import { MediaIndexService } from './features/previews/media-index.service';
 import { ThumbnailService } from './features/previews/thumbnail.service';
@@ -94,7 +95,7 @@ export class Services {
     this.session = new SessionService(context);
     this.quota = new QuotaService(context, diskReserve, this.user);
     this.health = new HealthService(context, adapters.diskSpaceReader, adapters.diskHealthReader);
-    this.remoteAccess = new RemoteAccessService(context, deviceKey);
+    this.remoteAccess = new RemoteAccessService(context, deviceKey, adapters.certificateIssuer);
     this.device = new DeviceService(context, deviceKey, this.user, this.session, this.quota);
 
     const lockout = new LockoutService(database);
@@ -103,7 +104,9 @@ export class Services {
     this.password = new PasswordService(this.user, this.session, lockout);
 
     this.eventHub = new EventHub(context, this.session);
-    this.push = new PushService(context, this.eventHub, adapters.pushSender);
+    const { relay } = context.configuration;
+    const pushSender = adapters.pushSender ?? (relay ? new RelayPushSender(relay) : undefined);
+    this.push = new PushService(context, this.eventHub, pushSender);
     this.notification = new NotificationService(context, this.eventHub, this.push);
 
     const fileRepository = new FileRepository(database);
@@ -168,6 +171,7 @@ export class Services {
     this.deviceStatus = new DeviceStatusService(
       this.device,
       this.health,
+      this.remoteAccess,
       this.replica,
       this.verification,
     );

@@ -7,6 +7,7 @@ import { renderDemoPhoto } from '../../../dev/demo/demo-photo';
 import { createMemberSession } from '../../../dev/server/create-member-session';
 import { startDevServer } from '../../../dev/server/dev-server';
 import { getTimestamp } from '../../../server/src/database/timestamp';
+import { createRelayCommands } from './relay-commands.mts';
 
 const servers = new Map();
 
@@ -20,10 +21,12 @@ function createEnvironment(dataDirectory, port) {
 
 /** The commands of `TestDevice.sendCommand`. Each receives the server's id first. */
 const commands = {
-  async start(id, { isRestartable }) {
+  ...createRelayCommands(servers),
+
+  async start(id, { isRestartable, environment }) {
     const dataDirectory = await fs.mkdtemp(path.join(os.tmpdir(), 'homestow-test-'));
     const server = await startDevServer(
-      createEnvironment(dataDirectory, 0),
+      { ...createEnvironment(dataDirectory, 0), ...environment },
       isRestartable ? undefined : ':memory:',
     );
     servers.set(id, server);

@@ -57,9 +57,9 @@ class TestDevice {
 }
 
 /** Starts an unclaimed device. `isRestartable` puts its database in a file, for `restart`. */
-export async function startTestDevice({ isRestartable = false } = {}) {
+export async function startTestDevice({ isRestartable = false, environment = {} } = {}) {
   const device = new TestDevice();
-  Object.assign(device, await device.sendCommand('start', { isRestartable }));
+  Object.assign(device, await device.sendCommand('start', { isRestartable, environment }));
   addCleanup(() => device.sendCommand('destroy'));
   return device;
 }

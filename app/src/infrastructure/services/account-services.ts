@@ -8,6 +8,7 @@ import { AdminService } from './admin.service';
 import { BackupEngine } from './backup/backup-engine';
 import { DownloadService } from './download.service';
 import { FileViewSettings } from './file-view-settings';
+import { DeviceAddressService } from './device-address.service';
 import { FileService } from './file.service';
 import { LiveUpdateService } from './notifications/live-update.service';
 import { NotificationService } from './notifications/notification.service';
@@ -24,6 +25,7 @@ export class AccountServices {
   readonly connection: DeviceConnection;
   readonly apiClient: ApiClient;
   readonly queryCache: QueryCache;
+  readonly deviceAddresses: DeviceAddressService;
   readonly notifications: NotificationService;
   readonly pushRegistration: PushRegistrationService;
   readonly liveUpdates: LiveUpdateService;
@@ -46,6 +48,7 @@ export class AccountServices {
     this.connection = new DeviceConnection(device, adapters);
     this.apiClient = new ApiClient(this.connection, session, sessionListener);
     this.queryCache = new QueryCache(this.accountKey, adapters.cacheStorage);
+    this.deviceAddresses = new DeviceAddressService(this.connection, this.apiClient);
     const { accountKey, apiClient, queryCache } = this;
 
     this.notifications = new NotificationService(accountKey, adapters, apiClient);
@@ -76,6 +79,7 @@ export class AccountServices {
         void this.queryCache.queryClient.invalidateQueries();
       }
     });
+    this.deviceAddresses.start();
     this.connection.start();
     await this.fileView.loadSettings();
     await this.uploads.start();
@@ -92,6 +96,7 @@ export class AccountServices {
     await this.backup.stop();
     this.uploads.stop();
     this.downloads.stop();
+    this.deviceAddresses.stop();
     this.connection.stop();
     this.queryCache.stop();
   }

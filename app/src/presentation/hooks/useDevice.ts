@@ -4,11 +4,11 @@ import { useAccount } from '../providers/AccountProvider';
 
 const STATUS_POLL_INTERVAL_MS = 5 * MINUTE_MS;
 
-export function useDevice(): UseQueryResult<Device> {
+export function useDevice(pollIntervalMs = STATUS_POLL_INTERVAL_MS): UseQueryResult<Device> {
   const { admin } = useAccount();
   return useQuery({
     queryKey: ['device', 'status'],
     queryFn: () => admin.getDevice(),
-    refetchInterval: STATUS_POLL_INTERVAL_MS,
+    refetchInterval: pollIntervalMs,
   });
 }

@@ -1,9 +1,12 @@
+import type { AddressInfo } from 'node:net';
 import { HEALTH_PROBLEMS, type Device, type HealthProblem } from '@homestow/contract';
 import serverPackage from '../../../package.json' with { type: 'json' };
 import { getTimestamp } from '../../database/timestamp';
 import { listMissingPrograms } from '../../media/programs';
+import { listLocalUrls } from '../../network/local-addresses';
 import type { DeviceService } from '../device/device.service';
 import type { HealthService } from '../health/health.service';
+import type { RemoteAccessService } from '../remote-access/remote-access.service';
 import type { VerificationService } from '../integrity/verification.service';
 import type { ReplicaService } from '../replica/replica.service';
 
@@ -16,9 +19,13 @@ function summarizeHealth(problems: HealthProblem[]): Pick<Device, 'health' | 'he
 
 /** Collects the status of the drive from the features that know its parts. */
 export class DeviceStatusService {
+  /** The bound address of the local listener; null until it listens. */
+  listenAddress: AddressInfo | null = null;
+
   constructor(
     private readonly deviceService: DeviceService,
     private readonly healthService: HealthService,
+    private readonly remoteAccessService: RemoteAccessService,
     private readonly replicaService: ReplicaService,
     private readonly verificationService: VerificationService,
   ) {}
@@ -47,6 +54,9 @@ export class DeviceStatusService {
       missingPrograms: await listMissingPrograms(),
       lastSeenAt: getTimestamp(),
       reachability,
+      localUrls: this.listenAddress ? listLocalUrls(this.listenAddress) : [],
+      remoteUrl: this.remoteAccessService.getRemoteUrl(),
+      remoteAccessStatus: this.remoteAccessService.getStatus(),
     };
   }
 }

@@ -8,6 +8,7 @@ export { health } from './health';
 export { me, password, sessions, usage } from './me';
 export { notifications } from './notifications';
 export { photos } from './photos';
+export { remoteAccess } from './remote-access';
 export { discovery, ownerSetup, welcome } from './setup';
 export { credentials, signIn } from './sign-in';
 export { downloads, transfers, uploads } from './transfers';

@@ -8,6 +8,7 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useAccount } from '../../providers/AccountProvider';
 import { DeviceStatusCard } from './DeviceStatusCard';
 import { DiskUsageCard } from './DiskUsageCard';
+import { RemoteAccessCard } from './RemoteAccessCard';
 import { UserListCard } from './UserListCard';
 
 export function AdminScreen(): React.JSX.Element {
@@ -24,6 +25,7 @@ export function AdminScreen(): React.JSX.Element {
           <>
             <DiskUsageCard device={device} />
             <DeviceStatusCard device={device} />
+            <RemoteAccessCard device={device} />
             <UserListCard />
           </>
         ) : (
