@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
-import { createReadStream, type PathLike } from 'node:fs';
+import type { PathLike } from 'node:fs';
+import fs from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { hasErrorCode, STREAM_BUFFER_BYTES } from './file-system';
 
@@ -9,7 +10,7 @@ const PROCESS_ERROR_CODES = ['ABORT_ERR', 'EMFILE', 'ENFILE', 'ENOMEM'];
 /** Returns the file's SHA-256 in hexadecimal. */
 export async function hashFile(filePath: PathLike, signal?: AbortSignal): Promise<string> {
   const hash = createHash('sha256');
-  const source = createReadStream(filePath, { highWaterMark: STREAM_BUFFER_BYTES });
+  const source = (await fs.open(filePath)).createReadStream({ highWaterMark: STREAM_BUFFER_BYTES });
   await pipeline(source, hash, { signal });
   return hash.digest('hex');
 }

@@ -26,11 +26,12 @@ export function getImportName(entryName: string): string {
     .trim()
     .replace(/\p{Cc}/gu, '_')
     .normalize('NFC');
-  return truncateName(
-    replaceReservedName(name),
+  const truncatedName = truncateName(
+    name,
     '',
     candidateName => countCharacters(candidateName) <= MAX_FILE_NAME_LENGTH,
   );
+  return replaceReservedName(truncatedName.trimEnd());
 }
 
 /** Yields `name (1)`, `name (2)` and so on, except the names whose key is in `usedKeys`. */
