@@ -6,36 +6,41 @@ import { Icon } from './Icon';
 import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
 
+interface ActionBarProps {
+  actions: SheetAction[];
+  /** Light content without a background, for a bar over a photo. */
+  isOnMedia?: boolean;
+}
+
 /** A row of up to four actions at the bottom of a screen. */
-export function ActionBar({ actions }: { actions: SheetAction[] }): React.JSX.Element {
+export function ActionBar({ actions, isOnMedia }: ActionBarProps): React.JSX.Element {
   const styles = useStyles();
   return (
-    <View role="toolbar" style={styles.bar}>
-      {actions.map(({ icon, label, onPress, isDestructive, isDisabled }) => (
-        <Touchable
-          key={label}
-          disabled={isDisabled}
-          onPress={() => onPress()}
-          style={styles.action}
-        >
-          <Icon name={icon} color={isDestructive ? 'danger' : 'brand'} />
-          <ThemedText
-            variant="tiny"
-            color={isDestructive ? 'danger' : 'brand'}
-            align="center"
-            maxFontSizeMultiplier={1.4}
+    <View role="toolbar" style={[styles.bar, !isOnMedia && styles.surface]}>
+      {actions.map(({ icon, label, onPress, isDestructive, isDisabled }) => {
+        const tone = isDestructive ? 'danger' : 'brand';
+        const color = isOnMedia ? 'onMedia' : tone;
+        return (
+          <Touchable
+            key={label}
+            disabled={isDisabled}
+            onPress={() => onPress()}
+            style={styles.action}
           >
-            {label}
-          </ThemedText>
-        </Touchable>
-      ))}
+            <Icon name={icon} color={color} />
+            <ThemedText variant="tiny" color={color} align="center" maxFontSizeMultiplier={1.4}>
+              {label}
+            </ThemedText>
+          </Touchable>
+        );
+      })}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  bar: {
-    flexDirection: 'row',
+  bar: { flexDirection: 'row' },
+  surface: {
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
