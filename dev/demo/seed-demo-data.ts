@@ -4,6 +4,7 @@ import type { Services } from '../../server/src/services';
 import { DEMO_FAMILY } from './demo-family';
 import { renderDemoPhoto } from './demo-photo';
 import { seedFile } from './seed-file';
+import { seedMedia } from './seed-media';
 
 /** The number of photos on each day, by that day's age in days. */
 const PHOTO_COUNTS_BY_AGE = { 1: 5, 4: 2, 19: 7, 47: 3, 130: 4, 365: 3, 730: 2 };
@@ -42,4 +43,5 @@ export async function seedDemoData(server: RunningServer): Promise<void> {
   const owner = await services.device.claimDevice({ deviceName, username, password }, null);
   await Promise.all(memberUsernames.map(memberUsername => seedMember(server, memberUsername)));
   await seedPhotos(services, owner.userId);
+  await seedMedia(services, owner.userId);
 }

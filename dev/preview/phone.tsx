@@ -8,6 +8,8 @@ import { connectBrowserFiles } from './browser-files';
 import { getElement } from './get-element';
 import { HeaderWebSocket } from './header-web-socket';
 import { BrowserImage } from './views/BrowserImage';
+import { BrowserMediaPlayer } from './views/BrowserMediaPlayer';
+import { BrowserPdfDocument } from './views/BrowserPdfDocument';
 
 declare global {
   interface Window {
@@ -16,7 +18,12 @@ declare global {
   }
 }
 
-const BROWSER_VIEWS: AppViews = { ...FAKE_VIEWS, RemoteImage: BrowserImage };
+const BROWSER_VIEWS: AppViews = {
+  ...FAKE_VIEWS,
+  MediaPlayer: BrowserMediaPlayer,
+  PdfDocument: BrowserPdfDocument,
+  RemoteImage: BrowserImage,
+};
 
 /** Each browser tab is one phone, whose storage survives a reload. */
 function persistStorage(phone: FakePhone): void {

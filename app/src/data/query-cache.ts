@@ -8,7 +8,7 @@ import type { CacheStorage } from '../domain/adapters/key-value-storage';
 
 /** The first element of every query key. A change invalidates all queries of its topic. */
 export type QueryTopic =
-  'account' | 'circles' | 'device' | 'files' | 'notifications' | 'shareLinks';
+  'account' | 'circles' | 'device' | 'files' | 'notifications' | 'previews' | 'shareLinks';
 
 const INVALIDATION_INTERVAL_MS = SECOND_MS;
 const MAX_PERSISTED_PAGES = 10;

@@ -7,3 +7,8 @@ export function formatTimeWithOffset(timeMs: number): string {
   const offset = new Date(Math.abs(offsetMinutes) * MINUTE_MS).toISOString().slice(11, 16);
   return `${wallClock}${offsetMinutes < 0 ? '-' : '+'}${offset}`;
 }
+
+/** Returns the date of a time in the phone's time zone, as `YYYY-MM-DD`. */
+export function formatLocalDate(timeMs: number): string {
+  return formatTimeWithOffset(timeMs).slice(0, 10);
+}

@@ -10,6 +10,7 @@ import { FakeFileTransfer } from './fake-file-transfer';
 import { FakeImageCache } from './fake-image-cache';
 import { FakeLocalNotifier } from './fake-local-notifier';
 import { FakeNetworkMonitor } from './fake-network-monitor';
+import { FakePdfCache } from './fake-pdf-cache';
 import { FakePhotoLibrary } from './fake-photo-library';
 import { FakePushMessaging } from './fake-push-messaging';
 import { FakeServiceBrowser } from './fake-service-browser';
@@ -29,6 +30,7 @@ export class FakePhone implements AppAdapters {
   readonly imageCache = new FakeImageCache();
   readonly localNotifier = new FakeLocalNotifier();
   readonly networkMonitor = new FakeNetworkMonitor();
+  readonly pdfCache = new FakePdfCache();
   readonly phoneInfo = { model: 'Demo phone', appVersion: '1.0.0' };
   readonly photoLibrary = new FakePhotoLibrary(this.fileSystem);
   readonly pushMessaging = new FakePushMessaging();

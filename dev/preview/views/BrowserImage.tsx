@@ -1,25 +1,9 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { Image, StyleSheet } from 'react-native';
 import type { RemoteImageProps } from '../../../app/src/domain/adapters/remote-image';
-
-/** Takes the place of the phone's disk cache. */
-const objectUrlCache = new Map<string, string>();
+import { FILL_STYLE } from './fill-style';
+import { loadObjectUrl } from './load-object-url';
 
 /** An <img> cannot send headers, so the image is fetched into an object URL. */
-async function loadObjectUrl(url: string, headers: RemoteImageProps['headers']): Promise<string> {
-  const cachedUrl = objectUrlCache.get(url);
-  if (cachedUrl) {
-    return cachedUrl;
-  }
-  const response = headers && (await fetch(url, { headers }));
-  if (!response?.ok) {
-    throw new Error(`${url} is not cached and cannot be fetched`);
-  }
-  const objectUrl = URL.createObjectURL(await response.blob());
-  objectUrlCache.set(url, objectUrl);
-  return objectUrl;
-}
-
 export function BrowserImage({
   url,
   headers,
@@ -27,21 +11,30 @@ export function BrowserImage({
   onLoad,
   onError,
 }: RemoteImageProps): React.ReactNode {
-  const [objectUrls, setObjectUrls] = useState<Record<string, string>>({});
-  const loadImage = useEffectEvent(async (imageUrl: string) => {
-    try {
-      const objectUrl = await loadObjectUrl(imageUrl, headers);
-      setObjectUrls(previousUrls => ({ ...previousUrls, [imageUrl]: objectUrl }));
-      onLoad?.();
-    } catch {
+  const [objectUrl, setObjectUrl] = useState<string | null>(null);
+  const loadImage = useEffectEvent(async (signal: AbortSignal) => {
+    const { images } = window.fakePhone.imageCache;
+    const loadedUrl = await loadObjectUrl(images, url, headers && { url, headers }).catch(
+      () => null,
+    );
+    if (signal.aborted) {
+      return;
+    }
+    if (loadedUrl) {
+      setObjectUrl(loadedUrl);
+    } else {
       onError?.();
     }
   });
 
   useEffect(() => {
-    void loadImage(url);
-  }, [url]);
+    const abortController = new AbortController();
+    void loadImage(abortController.signal);
+    return () => abortController.abort();
+  }, [url, headers?.Authorization]);
 
-  const uri = objectUrls[url];
-  return uri && <Image source={{ uri }} resizeMode={resizeMode} style={StyleSheet.absoluteFill} />;
+  const style = { ...FILL_STYLE, objectFit: resizeMode };
+  return (
+    objectUrl && <img src={objectUrl} alt="" draggable={false} onLoad={onLoad} style={style} />
+  );
 }

@@ -9,6 +9,7 @@ import type { ImageCache } from './image-cache';
 import type { CacheStorage, KeyValueStorage } from './key-value-storage';
 import type { LocalNotifier } from './local-notifier';
 import type { NetworkMonitor } from './network-monitor';
+import type { PdfCache } from './pdf-cache';
 import type { PhoneInfo } from './phone-info';
 import type { PhotoLibrary } from './photo-library';
 import type { PushMessaging } from './push-messaging';
@@ -28,6 +29,7 @@ export interface AppAdapters {
   imageCache: ImageCache;
   localNotifier: LocalNotifier;
   networkMonitor: NetworkMonitor;
+  pdfCache: PdfCache;
   phoneInfo: PhoneInfo;
   photoLibrary: PhotoLibrary;
   pushMessaging: PushMessaging;

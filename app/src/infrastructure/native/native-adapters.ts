@@ -11,6 +11,7 @@ import { DocumentsFilePicker } from './documents-file-picker';
 import { FastImageCache } from './fast-image-cache';
 import { FirebasePushMessaging } from './firebase/firebase-push-messaging';
 import { FsFileDownloader } from './fs-file-downloader';
+import { FsPdfCache } from './fs-pdf-cache';
 import { KeychainStorage } from './keychain-storage';
 import { NativeRandomSource } from './native-random-source';
 import { NativeShareSheet } from './native-share-sheet';
@@ -32,6 +33,7 @@ export function createNativeAdapters(realm: Realm, translate: Translate): AppAda
     imageCache: new FastImageCache(),
     localNotifier: new NotifeeLocalNotifier(),
     networkMonitor: new NetInfoNetworkMonitor(),
+    pdfCache: new FsPdfCache(),
     phoneInfo: readPhoneInfo(),
     photoLibrary: new CameraRollPhotoLibrary(),
     pushMessaging: new FirebasePushMessaging(),

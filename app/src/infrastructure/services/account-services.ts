@@ -3,9 +3,11 @@ import { ApiClient, type SessionListener } from '../../data/api-client';
 import { DeviceConnection } from '../../data/device-connection';
 import { QueryCache } from '../../data/query-cache';
 import type { AppAdapters } from '../../domain/adapters/app-adapters';
+import type { CastTarget } from '../../domain/adapters/cast-target';
 import type { DeviceProfile } from '../../domain/device-profile';
 import { AdminService } from './admin.service';
 import { BackupEngine } from './backup/backup-engine';
+import { CastService } from './cast.service';
 import { DownloadService } from './download.service';
 import { FileViewSettings } from './file-view-settings';
 import { DeviceAddressService } from './device-address.service';
@@ -13,6 +15,9 @@ import { FileService } from './file.service';
 import { LiveUpdateService } from './notifications/live-update.service';
 import { NotificationService } from './notifications/notification.service';
 import { PushRegistrationService } from './notifications/push-registration.service';
+import { PhotoService } from './photo.service';
+import { AudioPlayer } from './playback/audio-player';
+import { PreviewService } from './preview.service';
 import { ProfileService } from './profile.service';
 import { UploadEngine } from './upload-engine';
 import { UploadQueue } from './upload-queue';
@@ -32,13 +37,17 @@ export class AccountServices {
   readonly profile: ProfileService;
   readonly admin: AdminService;
   readonly files: FileService;
+  readonly photos: PhotoService;
+  readonly previews: PreviewService;
+  readonly castTarget: CastTarget;
+  readonly audioPlayer: AudioPlayer;
   readonly fileView: FileViewSettings;
   readonly uploads: UploadQueue;
   readonly downloads: DownloadService;
   readonly backup: BackupEngine;
 
   constructor(
-    adapters: AppAdapters,
+    private readonly adapters: AppAdapters,
     device: DeviceProfile,
     session: Session,
     sessionListener: SessionListener,
@@ -66,6 +75,10 @@ export class AccountServices {
     this.profile = new ProfileService(apiClient, queryCache);
     this.admin = new AdminService(apiClient, queryCache);
     this.files = new FileService(apiClient, queryCache);
+    this.photos = new PhotoService(apiClient, queryCache);
+    this.previews = new PreviewService(apiClient);
+    this.castTarget = new CastService(apiClient);
+    this.audioPlayer = new AudioPlayer(apiClient, this.connection);
     this.fileView = new FileViewSettings(accountKey, adapters.settingsStorage);
     this.uploads = new UploadQueue(accountKey, adapters, this.connection, uploadEngine);
     this.downloads = new DownloadService(adapters, apiClient, this.files);
@@ -90,6 +103,7 @@ export class AccountServices {
 
   /** Stops all timers, subscriptions and transfers. */
   async stop(): Promise<void> {
+    this.audioPlayer.close();
     this.liveUpdates.stop();
     this.notifications.stop();
     this.pushRegistration.stop();
@@ -104,6 +118,7 @@ export class AccountServices {
   /** Deletes what the next user of this phone must not see. Call it after `stop`. */
   async deleteCachedData(): Promise<void> {
     await this.queryCache.deletePersistedQueries();
+    await this.adapters.pdfCache.clearDocuments();
     await this.uploads.removeLocalData();
     await this.downloads.removeTemporaryFiles();
     await this.notifications.clearNotificationCenter();

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
-import { createAuthorizationHeaders } from '../../data/api-client';
+import { listImageRequests, type ImageRequest } from '../../data/image-requests';
 import type { RemoteImageProps } from '../../domain/adapters/remote-image';
+import { useIsReadOnly } from '../hooks/useConnection';
 import { useAccount } from '../providers/AccountProvider';
 import { useViews } from '../providers/AppContext';
 
@@ -10,8 +11,16 @@ interface DeviceImageProps extends Partial<Omit<RemoteImageProps, 'url' | 'heade
   path: string;
 }
 
-/** An authenticated image from the drive that fills its parent. */
-export function DeviceImage({
+/**
+ * An authenticated image from the drive that fills its parent. After a failure it loads again when
+ * the address or the access token changes.
+ */
+export function DeviceImage(props: DeviceImageProps): React.JSX.Element {
+  // The key stops a recycled list cell from showing the image of its previous path.
+  return <ImageLoader key={props.path} {...props} />;
+}
+
+function ImageLoader({
   path,
   resizeMode = 'cover',
   onLoad,
@@ -19,26 +28,44 @@ export function DeviceImage({
 }: DeviceImageProps): React.ReactNode {
   const { RemoteImage } = useViews();
   const { apiClient, connection } = useAccount();
-  const { baseUrl, device } = useStore(connection.store);
+  const connectionState = useStore(connection.store);
   const accessToken = useStore(apiClient.sessionStore, session => session.accessToken);
+  const isReadOnly = useIsReadOnly();
+  const [failures, setFailures] = useState({ attemptKey: '', count: 0 });
+  // A loaded image keeps its request, because the native view goes blank while it loads another.
+  const [loadedRequest, setLoadedRequest] = useState<ImageRequest | null>(null);
 
-  // The native view does not retry. It is unmounted after a failure, until the request differs.
-  const requestKey = [baseUrl, path, accessToken].join();
-  const [failedRequestKey, setFailedRequestKey] = useState<string | null>(null);
-  if (failedRequestKey === requestKey) {
-    return null;
+  const attemptKey = [connectionState.baseUrl, isReadOnly, accessToken].join();
+  const failureCount = failures.attemptKey === attemptKey ? failures.count : 0;
+  const requests = listImageRequests(connectionState, accessToken, path);
+  const request = loadedRequest ?? requests[failureCount];
+
+  async function handleError(): Promise<void> {
+    setLoadedRequest(null);
+    setFailures({ attemptKey, count: failureCount + 1 });
+    if (failureCount + 1 < requests.length) {
+      return;
+    }
+    if (connectionState.baseUrl) {
+      await apiClient.refreshExpiredSession();
+    }
+    const isConnecting = !connectionState.baseUrl && !isReadOnly;
+    if (!isConnecting && apiClient.sessionStore.getState().accessToken === accessToken) {
+      onError?.();
+    }
   }
+
   return (
-    <RemoteImage
-      url={`${baseUrl ?? device.localUrls[0] ?? device.remoteUrl}${path}`}
-      headers={baseUrl ? createAuthorizationHeaders(accessToken) : null}
-      resizeMode={resizeMode}
-      onLoad={onLoad}
-      onError={() => {
-        setFailedRequestKey(requestKey);
-        void apiClient.refreshExpiredSession();
-        onError?.();
-      }}
-    />
+    request && (
+      <RemoteImage
+        {...request}
+        resizeMode={resizeMode}
+        onLoad={() => {
+          setLoadedRequest(request);
+          onLoad?.();
+        }}
+        onError={handleError}
+      />
+    )
   );
 }

@@ -32,8 +32,7 @@ export function FileThumbnail({
   return (
     <View style={[styles.frame, { backgroundColor }, style]}>
       <Icon name={icon} size={iconSize} color={file.isFolder ? 'accent' : tone} />
-      {/* The key stops a recycled list cell from showing the image of its previous file. */}
-      {file.thumbnailUrl !== null && <DeviceImage key={file.id} path={file.thumbnailUrl} />}
+      {file.thumbnailUrl !== null && <DeviceImage path={file.thumbnailUrl} />}
     </View>
   );
 }

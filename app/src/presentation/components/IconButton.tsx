@@ -10,6 +10,8 @@ export interface IconButtonProps {
   onPress(): void;
   color?: ColorName;
   isDisabled?: boolean;
+  /** The width and height of the button. */
+  size?: number;
 }
 
 export function IconButton({
@@ -18,24 +20,20 @@ export function IconButton({
   onPress,
   color,
   isDisabled,
+  size = MIN_TOUCH_SIZE,
 }: IconButtonProps): React.JSX.Element {
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={styles.button}
+      style={[styles.button, { width: size, height: size }]}
     >
-      <Icon name={icon} color={color} />
+      <Icon name={icon} size={Math.round(size * 0.55)} color={color} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  button: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  button: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -21,6 +21,8 @@ export const LIGHT_COLORS = {
   /** The backdrop of photos and videos, and the text and icons on it or on `scrim`. */
   media: '#000000',
   onMedia: '#FFFFFF',
+  /** Bars and badges over a photo. `onMedia` keeps 4.5:1 contrast on it over a white photo. */
+  mediaScrim: 'rgba(0, 0, 0, 0.6)',
 };
 
 export type ThemeColors = typeof LIGHT_COLORS;

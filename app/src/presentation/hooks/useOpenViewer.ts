@@ -2,6 +2,7 @@ import type { FileItem } from '@homestow/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { FileSequence, type FileSource } from '../../infrastructure/services/file-sequence';
+import { useAccount } from '../providers/AccountProvider';
 import { useViewerStore } from '../providers/ViewerProvider';
 import type { PagedQuery } from './usePagedQuery';
 
@@ -31,16 +32,24 @@ function createSource(list: ViewerList): FileSource {
 
 /**
  * Returns a function that opens `file` in the Viewer. From a photo or a video, the user swipes
- * through the photos and videos of `list`, including pages that are not loaded yet.
+ * through the photos and videos of `list`, including pages that are not loaded yet. Music
+ * continues with the loaded music of `list`.
  */
 export function useOpenViewer(): (file: FileItem, list?: ViewerList) => void {
   const navigation = useNavigation();
   const viewerStore = useViewerStore();
+  const { audioPlayer } = useAccount();
   return useCallback(
     (file, list = [file]) => {
-      viewerStore.setState({ sequence: new FileSequence(file, createSource(list)) });
-      navigation.navigate('Viewer');
+      const source = createSource(list);
+      if (file.category === 'music') {
+        audioPlayer.playFile(file, source.files);
+        navigation.navigate('AudioPlayer');
+      } else {
+        viewerStore.setState({ sequence: new FileSequence(file, source) });
+        navigation.navigate('Viewer');
+      }
     },
-    [navigation, viewerStore],
+    [navigation, viewerStore, audioPlayer],
   );
 }

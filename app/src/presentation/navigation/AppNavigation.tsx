@@ -9,6 +9,7 @@ import { AccountProvider } from '../providers/AccountProvider';
 import { useServices } from '../providers/AppContext';
 import { OverlayProvider } from '../providers/OverlayProvider';
 import { ViewerProvider } from '../providers/ViewerProvider';
+import { AudioOutput } from '../screens/viewer/audio/AudioOutput';
 import { AccountStack } from './stacks/AccountStack';
 import { EntryStack } from './stacks/EntryStack';
 
@@ -63,6 +64,7 @@ export function AppNavigation(): React.JSX.Element {
           <AccountStack />
         </ThemedContainer>
       </ViewerProvider>
+      <AudioOutput />
     </AccountProvider>
   );
 }

@@ -1,5 +1,7 @@
 import {
+  BottomTabBar,
   createBottomTabNavigator,
+  type BottomTabBarProps,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +13,7 @@ import { BackupScreen } from '../screens/backup/BackupScreen';
 import { CirclesScreen } from '../screens/circles/CirclesScreen';
 import { MeScreen } from '../screens/me/MeScreen';
 import { PhotosScreen } from '../screens/photos/PhotosScreen';
+import { MiniPlayer } from '../screens/viewer/audio/MiniPlayer';
 import type { HomeTabParams } from './route-params';
 import { FilesStack } from './stacks/FilesStack';
 
@@ -32,12 +35,22 @@ function createTabOptions(
   };
 }
 
+function renderTabBar(props: BottomTabBarProps): React.JSX.Element {
+  return (
+    <>
+      <MiniPlayer />
+      <BottomTabBar {...props} />
+    </>
+  );
+}
+
 export function HomeTabs(): React.JSX.Element {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
   return (
     <Tabs.Navigator
+      tabBar={renderTabBar}
       screenOptions={({ route }) => ({
         headerShown: false,
         tabBarButtonTestID: `tab-${route.name}`,

@@ -34,6 +34,7 @@ export type AccountStackParams = {
   Uploads: undefined;
   /** Open it with `useOpenViewer`. */
   Viewer: undefined;
+  AudioPlayer: undefined;
 };
 
 export type EntryScreenProps<Name extends keyof EntryStackParams> = NativeStackScreenProps<

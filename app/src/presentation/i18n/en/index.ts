@@ -13,3 +13,4 @@ export { discovery, ownerSetup, welcome } from './setup';
 export { credentials, signIn } from './sign-in';
 export { downloads, transfers, uploads } from './transfers';
 export { validation } from './validation';
+export { cast, playback, viewer } from './viewer';

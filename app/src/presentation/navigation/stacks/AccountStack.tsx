@@ -5,6 +5,7 @@ import { TrashScreen } from '../../screens/files/TrashScreen';
 import { UploadsScreen } from '../../screens/files/UploadsScreen';
 import { ChangePasswordScreen } from '../../screens/me/ChangePasswordScreen';
 import { SessionsScreen } from '../../screens/me/SessionsScreen';
+import { AudioPlayerScreen } from '../../screens/viewer/audio/AudioPlayerScreen';
 import { ViewerScreen } from '../../screens/viewer/ViewerScreen';
 import { HomeTabs } from '../HomeTabs';
 import type { AccountStackParams } from '../route-params';
@@ -26,6 +27,11 @@ export function AccountStack(): React.JSX.Element {
         name="Viewer"
         component={ViewerScreen}
         options={{ animation: 'fade', fullScreenGestureEnabled: false }}
+      />
+      <Stack.Screen
+        name="AudioPlayer"
+        component={AudioPlayerScreen}
+        options={{ animation: 'slide_from_bottom', fullScreenGestureEnabled: false }}
       />
     </Stack.Navigator>
   );

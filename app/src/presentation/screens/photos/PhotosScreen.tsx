@@ -1,37 +1,88 @@
+import type { FileItem } from '@homestow/contract';
 import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { FileThumbnail } from '../../components/FileThumbnail';
+import { RefreshControl } from 'react-native';
+import type { IconButtonProps } from '../../components/IconButton';
 import { ListEmptyState } from '../../components/ListEmptyState';
-import { PagedList } from '../../components/PagedList';
+import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { ScreenLayout } from '../../components/ScreenLayout';
-import { useFiles } from '../../hooks/useFiles';
+import { ScrollContent } from '../../components/ScrollContent';
+import { SelectionBar } from '../../components/SelectionBar';
+import { useOverlay } from '../../hooks/useOverlay';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useSelection } from '../../hooks/useSelection';
+import { useSelectionHeader } from '../../hooks/useSelectionHeader';
+import { useAccount } from '../../providers/AccountProvider';
+import { MonthSheet } from './MonthSheet';
+import { PhotoRoll, type PhotoRollHandle } from './PhotoRoll';
 
-export function PhotosScreen(): React.JSX.Element {
+function PhotosEmptyState(): React.JSX.Element {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const photosQuery = useFiles({ category: 'photo' });
-
   return (
-    <ScreenLayout isTab title={t('tabs.Photos')}>
-      <PagedList
-        query={photosQuery}
-        numColumns={3}
-        renderItem={({ item }) => <FileThumbnail file={item} style={styles.tile} />}
-        emptyContent={
-          <ListEmptyState
-            icon="image-multiple-outline"
-            title={t('photos.emptyTitle')}
-            message={t('photos.emptyText')}
-            action={{
-              label: t('photos.setUpBackup'),
-              onPress: () => navigation.navigate('Home', { screen: 'Backup' }),
-            }}
-          />
-        }
-      />
-    </ScreenLayout>
+    <ListEmptyState
+      icon="image-multiple-outline"
+      title={t('photos.emptyTitle')}
+      message={t('photos.emptyText')}
+      action={{
+        label: t('photos.setUpBackup'),
+        onPress: () => navigation.navigate('Home', { screen: 'Backup' }),
+      }}
+    />
   );
 }
 
-const styles = StyleSheet.create({ tile: { aspectRatio: 1, margin: 1 } });
+export function PhotosScreen(): React.JSX.Element {
+  const { t } = useTranslation();
+  const { photos, queryCache } = useAccount();
+  const { openSheet } = useOverlay();
+  const rollRef = useRef<PhotoRollHandle>(null);
+  const selection = useSelection<FileItem>();
+  const selectionHeader = useSelectionHeader(selection);
+  const monthsQuery = useQuery({
+    queryKey: ['files', 'photoMonths'],
+    queryFn: () => photos.listMonths(),
+  });
+  const months = monthsQuery.data ?? [];
+  const refreshProps = usePullToRefresh(() => queryCache.invalidateTopic('files'));
+  const refreshControl = <RefreshControl {...refreshProps} />;
+
+  const jumpToMonth = (month: string): void => rollRef.current?.scrollToMonth(month);
+  const headerActions: IconButtonProps[] = [
+    {
+      icon: 'calendar-month-outline',
+      label: t('photos.jumpToMonth'),
+      onPress: () => openSheet(<MonthSheet months={months} onSelect={jumpToMonth} />),
+    },
+    {
+      icon: 'check-circle-outline',
+      label: t('photos.select'),
+      onPress: () => selection.selectItems([]),
+    },
+  ];
+
+  return (
+    <ScreenLayout
+      isTab
+      title={t('tabs.Photos')}
+      trailingActions={months.length > 0 ? headerActions : []}
+      {...selectionHeader}
+    >
+      {months.length > 0 ? (
+        <PhotoRoll
+          ref={rollRef}
+          months={months}
+          selection={selection}
+          refreshControl={refreshControl}
+        />
+      ) : (
+        <ScrollContent refreshControl={refreshControl}>
+          {monthsQuery.data ? <PhotosEmptyState /> : <QueryPlaceholder query={monthsQuery} />}
+        </ScrollContent>
+      )}
+      <SelectionBar selection={selection} />
+    </ScreenLayout>
+  );
+}

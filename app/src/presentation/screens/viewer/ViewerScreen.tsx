@@ -1,8 +1,26 @@
+import { useState } from 'react';
 import { useStore } from 'zustand';
+import { isGalleryFile, type FileSequence } from '../../../infrastructure/services/file-sequence';
 import { useViewerStore } from '../../providers/ViewerProvider';
+import { DocumentViewer } from './document/DocumentViewer';
 import { Gallery } from './gallery/Gallery';
+import { useCloseWhenEmpty } from './useCloseWhenEmpty';
+
+function SequenceViewer({ sequence }: { sequence: FileSequence }): React.ReactNode {
+  const file = useStore(sequence.store, ({ files, currentIndex }) => files[currentIndex]);
+  useCloseWhenEmpty(!file);
+  if (!file) {
+    return null;
+  }
+  return isGalleryFile(file) ? (
+    <Gallery sequence={sequence} file={file} />
+  ) : (
+    <DocumentViewer sequence={sequence} file={file} />
+  );
+}
 
 export function ViewerScreen(): React.ReactNode {
-  const sequence = useStore(useViewerStore(), state => state.sequence);
-  return sequence && <Gallery sequence={sequence} />;
+  // The sequence is read once, so that a second Viewer on the stack does not replace it.
+  const [sequence] = useState(useViewerStore().getState().sequence);
+  return sequence && <SequenceViewer sequence={sequence} />;
 }

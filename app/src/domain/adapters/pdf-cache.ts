@@ -1,0 +1,4 @@
+/** The files that `PdfDocument` has downloaded. */
+export interface PdfCache {
+  clearDocuments(): Promise<void>;
+}

@@ -1,0 +1,159 @@
+import {
+  SECOND_MS,
+  type FileItem,
+  type PlaybackQuality,
+  type PlaybackUrl,
+} from '@homestow/contract';
+import type { StoreApi } from 'zustand/vanilla';
+import type { ApiClient } from '../../../data/api-client';
+import type { ConnectionState, DeviceConnection } from '../../../data/device-connection';
+import { getFailureReason } from '../../../domain/errors';
+import { isPlaybackActive, type PlaybackState } from './playback-state';
+
+const TRANSCODE_POLL_INTERVAL_MS = 3 * SECOND_MS;
+/** Two player errors this close in the media, each with a new URL, mean that decoding fails. */
+const REPEATED_ERROR_SECONDS = 2;
+
+/** Keeps `source` on the drive's current address, in the quality that suits the connection. */
+export class SourceSelector {
+  private requestCount = 0;
+  private isReloadRequired = false;
+  private lastErrorSeconds: number | null = null;
+  private pollTimer?: ReturnType<typeof setTimeout>;
+  private unsubscribeFromConnection?: () => void;
+
+  constructor(
+    private readonly file: FileItem,
+    private readonly store: StoreApi<PlaybackState>,
+    private readonly apiClient: ApiClient,
+    private readonly connection: DeviceConnection,
+  ) {}
+
+  start(): void {
+    this.unsubscribeFromConnection = this.connection.store.subscribe((state, previousState) =>
+      this.handleConnectionChange(state, previousState),
+    );
+    void this.updateSource();
+  }
+
+  stop(): void {
+    this.unsubscribeFromConnection?.();
+    clearTimeout(this.pollTimer);
+    this.requestCount++;
+  }
+
+  selectRemoteQuality(remoteQuality: PlaybackQuality): void {
+    this.store.setState({ remoteQuality });
+    void this.updateSource();
+  }
+
+  retryPlayback(): void {
+    this.store.setState({ failure: null, isBuffering: true });
+    void this.updateSource();
+  }
+
+  /** The players' error codes do not reliably tell an expired URL from an unsupported format. */
+  handlePlayerError(): void {
+    const { source, positionSeconds } = this.store.getState();
+    if (!source || this.isReloadRequired) {
+      return;
+    }
+    const isRepeated =
+      this.lastErrorSeconds !== null &&
+      Math.abs(positionSeconds - this.lastErrorSeconds) < REPEATED_ERROR_SECONDS;
+    if (isRepeated && (source.quality === 'transcoded' || this.file.category !== 'video')) {
+      this.failPlayback('undecodable');
+      return;
+    }
+    if (isRepeated) {
+      this.store.setState({ isOriginalUndecodable: true });
+    }
+    this.lastErrorSeconds = isRepeated ? null : positionSeconds;
+    this.isReloadRequired = true;
+    this.retryPlayback();
+  }
+
+  private handleConnectionChange(state: ConnectionState, previousState: ConnectionState): void {
+    if (state.baseUrl && state.baseUrl !== previousState.baseUrl) {
+      this.lastErrorSeconds = null;
+      void this.updateSource();
+    } else if (state.status === 'offline' && previousState.status !== 'offline') {
+      // The player must not keep sending the URL to an address that is not verified.
+      this.failPlayback('unreachable');
+    }
+  }
+
+  private async updateSource(): Promise<void> {
+    clearTimeout(this.pollTimer);
+    const requestNumber = ++this.requestCount;
+    try {
+      // The quality depends on the kind of address, so the address is resolved first.
+      await this.connection.runRequest(async baseUrl => {
+        const quality = this.selectQuality();
+        const path = `/files/${this.file.id}/playback-url`;
+        const response = await this.apiClient.post<PlaybackUrl>(path, { quality });
+        if (requestNumber === this.requestCount) {
+          this.applyResponse(baseUrl, quality, response);
+        }
+      });
+    } catch (error) {
+      if (requestNumber !== this.requestCount) {
+        return;
+      }
+      if (this.isReloadRequired || !this.store.getState().source) {
+        this.failPlayback(getFailureReason(error));
+      } else {
+        this.schedulePoll();
+      }
+    }
+  }
+
+  private selectQuality(): PlaybackQuality {
+    const { isOriginalUndecodable, remoteQuality } = this.store.getState();
+    if (isOriginalUndecodable) {
+      return 'transcoded';
+    }
+    const isRemote = this.connection.store.getState().status === 'remote';
+    return isRemote && this.file.category === 'video' ? remoteQuality : 'original';
+  }
+
+  private applyResponse(
+    baseUrl: string,
+    requestedQuality: PlaybackQuality,
+    { url, quality, transcodeStatus }: PlaybackUrl,
+  ): void {
+    const isRenditionPending = requestedQuality !== quality && transcodeStatus === 'pending';
+    if (requestedQuality === 'transcoded') {
+      this.store.setState({ transcodeStatus });
+    }
+    if (isRenditionPending) {
+      this.schedulePoll();
+    }
+
+    const state = this.store.getState();
+    const { source, positionSeconds: startSeconds } = state;
+    if (state.isOriginalUndecodable && quality === 'original') {
+      const failure = isRenditionPending ? null : 'undecodable';
+      this.store.setState({ source: null, isPlaying: false, failure });
+    } else if (this.isReloadRequired || source?.baseUrl !== baseUrl || source.quality !== quality) {
+      // A pause by the system, such as for a phone call, must outlast the change of source.
+      const isPaused = source && !this.isReloadRequired ? !isPlaybackActive(state) : state.isPaused;
+      this.isReloadRequired = false;
+      this.store.setState({
+        source: { baseUrl, quality, url: baseUrl + url, title: this.file.name, startSeconds },
+        failure: null,
+        isBuffering: true,
+        isPaused,
+      });
+    }
+  }
+
+  private schedulePoll(): void {
+    this.pollTimer = setTimeout(() => this.updateSource(), TRANSCODE_POLL_INTERVAL_MS);
+  }
+
+  private failPlayback(failure: PlaybackState['failure']): void {
+    this.lastErrorSeconds = null;
+    this.store.setState({ source: null, isPlaying: false, failure });
+  }
+}
