@@ -1,26 +1,35 @@
 import type { BackupRecordStore } from '../../../app/src/domain/adapters/backup-record-store';
-import type { BackupRecord, BackupRecordStatus } from '../../../app/src/domain/backup-record';
+import { isFinished, type BackupRecord } from '../../../app/src/domain/backup-record';
 
 export class FakeBackupRecordStore implements BackupRecordStore {
-  private readonly recordsByAccount: Record<string, Map<string, BackupRecord>> = {};
+  recordsByAccount: Record<string, Map<string, BackupRecord>> = {};
 
-  findRecords(accountKey: string, localAssetIds: string[]): BackupRecord[] {
-    return localAssetIds.flatMap(id => this.getRecords(accountKey).get(id) ?? []);
+  listRecords(accountKey: string): BackupRecord[] {
+    return [...this.getRecords(accountKey).values()];
   }
 
-  listRecords(accountKey: string, status: BackupRecordStatus, limit: number): BackupRecord[] {
-    return [...this.getRecords(accountKey).values()]
-      .filter(record => record.status === status)
-      .sort((first, second) => second.takenAtMs - first.takenAtMs)
+  findRecord(accountKey: string, localAssetId: string): BackupRecord | undefined {
+    return this.getRecords(accountKey).get(localAssetId);
+  }
+
+  listUnfinishedRecords(accountKey: string, limit: number): BackupRecord[] {
+    return this.listRecords(accountKey)
+      .filter(record => !isFinished(record))
       .slice(0, limit);
-  }
-
-  countRecords(accountKey: string, status: BackupRecordStatus): number {
-    return this.listRecords(accountKey, status, Infinity).length;
   }
 
   saveRecords(accountKey: string, records: BackupRecord[]): void {
     records.forEach(record => this.getRecords(accountKey).set(record.localAssetId, { ...record }));
+  }
+
+  deleteRecords(accountKey: string, localAssetIds: string[]): void {
+    localAssetIds.forEach(localAssetId => this.getRecords(accountKey).delete(localAssetId));
+  }
+
+  deleteUnfinishedRecords(accountKey: string): void {
+    for (const { localAssetId } of this.listUnfinishedRecords(accountKey, Infinity)) {
+      this.getRecords(accountKey).delete(localAssetId);
+    }
   }
 
   private getRecords(accountKey: string): Map<string, BackupRecord> {

@@ -5,11 +5,14 @@ import type {
   PutRangeRequest,
 } from '../../../app/src/domain/adapters/file-transfer';
 import { ConnectionError } from '../../../app/src/domain/errors';
+import { rejectOnAbort } from '../../../app/src/domain/reject-on-abort';
 import type { FakeFileSystem } from './fake-file-system';
 
 export class FakeFileTransfer implements FileTransfer {
   readonly putRequests: PutRangeRequest[] = [];
   hashCount = 0;
+  /** Delays a request before its first byte. A rejection is a network failure. */
+  beforePut?: (request: PutRangeRequest) => unknown;
 
   constructor(private readonly fileSystem: FakeFileSystem) {}
 
@@ -29,6 +32,7 @@ export class FakeFileTransfer implements FileTransfer {
     // Like react-native-blob-util, send an empty body for a missing file.
     const body = (this.fileSystem.files.get(fileUri) ?? new Blob([])).slice(startOffset, endOffset);
     try {
+      await rejectOnAbort(Promise.resolve(this.beforePut?.(request)), signal);
       const response = await fetch(url, { method: 'PUT', headers, body, signal });
       request.onProgress(body.size);
       return { status: response.status, bodyText: await response.text() };

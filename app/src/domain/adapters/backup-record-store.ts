@@ -1,10 +1,11 @@
-import type { BackupRecord, BackupRecordStatus } from '../backup-record';
+import type { BackupRecord } from '../backup-record';
 
 /** The persistent backup queue. `accountKey` separates the records of each drive and user. */
 export interface BackupRecordStore {
-  findRecords(accountKey: string, localAssetIds: string[]): BackupRecord[];
-  /** Lists the records of the newest assets first. */
-  listRecords(accountKey: string, status: BackupRecordStatus, limit: number): BackupRecord[];
-  countRecords(accountKey: string, status: BackupRecordStatus): number;
+  findRecord(accountKey: string, localAssetId: string): BackupRecord | undefined;
+  /** Lists records that are queued, uploading or failed, in no particular order. */
+  listUnfinishedRecords(accountKey: string, limit: number): BackupRecord[];
   saveRecords(accountKey: string, records: BackupRecord[]): void;
+  deleteRecords(accountKey: string, localAssetIds: string[]): void;
+  deleteUnfinishedRecords(accountKey: string): void;
 }

@@ -5,7 +5,8 @@ import type {
   PutRangeRequest,
 } from '../../domain/adapters/file-transfer';
 import { ConnectionError } from '../../domain/errors';
-import { getTemporaryPath, hashFilePath, readFileSize, removeFile } from './file-system';
+import { readPathSize, removePath } from './blob-util-files';
+import { getTemporaryPath, hashFilePath, readFileSize } from './file-system';
 
 const PROGRESS_INTERVAL_MS = 250;
 
@@ -30,16 +31,22 @@ async function putFile(request: PutRangeRequest, bodyUri: string): Promise<HttpR
   }
 }
 
+function isContentUri(fileUri: string): boolean {
+  return fileUri.startsWith('content://');
+}
+
 export class BlobUtilFileTransfer implements FileTransfer {
+  constructor(private readonly isExportingVideo: () => boolean) {}
+
   hashFile(fileUri: string): Promise<string> {
-    // react-native-fs cannot hash a content:// URI.
-    return fileUri.startsWith('content://')
+    // react-native-fs cannot hash a content:// URI, and is blocked while it exports a video.
+    return isContentUri(fileUri) || this.isExportingVideo()
       ? BlobUtil.fs.hash(fileUri, 'sha256')
       : hashFilePath(fileUri);
   }
 
   getFileSize(fileUri: string): Promise<number> {
-    return readFileSize(fileUri);
+    return isContentUri(fileUri) ? readFileSize(fileUri) : readPathSize(fileUri);
   }
 
   async putRange(request: PutRangeRequest): Promise<HttpResponse> {
@@ -49,12 +56,17 @@ export class BlobUtilFileTransfer implements FileTransfer {
     }
     // One transfer runs at a time, so with a fixed name a terminated app leaves at most one chunk.
     const chunkPath = getTemporaryPath('upload-chunk');
-    await removeFile(chunkPath);
+    await removePath(chunkPath);
     try {
       await BlobUtil.fs.slice(fileUri, chunkPath, startOffset, endOffset);
+      // On iOS `slice` ignores write errors. A short chunk would make the caller discard the upload.
+      const chunkBytes = await readPathSize(chunkPath);
+      if (chunkBytes !== endOffset - startOffset) {
+        throw new Error(`the chunk has ${chunkBytes} bytes; expected ${endOffset - startOffset}`);
+      }
       return await putFile(request, chunkPath);
     } finally {
-      await removeFile(chunkPath);
+      await removePath(chunkPath);
     }
   }
 }

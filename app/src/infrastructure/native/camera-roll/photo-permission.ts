@@ -9,6 +9,8 @@ const ANDROID_10 = 29;
 const ANDROID_13 = 33;
 const ANDROID_14 = 34;
 const SELECTED_PHOTOS_PERMISSION = 'android.permission.READ_MEDIA_VISUAL_USER_SELECTED';
+/** Without it Android removes the GPS tags from the bytes, which also changes their hash. */
+const LOCATION_PERMISSION = 'android.permission.ACCESS_MEDIA_LOCATION';
 
 function listReadPermissions(apiLevel: number): Permission[] {
   return apiLevel >= ANDROID_13
@@ -20,6 +22,9 @@ export async function getPhotoPermission(): Promise<PhotoPermission> {
   if (Platform.OS !== 'android') {
     const status = await iosReadGalleryPermission('readWrite');
     return status === 'granted' || status === 'limited' ? status : 'denied';
+  }
+  if (Platform.Version >= ANDROID_10 && !(await PermissionsAndroid.check(LOCATION_PERMISSION))) {
+    return 'denied';
   }
   const checks = listReadPermissions(Platform.Version).map(name => PermissionsAndroid.check(name));
   if ((await Promise.all(checks)).every(Boolean)) {
@@ -37,8 +42,7 @@ export async function requestPhotoPermission(): Promise<PhotoPermission> {
   }
   const permissions = listReadPermissions(Platform.Version);
   if (Platform.Version >= ANDROID_10) {
-    // Without it Android removes the GPS tags from the bytes, which also changes their hash.
-    permissions.push('android.permission.ACCESS_MEDIA_LOCATION');
+    permissions.push(LOCATION_PERMISSION);
   }
   if (Platform.Version >= ANDROID_14) {
     permissions.push(SELECTED_PHOTOS_PERMISSION);

@@ -1,8 +1,18 @@
 import Realm from 'realm';
 import type { BackupRecordStore } from '../../../domain/adapters/backup-record-store';
-import type { BackupRecord, BackupRecordStatus } from '../../../domain/backup-record';
+import { isFinished, type BackupRecord } from '../../../domain/backup-record';
 
 const TYPE_NAME = 'BackupRecord';
+
+/** The record is one JSON property, because each property read is a call into native code. */
+interface BackupRecordRow {
+  key: string;
+  accountKey: string;
+  isFinished: boolean;
+  json: string;
+}
+
+type ManagedRow = Realm.Object<BackupRecordRow> & BackupRecordRow;
 
 export const BACKUP_RECORD_SCHEMA: Realm.ObjectSchema = {
   name: TYPE_NAME,
@@ -10,80 +20,60 @@ export const BACKUP_RECORD_SCHEMA: Realm.ObjectSchema = {
   properties: {
     key: 'string',
     accountKey: 'string',
-    localAssetId: 'string',
-    name: 'string',
-    isVideo: 'bool',
-    takenAtMs: 'double',
-    contentHash: 'string?',
-    fileItemId: 'string?',
-    status: { type: 'string', indexed: true },
-    attempts: 'int',
-    error: 'string?',
+    isFinished: { type: 'bool', indexed: true },
+    json: 'string',
   },
 };
 
-/** A Realm object is a live view, whose fields change with every write. */
-function copyRecord(record: BackupRecord): BackupRecord {
-  const {
-    localAssetId,
-    name,
-    isVideo,
-    takenAtMs,
-    contentHash,
-    fileItemId,
-    status,
-    attempts,
-    error,
-  } = record;
-  return {
-    localAssetId,
-    name,
-    isVideo,
-    takenAtMs,
-    contentHash,
-    fileItemId,
-    status,
-    attempts,
-    error,
-  };
+function getRowKey(accountKey: string, localAssetId: string): string {
+  return `${accountKey}/${localAssetId}`;
 }
 
 export class RealmBackupRecordStore implements BackupRecordStore {
   constructor(private readonly realm: Realm) {}
 
-  findRecords(accountKey: string, localAssetIds: string[]): BackupRecord[] {
-    return localAssetIds.flatMap(id => {
-      const record = this.realm.objectForPrimaryKey<BackupRecord>(TYPE_NAME, `${accountKey}/${id}`);
-      return record ? copyRecord(record) : [];
-    });
+  findRecord(accountKey: string, localAssetId: string): BackupRecord | undefined {
+    const row = this.findRow(accountKey, localAssetId);
+    return row ? JSON.parse(row.json) : undefined;
   }
 
-  listRecords(accountKey: string, status: BackupRecordStatus, limit: number): BackupRecord[] {
-    return this.filterRecords(accountKey, status)
-      .sorted('takenAtMs', true)
+  listUnfinishedRecords(accountKey: string, limit: number): BackupRecord[] {
+    return this.filterUnfinishedRows(accountKey)
       .slice(0, limit)
-      .map(copyRecord);
-  }
-
-  countRecords(accountKey: string, status: BackupRecordStatus): number {
-    return this.filterRecords(accountKey, status).length;
+      .map(row => JSON.parse(row.json));
   }
 
   saveRecords(accountKey: string, records: BackupRecord[]): void {
     this.realm.write(() => {
       for (const record of records) {
-        const key = `${accountKey}/${record.localAssetId}`;
-        this.realm.create(TYPE_NAME, { ...record, key, accountKey }, Realm.UpdateMode.Modified);
+        const row: BackupRecordRow = {
+          key: getRowKey(accountKey, record.localAssetId),
+          accountKey,
+          isFinished: isFinished(record),
+          json: JSON.stringify(record),
+        };
+        this.realm.create<BackupRecordRow>(TYPE_NAME, row, Realm.UpdateMode.Modified);
       }
     });
   }
 
-  private filterRecords(
-    accountKey: string,
-    status: BackupRecordStatus,
-  ): Realm.Results<Realm.Object<BackupRecord> & BackupRecord> {
+  deleteRecords(accountKey: string, localAssetIds: string[]): void {
+    const rows = localAssetIds.flatMap(id => this.findRow(accountKey, id) ?? []);
+    this.realm.write(() => this.realm.delete(rows));
+  }
+
+  deleteUnfinishedRecords(accountKey: string): void {
+    this.realm.write(() => this.realm.delete(this.filterUnfinishedRows(accountKey)));
+  }
+
+  private findRow(accountKey: string, localAssetId: string): ManagedRow | null {
+    const key = getRowKey(accountKey, localAssetId);
+    return this.realm.objectForPrimaryKey<BackupRecordRow>(TYPE_NAME, key);
+  }
+
+  private filterUnfinishedRows(accountKey: string): Realm.Results<ManagedRow> {
     return this.realm
-      .objects<BackupRecord>(TYPE_NAME)
-      .filtered('status == $0 AND accountKey == $1', status, accountKey);
+      .objects<BackupRecordRow>(TYPE_NAME)
+      .filtered('isFinished == false AND accountKey == $0', accountKey);
   }
 }

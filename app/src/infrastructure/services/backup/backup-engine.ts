@@ -1,189 +1,152 @@
-import type { FileItem, HashCheckResult } from '@homestow/contract';
-import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
-import type { ApiClient } from '../../../data/api-client';
 import { StoredValue } from '../../../data/stored-value';
-import type { AppAdapters } from '../../../domain/adapters/app-adapters';
-import type { BackupRecord } from '../../../domain/backup-record';
-import { getFailureReason, type FailureReason } from '../../../domain/errors';
-import { formatTimeWithOffset } from '../../../domain/local-time';
-import type { UploadEngine } from '../upload-engine';
-
-const SCAN_PAGE_SIZE = 200;
-const PAUSE_REASONS: FailureReason[] = ['unreachable', 'quota_exceeded', 'disk_full'];
-
-interface BackupSettings {
-  enabled: boolean;
-  lastRunAt: string | null;
-}
-
-export interface BackupState {
-  settings: BackupSettings;
-  isRunning: boolean;
-  pauseReason: FailureReason | 'permission_denied' | 'waiting_for_wifi' | null;
-  queuedCount: number;
-  failedCount: number;
-}
+import { QUEUED_FIELDS, type BackupRecord } from '../../../domain/backup-record';
+import {
+  INITIAL_BACKUP_STATE,
+  type BackupScope,
+  type BackupSettings,
+  type UploadProgress,
+} from '../../../domain/backup-state';
+import type { BackupContext, BackupDependencies } from './backup-context';
+import { BackupNotifier } from './backup-notifier';
+import { BackupQueue } from './backup-queue';
+import { BackupRunner } from './backup-runner';
+import { BackupTriggers } from './backup-triggers';
+import { ForegroundServiceController } from './foreground-service-controller';
+import { TargetDirectory } from './target-directory';
 
 /** Copies the phone's photo library to the drive. It does not depend on React. */
 export class BackupEngine {
-  readonly store = createStore<BackupState>(() => ({
-    settings: { enabled: false, lastRunAt: null },
-    isRunning: false,
-    pauseReason: null,
-    queuedCount: 0,
-    failedCount: 0,
-  }));
+  readonly store = createStore(() => INITIAL_BACKUP_STATE);
+  /** Separate from `store`, because it changes several times a second. */
+  readonly progressStore = createStore<UploadProgress | null>(() => null);
+  readonly notifier: BackupNotifier;
+  readonly targetDirectory: TargetDirectory;
   private readonly storedSettings: StoredValue<BackupSettings>;
-  private readonly runMutex = new Mutex();
-  private readonly abortController = new AbortController();
+  private readonly queue: BackupQueue;
+  private readonly runner: BackupRunner;
+  private readonly triggers: BackupTriggers;
+  private readonly foregroundService: ForegroundServiceController;
 
-  constructor(
-    private readonly accountKey: string,
-    private readonly adapters: AppAdapters,
-    private readonly apiClient: ApiClient,
-    private readonly uploadEngine: UploadEngine,
-  ) {
+  constructor(private readonly dependencies: BackupDependencies) {
+    const { accountKey, adapters } = dependencies;
     this.storedSettings = new StoredValue(adapters.settingsStorage, `${accountKey}/backupSettings`);
+    this.queue = new BackupQueue(accountKey, adapters.backupRecordStore, counts =>
+      this.store.setState({ counts }),
+    );
+    const context: BackupContext = {
+      ...dependencies,
+      queue: this.queue,
+      store: this.store,
+      progressStore: this.progressStore,
+      updateSettings: changes => this.updateSettings(changes),
+      onRecordFailed: record => this.notifier.reportFailure(record),
+    };
+    this.notifier = new BackupNotifier(context);
+    this.targetDirectory = new TargetDirectory(context);
+    this.runner = new BackupRunner(context);
+    this.triggers = new BackupTriggers(context, this.runner);
+    this.foregroundService = new ForegroundServiceController(context);
   }
 
   async start(): Promise<void> {
-    const settings = await this.storedSettings.read();
-    if (settings) {
-      this.store.setState({ settings });
-    }
-    if (settings?.enabled) {
-      void this.runBackup();
-    }
+    const storedSettings = await this.storedSettings.read();
+    this.store.setState({ settings: { ...INITIAL_BACKUP_STATE.settings, ...storedSettings } });
+    this.notifier.start();
+    this.foregroundService.start();
+    this.triggers.start();
   }
 
   async stop(): Promise<void> {
-    this.abortController.abort();
-    await this.runMutex.waitForUnlock();
+    this.triggers.stop();
+    await this.runner.stop();
+    await this.foregroundService.stop();
+    await this.notifier.stop();
   }
 
+  /** Turning it off also ends a manual backup. */
   async setEnabled(enabled: boolean): Promise<void> {
-    await this.updateSettings({ enabled });
-    if (enabled) {
-      await this.runManualBackup();
+    const settingsWrite = this.updateSettings({ enabled });
+    if (!enabled) {
+      this.store.setState({ isManualRun: false });
+      this.runner.restartTransfer();
     }
+    await Promise.all([settingsWrite, enabled && this.requestPermissionsAndScan()]);
   }
 
+  setWifiOnly(wifiOnly: boolean): Promise<void> {
+    const settingsWrite = this.updateSettings({ wifiOnly });
+    this.runner.restartTransfer();
+    return settingsWrite;
+  }
+
+  /** An asset outside the new scope is not uploaded, even if it is queued or in transit. */
+  setScope(scope: Partial<BackupScope>): Promise<void> {
+    this.runner.rebuildQueue();
+    return this.updateSettings(scope);
+  }
+
+  /** "Back up now": scans, checks the stored hashes, and retries everything that failed. */
   async runManualBackup(): Promise<void> {
-    await this.adapters.photoLibrary.requestPermission();
-    await this.runBackup();
+    this.store.setState({ isManualRun: true });
+    this.requeueRecords(this.listFailedRecords());
+    await Promise.all([this.updateSettings({ verifiedAtMs: 0 }), this.requestPermissionsAndScan()]);
   }
 
-  private runBackup(): Promise<void> {
-    return this.runMutex.runExclusive(async () => {
-      this.store.setState({ isRunning: true, pauseReason: null });
-      const pauseReason = await this.scanAndUpload().catch(getFailureReason);
-      this.store.setState({ isRunning: false, pauseReason });
-    });
-  }
-
-  private async scanAndUpload(): Promise<BackupState['pauseReason']> {
-    const { backupRecordStore, networkMonitor, phoneInfo, photoLibrary } = this.adapters;
-    if ((await photoLibrary.getPermission()) === 'denied') {
-      return 'permission_denied';
-    }
-    await this.queueNewAssets();
-    let directory: FileItem | undefined;
-    for (const record of backupRecordStore.listRecords(this.accountKey, 'queued', Infinity)) {
-      if ((await networkMonitor.getNetworkType()) !== 'wifi') {
-        return 'waiting_for_wifi';
-      }
-      directory ??= await this.apiClient.post<FileItem>('/backup/directory', {
-        name: phoneInfo.model,
-      });
-      this.saveRecords([await this.processRecord(record, directory.id)]);
-    }
-    if (this.store.getState().failedCount === 0) {
-      await this.updateSettings({ lastRunAt: new Date().toISOString() });
-    }
-    return null;
-  }
-
-  private async queueNewAssets(): Promise<void> {
-    const { backupRecordStore, photoLibrary } = this.adapters;
-    let cursor: string | null = null;
-    do {
-      const page = await photoLibrary.listAssets(cursor, SCAN_PAGE_SIZE);
-      const records = backupRecordStore.findRecords(
-        this.accountKey,
-        page.items.map(asset => asset.id),
-      );
-      const storedIds = new Set(
-        records.filter(record => record.fileItemId).map(record => record.localAssetId),
-      );
-      this.saveRecords(
-        page.items
-          .filter(asset => !storedIds.has(asset.id))
-          .map(({ id, ...asset }) => ({
-            ...asset,
-            localAssetId: id,
-            contentHash: null,
-            fileItemId: null,
-            status: 'queued',
-            attempts: 0,
-            error: null,
-          })),
-      );
-      cursor = page.nextCursor;
-    } while (cursor);
-  }
-
-  private async processRecord(record: BackupRecord, parentId: string): Promise<BackupRecord> {
+  /** Scans afterwards, which stores the user's answer. */
+  async requestPhotoPermission(): Promise<void> {
+    const { photoLibrary } = this.dependencies.adapters;
     try {
-      return await this.uploadRecord(record, parentId);
-    } catch (error) {
-      if (this.abortController.signal.aborted || PAUSE_REASONS.includes(getFailureReason(error))) {
-        throw error;
+      // With limited access, Android answers every request by opening its photo picker.
+      if ((await photoLibrary.getPermission()) === 'denied') {
+        await photoLibrary.requestPermission();
       }
-      return { ...record, status: 'failed', error: getFailureReason(error) };
-    }
-  }
-
-  private async uploadRecord(record: BackupRecord, parentId: string): Promise<BackupRecord> {
-    const { fileTransfer, photoLibrary } = this.adapters;
-    const { fileUri, release } = await photoLibrary.openAsset({
-      ...record,
-      id: record.localAssetId,
-    });
-    try {
-      const contentHash = await fileTransfer.hashFile(fileUri);
-      const { existingFiles } = await this.apiClient.post<HashCheckResult>('/backup/hash-check', {
-        contentHashes: [contentHash],
-      });
-      if (existingFiles[0]) {
-        return { ...record, ...existingFiles[0], status: 'skipped' };
-      }
-      const file = await this.uploadEngine.uploadFile({
-        fileUri,
-        request: {
-          parentId,
-          name: record.name,
-          sizeBytes: await fileTransfer.getFileSize(fileUri),
-          contentHash,
-          takenAt: formatTimeWithOffset(record.takenAtMs),
-          skipDuplicate: true,
-        },
-        signal: this.abortController.signal,
-        onProgress: () => undefined,
-      });
-      return { ...record, contentHash, fileItemId: file.id, status: 'done' };
     } finally {
-      await release();
+      this.runner.requestScan();
     }
   }
 
-  private saveRecords(records: BackupRecord[]): void {
-    const { backupRecordStore } = this.adapters;
-    backupRecordStore.saveRecords(this.accountKey, records);
-    this.store.setState({
-      queuedCount: backupRecordStore.countRecords(this.accountKey, 'queued'),
-      failedCount: backupRecordStore.countRecords(this.accountKey, 'failed'),
-    });
+  /** Backs up the newest assets, and part of the backlog, until `signal` aborts. */
+  runBackgroundBackup(signal: AbortSignal): Promise<void> {
+    return this.runner.runInBackground(signal);
+  }
+
+  /** Keeps the counts current while backup is off, until the returned function is called. */
+  observeLibrary(): () => void {
+    this.runner.setObserved(true);
+    return () => this.runner.setObserved(false);
+  }
+
+  /** Includes the records that wait for a retry. */
+  listFailedRecords(): BackupRecord[] {
+    return [...this.queue.iterateRecords('failed', 'retrying')];
+  }
+
+  retryRecords(records: BackupRecord[]): void {
+    this.requeueRecords(records);
+    this.runner.requestManualTransfer();
+  }
+
+  /** Uploads the assets whose files the user deleted from the drive. */
+  backUpDeletedAssets(): void {
+    const records = [...this.queue.iterateRecords('deleted')];
+    this.queue.updateRecords(
+      records.map(record => ({ ...record, ...QUEUED_FIELDS, ignoresTombstone: true })),
+    );
+    this.runner.requestManualTransfer();
+  }
+
+  /** A record that has used its retries gets one more attempt. */
+  private requeueRecords(records: BackupRecord[]): void {
+    this.queue.updateRecords(
+      records.map(record => ({ ...record, status: 'queued', error: null, retryAtMs: 0 })),
+    );
+  }
+
+  private async requestPermissionsAndScan(): Promise<void> {
+    this.runner.invalidateScan();
+    await this.requestPhotoPermission();
+    await this.dependencies.adapters.localNotifier.requestPermission();
   }
 
   private async updateSettings(changes: Partial<BackupSettings>): Promise<void> {

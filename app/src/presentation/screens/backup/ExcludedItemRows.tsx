@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../components/ActionButton';
+import { BottomSheet } from '../../components/BottomSheet';
+import { RowGroup } from '../../components/RowGroup';
+import { SettingsRow } from '../../components/SettingsRow';
+import { ThemedText } from '../../components/ThemedText';
+import { useOverlay } from '../../hooks/useOverlay';
+import { useAccount } from '../../providers/AccountProvider';
+import { useBackupState } from './useBackupState';
+
+function DeletedItemsSheet({ count }: { count: number }): React.JSX.Element {
+  const { t } = useTranslation();
+  const { backup } = useAccount();
+  const { closeSheet } = useOverlay();
+  const handleConfirm = (): void => {
+    backup.backUpDeletedAssets();
+    closeSheet();
+  };
+  return (
+    <BottomSheet title={t('backup.deleted.title', { count })}>
+      <ThemedText color="textSecondary">{t('backup.deleted.message')}</ThemedText>
+      <ActionButton label={t('backup.deleted.action')} onPress={handleConfirm} />
+      <ActionButton variant="secondary" label={t('common.cancel')} onPress={closeSheet} />
+    </BottomSheet>
+  );
+}
+
+/** The assets that are on the phone but not on the drive: failed ones and deleted ones. */
+export function ExcludedItemRows(): React.ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { openSheet } = useOverlay();
+  const failureCount = useBackupState(({ counts }) => counts.failed + counts.retrying);
+  const deletedCount = useBackupState(({ counts }) => counts.deleted);
+  if (failureCount + deletedCount === 0) {
+    return null;
+  }
+  return (
+    <RowGroup>
+      {failureCount > 0 && (
+        <SettingsRow
+          icon="alert-circle-outline"
+          tone="danger"
+          title={t('backup.failures.count', { count: failureCount })}
+          subtitle={t('backup.failures.hint')}
+          onPress={() => navigation.navigate('BackupFailures')}
+        />
+      )}
+      {deletedCount > 0 && (
+        <SettingsRow
+          icon="delete-restore"
+          title={t('backup.deleted.title', { count: deletedCount })}
+          subtitle={t('backup.deleted.hint')}
+          onPress={() => openSheet(<DeletedItemsSheet count={deletedCount} />)}
+        />
+      )}
+    </RowGroup>
+  );
+}
