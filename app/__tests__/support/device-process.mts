@@ -76,6 +76,17 @@ const commands = {
     );
   },
 
+  markFileCorrupted(id, fileItemId) {
+    const { database } = servers.get(id).context;
+    return database.runTransaction(transaction =>
+      database.executeStatement(
+        'UPDATE file_items SET corruptedAt = $corruptedAt WHERE id = $fileItemId',
+        { corruptedAt: getTimestamp(), fileItemId },
+        transaction,
+      ),
+    );
+  },
+
   renderPhoto: async (_id, seed) => (await renderDemoPhoto(seed)).toString('base64'),
 };
 

@@ -1,18 +1,21 @@
 import type { AppAdapters } from '../../../app/src/domain/adapters/app-adapters';
 import { createTranslate } from '../../../app/src/presentation/i18n/create-translate';
 import { FakeAppLifecycle } from './fake-app-lifecycle';
+import { FakeBackgroundScheduler } from './fake-background-scheduler';
 import { FakeBackupRecordStore } from './fake-backup-record-store';
 import { FakeGalleryWriter, FakeShareSheet } from './fake-export-targets';
 import { FakeFileDownloader } from './fake-file-downloader';
 import { FakeFilePicker } from './fake-file-picker';
 import { FakeFileSystem } from './fake-file-system';
 import { FakeFileTransfer } from './fake-file-transfer';
+import { FakeForegroundService } from './fake-foreground-service';
 import { FakeImageCache } from './fake-image-cache';
 import { FakeLocalNotifier } from './fake-local-notifier';
 import { FakeNetworkMonitor } from './fake-network-monitor';
 import { FakePdfCache } from './fake-pdf-cache';
 import { FakePhotoLibrary } from './fake-photo-library';
 import { FakePushMessaging } from './fake-push-messaging';
+import { FakeScreenWakeLock } from './fake-screen-wake-lock';
 import { FakeServiceBrowser } from './fake-service-browser';
 import { FakeStorage } from './fake-storage';
 
@@ -21,11 +24,13 @@ export class FakePhone implements AppAdapters {
   readonly fileSystem = new FakeFileSystem();
 
   readonly appLifecycle = new FakeAppLifecycle();
+  readonly backgroundScheduler = new FakeBackgroundScheduler();
   readonly backupRecordStore = new FakeBackupRecordStore();
   readonly cacheStorage = new FakeStorage();
   readonly fileDownloader = new FakeFileDownloader(this.fileSystem);
   readonly filePicker = new FakeFilePicker(this.fileSystem);
   readonly fileTransfer = new FakeFileTransfer(this.fileSystem);
+  readonly foregroundService = new FakeForegroundService(this.appLifecycle);
   readonly galleryWriter = new FakeGalleryWriter(this.fileSystem);
   readonly imageCache = new FakeImageCache();
   readonly localNotifier = new FakeLocalNotifier();
@@ -38,6 +43,7 @@ export class FakePhone implements AppAdapters {
     generateBytes: (byteCount: number): Uint8Array =>
       crypto.getRandomValues(new Uint8Array(byteCount)),
   };
+  readonly screenWakeLock = new FakeScreenWakeLock();
   readonly secureStorage = new FakeStorage();
   readonly serviceBrowser = new FakeServiceBrowser();
   readonly settingsStorage = new FakeStorage();

@@ -29,6 +29,7 @@ export const ROUTES_WITHOUT_IDS = [
   'POST /me/password',
   'POST /auth/sign-out',
   'POST /backup/directory',
+  'POST /backup/failures',
   'POST /backup/hash-check',
 ];
 

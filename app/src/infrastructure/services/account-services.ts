@@ -82,7 +82,14 @@ export class AccountServices {
     this.fileView = new FileViewSettings(accountKey, adapters.settingsStorage);
     this.uploads = new UploadQueue(accountKey, adapters, this.connection, uploadEngine);
     this.downloads = new DownloadService(adapters, apiClient, this.files);
-    this.backup = new BackupEngine(accountKey, adapters, apiClient, uploadEngine);
+    this.backup = new BackupEngine({
+      accountKey,
+      adapters,
+      apiClient,
+      connection: this.connection,
+      notifications: this.notifications,
+      uploadEngine,
+    });
   }
 
   /** Loads the account's stored state. It must not wait for the network. */

@@ -1,5 +1,6 @@
 import type { AppAdapters } from '../../domain/adapters/app-adapters';
 import type { PushMessage } from '../../domain/adapters/push-messaging';
+import { runBackgroundTask } from './background-task';
 import { DiscoveryService } from './discovery.service';
 import { SessionService } from './session.service';
 import { SignInService } from './sign-in.service';
@@ -19,6 +20,7 @@ export class AppServices {
     this.session = new SessionService(adapters);
     this.signIn = new SignInService(adapters, this.discovery, this.session);
     adapters.pushMessaging.setBackgroundHandler(message => this.handlePushMessage(message));
+    adapters.backgroundScheduler.registerTask(signal => runBackgroundTask(this.session, signal));
   }
 
   private async handlePushMessage(message: PushMessage): Promise<void> {

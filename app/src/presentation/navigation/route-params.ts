@@ -27,6 +27,8 @@ export type HomeTabParams = {
 export type AccountStackParams = {
   Home: NavigatorScreenParams<HomeTabParams> | undefined;
   Admin: undefined;
+  BackupAlbums: undefined;
+  BackupFailures: undefined;
   AddUser: undefined;
   ChangePassword: undefined;
   Sessions: undefined;

@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { AddUserScreen } from '../../screens/admin/AddUserScreen';
 import { AdminScreen } from '../../screens/admin/AdminScreen';
+import { BackupAlbumsScreen } from '../../screens/backup/BackupAlbumsScreen';
+import { BackupFailuresScreen } from '../../screens/backup/BackupFailuresScreen';
 import { TrashScreen } from '../../screens/files/TrashScreen';
 import { UploadsScreen } from '../../screens/files/UploadsScreen';
 import { ChangePasswordScreen } from '../../screens/me/ChangePasswordScreen';
@@ -20,6 +22,8 @@ export function AccountStack(): React.JSX.Element {
       <Stack.Screen name="Trash" component={TrashScreen} />
       <Stack.Screen name="Uploads" component={UploadsScreen} />
       <Stack.Screen name="Admin" component={AdminScreen} />
+      <Stack.Screen name="BackupAlbums" component={BackupAlbumsScreen} />
+      <Stack.Screen name="BackupFailures" component={BackupFailuresScreen} />
       <Stack.Screen name="AddUser" component={AddUserScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <Stack.Screen name="Sessions" component={SessionsScreen} />
