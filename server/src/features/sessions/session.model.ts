@@ -1,3 +1,4 @@
+import type { SessionSummary } from '@homestow/contract';
 import { DataTypes, type Sequelize } from 'sequelize';
 import type { TableModel } from '../../database/database';
 
@@ -26,4 +27,9 @@ export function defineSessionModel(sequelize: Sequelize): TableModel<SessionRow>
     },
     { tableName: 'sessions' },
   );
+}
+
+export function summarizeSession(row: SessionRow, currentSessionId: string): SessionSummary {
+  const { id, clientModel, refreshedAt: lastActiveAt, createdAt } = row;
+  return { id, clientModel, isCurrent: id === currentSessionId, lastActiveAt, createdAt };
 }

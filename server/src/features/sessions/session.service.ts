@@ -16,7 +16,7 @@ import { createPage, decodeCursor } from '../../database/keyset-page';
 import { getTimestamp } from '../../database/timestamp';
 import { ApiError } from '../../http/api-error';
 import type { ServerContext } from '../../server-context';
-import { defineSessionModel, type SessionRow } from './session.model';
+import { defineSessionModel, summarizeSession, type SessionRow } from './session.model';
 import { generateToken, hashToken } from './token';
 
 const ACCESS_TOKEN_LIFETIME_MS = HOUR_MS;
@@ -99,23 +99,23 @@ export class SessionService {
     return sessionCount > 0;
   }
 
-  /** Lists the oldest session first. */
+  /** Lists the caller's session, then the others from oldest to newest. */
   async listSessions(
     user: AuthenticatedUser,
     { cursor, limit }: PageQuery,
   ): Promise<Page<SessionSummary>> {
-    const rows = await this.context.database.selectRows<Omit<SessionSummary, 'isCurrent'>>(
-      `SELECT id, clientModel, refreshedAt AS lastActiveAt, createdAt FROM sessions
-       WHERE userId = $userId AND createdAt || id > $sortKey
-       ORDER BY createdAt, id LIMIT $rowCount`,
+    const rows = await this.context.database.selectRows<SessionRow & { sortKey: string }>(
+      `SELECT *, IIF(id = $sessionId, '0', createdAt || id) AS sortKey FROM sessions
+       WHERE userId = $userId AND sortKey > $cursorKey ORDER BY sortKey LIMIT $rowCount`,
       {
         userId: user.id,
-        sortKey: cursor ? decodeCursor(cursor, z.string()) : '',
+        sessionId: user.sessionId,
+        cursorKey: cursor ? decodeCursor(cursor, z.string()) : '',
         rowCount: limit + 1,
       },
     );
-    const sessions = rows.map(row => ({ ...row, isCurrent: row.id === user.sessionId }));
-    return createPage(sessions, limit, session => session.createdAt + session.id);
+    const { items, nextCursor } = createPage(rows, limit, row => row.sortKey);
+    return { items: items.map(row => summarizeSession(row, user.sessionId)), nextCursor };
   }
 
   async revokeSession(userId: string, sessionId: string): Promise<void> {

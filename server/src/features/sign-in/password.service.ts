@@ -14,7 +14,7 @@ interface PasswordChange {
   retainedSessionId: string | null;
 }
 
-/** Four groups of four characters: 65 bits. */
+/** Four groups of four characters: 64 bits. */
 function generateTemporaryPassword(): string {
   const groups = Array.from({ length: 4 }, () => generateLegibleText(4));
   return groups.join('-').toLowerCase();

@@ -24,9 +24,8 @@ export function QuotaField<Values extends { quota: string }>({
     if (!quotaBytes) {
       return t('users.quotaHint');
     }
-    return quotaBytes < usedBytes
-      ? t('users.quotaBelowUsage', { size: formatBytes(usedBytes) })
-      : t('users.quotaPreview', { size: formatBytes(quotaBytes) });
+    const sizes = { size: formatBytes(quotaBytes), used: formatBytes(usedBytes) };
+    return t(quotaBytes < usedBytes ? 'users.quotaBelowUsage' : 'users.quotaPreview', sizes);
   }
 
   return (
