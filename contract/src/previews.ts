@@ -1,5 +1,6 @@
-/** Larger images are stored without a preview. */
-export const MAX_IMAGE_PIXELS = 300_000_000;
+import { z } from 'zod';
+
+export const previewPageParametersSchema = z.object({ pageNumber: z.coerce.number().int().min(1) });
 
 export interface PreviewPage {
   /** The path of the page's JPEG. Like every other route, it needs the access token. */

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { DEFAULT_PORT } from '@homestow/contract';
+import { DEFAULT_PORT, GIGABYTE } from '@homestow/contract';
 import {
   acmeDirectoryUrlSchema,
   listenHostSchema,
@@ -18,6 +18,10 @@ const configurationSchema = z
     HOMESTOW_PORT: portSchema.default(DEFAULT_PORT),
     HOMESTOW_DATA_DIRECTORY: z.string().default('data'),
     HOMESTOW_REPLICA_DIRECTORY: z.string().optional(),
+    HOMESTOW_CACHE_LIMIT_GB: z.coerce
+      .number('must be a number of gigabytes, such as 20 or 0.5')
+      .positive()
+      .default(20),
     HOMESTOW_LOG_LEVEL: logLevelSchema,
     HOMESTOW_RELAY_URL: relayUrlSchema.optional(),
     HOMESTOW_RELAY_TOKEN: relayTokenSchema.optional(),
@@ -42,6 +46,7 @@ const configurationSchema = z
     replicaDirectory: variables.HOMESTOW_REPLICA_DIRECTORY
       ? path.resolve(variables.HOMESTOW_REPLICA_DIRECTORY)
       : null,
+    cacheLimitBytes: variables.HOMESTOW_CACHE_LIMIT_GB * GIGABYTE,
     logLevel: variables.HOMESTOW_LOG_LEVEL,
     relay:
       variables.HOMESTOW_RELAY_URL && variables.HOMESTOW_RELAY_TOKEN

@@ -5,6 +5,7 @@ import helmet from 'helmet';
 import { createAdminRouter } from './features/admin/admin.routes';
 import { createDeviceStatusRouter } from './features/admin/device-status.routes';
 import { createBackupRouter } from './features/backup/backup.routes';
+import { createCastRouter, createPublicCastRouter } from './features/cast/cast.routes';
 import { createCircleRouter } from './features/circles/circle.routes';
 import { createPostRouter } from './features/circles/post.routes';
 import { createPublicDeviceRouter } from './features/device/device.routes';
@@ -13,6 +14,10 @@ import { createFileRouter } from './features/files/file.routes';
 import { createNotificationRouter } from './features/notifications/notification.routes';
 import { createPhotoRouter } from './features/photos/photo.routes';
 import { createIntegrityRouter } from './features/integrity/integrity.routes';
+import {
+  createPlaybackRouter,
+  createPublicPlaybackRouter,
+} from './features/playback/playback.routes';
 import { createPreviewRouter } from './features/previews/preview.routes';
 import { requireSession } from './features/sessions/authentication';
 import { createPublicSessionRouter, createSessionRouter } from './features/sessions/session.routes';
@@ -38,6 +43,7 @@ function hasJsonBody({ headers, method, url = '' }: IncomingMessage): boolean {
 }
 
 export function createHttpApp(context: ServerContext, services: Services): Express {
+  const { media } = services;
   const app = express();
   app.set('etag', false);
   app.use(createRequestLogger(context.logger));
@@ -54,10 +60,14 @@ export function createHttpApp(context: ServerContext, services: Services): Expre
   app.use(createPublicDeviceRouter(services.device));
   app.use(createPublicSignInRouter(services.captcha, services.signIn));
   app.use(createPublicSessionRouter(services.session));
+  app.use(createPublicPlaybackRouter(media.playback));
+  app.use(createPublicCastRouter(media.cast));
 
   app.use(requireSession(services.session));
 
-  app.use(createPreviewRouter(services.fileAccess, services.thumbnail));
+  app.use(createPreviewRouter(services.fileAccess, media.thumbnail, media.documentPreview));
+  app.use(createPlaybackRouter(media.playback));
+  app.use(createCastRouter(media.cast));
   app.use(createFileRouter(services.fileList, services.fileAccess, context.dataDirectory));
   app.use(createFileTreeRouter(services.fileTree));
   app.use(createFileCopyRouter(services.fileCopy));

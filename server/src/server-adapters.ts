@@ -1,4 +1,6 @@
 import { AcmeCertificateIssuer, type CertificateIssuer } from '@homestow/runtime';
+import { DlnaClient } from './features/cast/dlna/dlna-client';
+import type { MediaRendererClient } from './features/cast/media-renderer-client';
 import type { DiskHealthReader } from './features/health/disk-health-reader';
 import { SmartctlDiskHealthReader } from './features/health/smartctl-disk-health-reader';
 import type { PushSender } from './features/notifications/push-sender';
@@ -15,6 +17,7 @@ export interface ServerAdapters {
   captchaTextSource: CaptchaTextSource;
   diskHealthReader: DiskHealthReader;
   diskSpaceReader: DiskSpaceReader;
+  mediaRendererClient: MediaRendererClient;
   /** Defaults to the configured relay. */
   pushSender?: PushSender;
   serviceAdvertiser: ServiceAdvertiser;
@@ -26,6 +29,7 @@ export function createProductionAdapters(): ServerAdapters {
     captchaTextSource: new RandomCaptchaTextSource(),
     diskHealthReader: new SmartctlDiskHealthReader(),
     diskSpaceReader: new StatfsDiskSpaceReader(),
+    mediaRendererClient: new DlnaClient(),
     serviceAdvertiser: new MdnsAdvertiser(),
   };
 }

@@ -36,6 +36,7 @@ async function startLockedServer(options: ServerOptions, lock: FileLock): Promis
   const listener = await startLocalListener(httpApp, configuration.host, configuration.port);
   services.eventHub.attachListener(listener);
   const address = listener.address() as AddressInfo;
+  services.media.cast.setListenerPort(address.port);
   services.deviceStatus.listenAddress = address;
 
   const relayListener = createRelayListener(httpApp);
@@ -45,7 +46,7 @@ async function startLockedServer(options: ServerOptions, lock: FileLock): Promis
   const { deviceCode } = deviceKey;
   if (!isLoopbackAddress(address.address)) {
     tasks.startTask('advertise service', () =>
-      adapters.serviceAdvertiser.start({ deviceCode, port: address.port }),
+      adapters.serviceAdvertiser.start({ deviceCode, host: address.address, port: address.port }),
     );
   }
   logger.info({ host: address.address, port: address.port, deviceCode }, 'server started');

@@ -23,8 +23,6 @@ import { NotificationService } from './features/notifications/notification.servi
 import { PushService } from './features/notifications/push.service';
 import { RelayPushSender } from './features/notifications/relay-push-sender';
 import { PhotoService } from './features/photos/photo.service';
-import { MediaIndexService } from './features/previews/media-index.service';
-import { ThumbnailService } from './features/previews/thumbnail.service';
 import { QuotaService } from './features/quota/quota.service';
 import { RemoteAccessService } from './features/remote-access/remote-access.service';
 import { ReplicaService } from './features/replica/replica.service';
@@ -42,8 +40,8 @@ import { UploadReservationService } from './features/uploads/upload-reservation.
 import { UploadService } from './features/uploads/upload.service';
 import { UserService } from './features/users/user.service';
 import { RequestActivity } from './http/request-activity';
-import { MediaQueue } from './media/media-queue';
-import { MediaWorkerPool } from './media/media-worker-pool';
+import { MediaServices } from './media-services';
+import { MediaTools } from './media/media-tools';
 import type { ServerAdapters } from './server-adapters';
 import type { ServerContext } from './server-context';
 import { DiskReserve } from './storage/disk-reserve';
@@ -75,9 +73,8 @@ export class Services {
   readonly uploadCleanup: UploadCleanupService;
   readonly fileCopy: FileCopyService;
   readonly backup: BackupService;
-  readonly mediaWorkerPool: MediaWorkerPool;
-  readonly thumbnail: ThumbnailService;
-  readonly mediaIndex: MediaIndexService;
+  readonly mediaTools: MediaTools;
+  readonly media: MediaServices;
   readonly circles: CircleServices;
   readonly replica: ReplicaService;
   readonly verification: VerificationService;
@@ -90,6 +87,7 @@ export class Services {
     const { database } = context;
 
     const diskReserve = new DiskReserve(context, adapters.diskSpaceReader);
+    this.mediaTools = new MediaTools(context, diskReserve);
 
     this.user = new UserService(context);
     this.session = new SessionService(context);
@@ -135,16 +133,14 @@ export class Services {
     this.fileCopy = new FileCopyService(context, this.fileAccess, this.upload);
     this.backup = new BackupService(context, fileRepository, this.notification);
 
-    const mediaQueue = new MediaQueue();
-    this.mediaWorkerPool = new MediaWorkerPool(context.tasks.shutdownSignal);
-    this.thumbnail = new ThumbnailService(context, mediaQueue, this.mediaWorkerPool);
-    this.mediaIndex = new MediaIndexService(
-      context,
+    this.media = new MediaServices(context, {
+      deviceKey,
+      fileAccess: this.fileAccess,
       fileRepository,
-      this.thumbnail,
-      mediaQueue,
-      this.mediaWorkerPool,
-    );
+      mediaTools: this.mediaTools,
+      rendererClient: adapters.mediaRendererClient,
+      session: this.session,
+    });
 
     this.circles = new CircleServices(context, this);
 
@@ -188,12 +184,13 @@ export class Services {
     this.replica.start();
     this.verification.start();
     this.trash.start();
-    this.mediaIndex.start();
+    await this.mediaTools.start();
+    this.media.start();
     this.userRemoval.start();
   }
 
   async stop(): Promise<void> {
     await this.captcha.stop();
-    await this.mediaWorkerPool.stop();
+    await this.mediaTools.stop();
   }
 }

@@ -40,11 +40,10 @@ export function parseCaptureTime(text: string): CaptureTime | null {
     : null;
 }
 
-/** Returns the current time with the wall clock of the drive's time zone. */
-export function getCurrentCaptureTime(): CaptureTime {
-  const now = new Date();
+/** Returns `time` with the wall clock of the drive's time zone. */
+export function getDeviceCaptureTime(time: Date): CaptureTime {
   return {
-    takenAt: now.toISOString(),
-    takenAtLocal: formatWallClock(now.getTime() - now.getTimezoneOffset() * MINUTE_MS),
+    takenAt: time.toISOString(),
+    takenAtLocal: formatWallClock(time.getTime() - time.getTimezoneOffset() * MINUTE_MS),
   };
 }

@@ -1,18 +1,18 @@
-import os from 'node:os';
 import PQueue from 'p-queue';
 
 /** `interactive` is for a job that a request is waiting for. */
 export type JobPriority = 'background' | 'interactive';
 
-const PRIORITY_VALUES: Record<JobPriority, number> = { background: 0, interactive: 1 };
-
-export const MEDIA_CONCURRENCY = Math.min(os.availableParallelism(), 4);
-
-/** Bounds the concurrency of media jobs, and runs a job once for all its concurrent callers. */
+/** Bounds the concurrency of one kind of job, and runs a job once for all its concurrent callers. */
 export class MediaQueue {
-  private readonly queue = new PQueue({ concurrency: MEDIA_CONCURRENCY });
+  private readonly queue: PQueue;
   private readonly jobs = new Map<string, Promise<unknown>>();
   private readonly waitingJobIds = new Set<string>();
+  private interactiveJobCount = 0;
+
+  constructor(concurrency: number) {
+    this.queue = new PQueue({ concurrency });
+  }
 
   /** Calls with the same `jobId` must describe the same work. */
   runJob<Result>(
@@ -20,10 +20,12 @@ export class MediaQueue {
     priority: JobPriority,
     job: () => Promise<Result>,
   ): Promise<Result> {
+    // The latest request runs first: earlier ones are for items that have scrolled out of view.
+    const priorityValue = priority === 'interactive' ? ++this.interactiveJobCount : 0;
     const existingJob = this.jobs.get(jobId);
     if (existingJob) {
       if (priority === 'interactive' && this.waitingJobIds.has(jobId)) {
-        this.queue.setPriority(jobId, PRIORITY_VALUES.interactive);
+        this.queue.setPriority(jobId, priorityValue);
       }
       return existingJob as Promise<Result>;
     }
@@ -33,7 +35,7 @@ export class MediaQueue {
       return job();
     };
     const completion = this.queue
-      .add(startJob, { id: jobId, priority: PRIORITY_VALUES[priority] })
+      .add(startJob, { id: jobId, priority: priorityValue })
       .finally(() => this.jobs.delete(jobId));
     this.jobs.set(jobId, completion);
     return completion;

@@ -1,45 +1,54 @@
-import { MINUTE_MS, SECOND_MS } from '@homestow/contract';
-import { Tinypool } from 'tinypool';
-import { MEDIA_CONCURRENCY } from './media-queue';
-import type * as workerTasks from './worker/tasks';
+import type { TaskInput, TaskName, TaskResult } from './worker/main';
+import { WorkerExitError, WorkerProcess } from './worker-process';
 
-type WorkerTasks = typeof workerTasks;
-
-const TASK_TIMEOUT_MS = 2 * MINUTE_MS;
-const IDLE_WORKER_TIMEOUT_MS = 15 * SECOND_MS;
-
-/** Runs decoders in child processes, so that a crash or a timeout fails only one task. */
+/**
+ * Runs decoders in child processes, so that a crash or a timeout fails only one task. The callers'
+ * queues bound the number of concurrent tasks.
+ */
 export class MediaWorkerPool {
-  private readonly pool = new Tinypool({
-    filename: new URL('./worker/tasks.ts', import.meta.url).href,
-    runtime: 'child_process',
-    execArgv: ['--import', 'tsx'],
-    minThreads: 0,
-    maxThreads: MEDIA_CONCURRENCY,
-    idleTimeout: IDLE_WORKER_TIMEOUT_MS,
-  });
+  private readonly sharedWorker = new WorkerProcess();
+  private readonly isolatedWorkers: WorkerProcess[] = [];
 
   /** `shutdownSignal` aborts running tasks and rejects new ones. */
-  constructor(private readonly shutdownSignal: AbortSignal) {}
+  constructor(private readonly shutdownSignal: AbortSignal) {
+    shutdownSignal.addEventListener('abort', () => void this.stop());
+  }
 
-  async runTask<Name extends keyof WorkerTasks>(
+  /**
+   * For the many short tasks of a backup. A process costs about 100 MB, so they share one, in which
+   * sharp runs them on separate threads.
+   */
+  async runSharedTask<Name extends TaskName>(
     name: Name,
-    input: Parameters<WorkerTasks[Name]>[0],
-  ): Promise<Awaited<ReturnType<WorkerTasks[Name]>>> {
+    input: TaskInput<Name>,
+  ): Promise<TaskResult<Name>> {
     this.shutdownSignal.throwIfAborted();
-    const abortController = new AbortController();
-    const abortTask = (): void => abortController.abort();
-    const timer = setTimeout(abortTask, TASK_TIMEOUT_MS);
-    this.shutdownSignal.addEventListener('abort', abortTask);
     try {
-      return await this.pool.run(input, { name, signal: abortController.signal });
-    } finally {
-      clearTimeout(timer);
-      this.shutdownSignal.removeEventListener('abort', abortTask);
+      return await this.sharedWorker.runTask(name, input);
+    } catch (error) {
+      if (error instanceof WorkerExitError) {
+        // In isolation, only the task that caused the exit fails again.
+        return this.runIsolatedTask(name, input);
+      }
+      throw error;
     }
   }
 
+  /** For a task that may block its process for seconds. */
+  async runIsolatedTask<Name extends TaskName>(
+    name: Name,
+    input: TaskInput<Name>,
+  ): Promise<TaskResult<Name>> {
+    this.shutdownSignal.throwIfAborted();
+    let worker = this.isolatedWorkers.find(candidate => candidate.isIdle);
+    if (!worker) {
+      worker = new WorkerProcess();
+      this.isolatedWorkers.push(worker);
+    }
+    return worker.runTask(name, input);
+  }
+
   async stop(): Promise<void> {
-    await this.pool.destroy();
+    await Promise.all([this.sharedWorker, ...this.isolatedWorkers].map(worker => worker.stop()));
   }
 }

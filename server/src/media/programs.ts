@@ -5,6 +5,7 @@ import os from 'node:os';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
 import { hasErrorCode } from '../storage/file-system';
+import { NoPreviewError } from './no-preview-error';
 
 /** The executables of each optional program that previews need. */
 const PROGRAM_COMMANDS = { ffmpeg: ['ffmpeg', 'ffprobe'], libreoffice: ['soffice'] };
@@ -42,6 +43,12 @@ async function isCommandInstalled(command: string): Promise<boolean> {
 /** Searches PATH on every call, so that an installation takes effect without a restart. */
 export async function isProgramInstalled(name: ProgramName): Promise<boolean> {
   return (await Promise.all(PROGRAM_COMMANDS[name].map(isCommandInstalled))).every(Boolean);
+}
+
+export async function assertProgramInstalled(name: ProgramName): Promise<void> {
+  if (!(await isProgramInstalled(name))) {
+    throw new NoPreviewError('program_missing');
+  }
 }
 
 export async function listMissingPrograms(): Promise<ProgramName[]> {

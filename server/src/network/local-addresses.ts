@@ -7,13 +7,21 @@ export function isLoopbackAddress(address: string): boolean {
   return ipaddr.process(address).range() === 'loopback';
 }
 
-/** Lists the URLs at which a phone on the LAN reaches a listener with the given bound address. */
-export function listLocalUrls({ address, port }: Pick<AddressInfo, 'address' | 'port'>): string[] {
-  if (ipaddr.process(address).range() !== 'unspecified') {
-    return [formatLocalUrl(address, port)];
+export function isWildcardAddress(address: string): boolean {
+  return ipaddr.process(address).range() === 'unspecified';
+}
+
+/** Lists the addresses at which the LAN reaches a listener that is bound to `boundAddress`. */
+export function listLocalAddresses(boundAddress: string): string[] {
+  if (!isWildcardAddress(boundAddress)) {
+    return [boundAddress];
   }
   return Object.values(os.networkInterfaces())
     .flatMap(entries => entries ?? [])
     .filter(entry => entry.family === 'IPv4' && !entry.internal && isPrivateAddress(entry.address))
-    .map(entry => formatLocalUrl(entry.address, port));
+    .map(entry => entry.address);
+}
+
+export function listLocalUrls({ address, port }: Pick<AddressInfo, 'address' | 'port'>): string[] {
+  return listLocalAddresses(address).map(localAddress => formatLocalUrl(localAddress, port));
 }

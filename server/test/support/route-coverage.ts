@@ -1,5 +1,6 @@
 // Every registered route is in one of the four tables below; route-access.test.ts enforces that.
 import { getSuccessBody } from './test-client';
+import { createPdf } from './test-documents';
 import { createJpeg } from './test-images';
 
 /** The routes that answer without an access token. */
@@ -9,6 +10,8 @@ export const PUBLIC_ROUTES = [
   'GET /captcha',
   'POST /auth/sign-in',
   'POST /auth/refresh',
+  'GET /playback/:token',
+  'GET /cast/photos/:token.jpg',
 ];
 
 /** The routes that answer 403 to a member. */
@@ -16,6 +19,7 @@ export const OWNER_ROUTES = ['GET /users', 'POST /users', 'PATCH /users/:id', 'D
 
 /** The routes that take no id, in the path, the query or the body. */
 export const ROUTES_WITHOUT_IDS = [
+  'GET /cast/targets',
   'GET /corrupted-files',
   'GET /device',
   'GET /trash',
@@ -39,6 +43,10 @@ async function createFileId(client) {
 
 async function createPhotoId(client) {
   return (await client.uploadFile('photo.jpg', await createJpeg())).id;
+}
+
+async function createPdfId(client) {
+  return (await client.uploadFile('report.pdf', createPdf())).id;
 }
 
 async function createDirectoryId(client) {
@@ -76,6 +84,17 @@ export const REQUESTS_WITH_IDS = {
     caller.get(`/files/${await createPhotoId(holder)}/thumbnail`),
   'GET /files/:id/image': async (caller, holder) =>
     caller.get(`/files/${await createPhotoId(holder)}/image`),
+  'GET /files/:id/preview': async (caller, holder) =>
+    caller.get(`/files/${await createPdfId(holder)}/preview`),
+  'GET /files/:id/preview/pages/:pageNumber': async (caller, holder) =>
+    caller.get(`/files/${await createPdfId(holder)}/preview/pages/1`),
+  'POST /files/:id/playback-url': async (caller, holder) =>
+    caller.post(`/files/${await createFileId(holder)}/playback-url`, { quality: 'original' }),
+  'POST /cast/show photoUrl': async (caller, holder) =>
+    caller.post('/cast/show', {
+      targetId: 'living-room-tv',
+      photoUrl: `/files/${await createPhotoId(holder)}/image`,
+    }),
 
   'POST /files parentId': async (caller, holder) =>
     caller.post('/files', { name: 'Bills', parentId: await createDirectoryId(holder) }),

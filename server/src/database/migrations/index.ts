@@ -4,6 +4,7 @@ import { SIGN_IN_STATEMENTS } from './003-sign-in';
 import { TRASH_STATEMENTS } from './004-trash';
 import { NOTIFICATIONS_STATEMENTS } from './005-notifications';
 import { BACKUP_STATEMENTS } from './006-backup';
+import { MEDIA_STATEMENTS } from './007-media';
 import { PHOTOS_STATEMENTS } from './008-photos';
 import { CIRCLES_STATEMENTS } from './009-circles';
 import { INTEGRITY_STATEMENTS } from './011-integrity';
@@ -16,6 +17,7 @@ export const MIGRATIONS: Record<string, string[]> = {
   '004-trash': TRASH_STATEMENTS,
   '005-notifications': NOTIFICATIONS_STATEMENTS,
   '006-backup': BACKUP_STATEMENTS,
+  '007-media': MEDIA_STATEMENTS,
   '008-photos': PHOTOS_STATEMENTS,
   '009-circles': CIRCLES_STATEMENTS,
   '011-integrity': INTEGRITY_STATEMENTS,

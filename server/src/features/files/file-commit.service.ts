@@ -1,7 +1,8 @@
 import fs from 'node:fs/promises';
 import type { Transaction } from 'sequelize';
 import { getTimestamp } from '../../database/timestamp';
-import { getCurrentCaptureTime, parseCaptureTime } from '../../media/capture-time';
+import { getDeviceCaptureTime, parseCaptureTime } from '../../media/capture-time';
+import { getInitialMediaStatus } from '../../media/media-status';
 import type { ServerContext } from '../../server-context';
 import { moveFileDurably } from '../../storage/durable-file';
 import type { CorruptionService } from './corruption.service';
@@ -74,9 +75,9 @@ export class FileCommitService {
     // The media job replaces this time with the camera's, if the file records one.
     const captureTime =
       category === 'photo' || category === 'video'
-        ? (parseCaptureTime(file.declaredTakenAt ?? '') ?? getCurrentCaptureTime())
+        ? (parseCaptureTime(file.declaredTakenAt ?? '') ?? getDeviceCaptureTime(new Date()))
         : undefined;
-    const mediaStatus = category === 'photo' ? 'pending' : 'none';
+    const mediaStatus = getInitialMediaStatus(category);
     return this.fileRepository.insertFileItem(
       {
         id,

@@ -1,9 +1,7 @@
 import type { FileItem } from '@homestow/contract';
 import { DataTypes, type Sequelize } from 'sequelize';
 import type { TableModel } from '../../database/database';
-
-/** The state of the job that reads a file's metadata and renders its small thumbnail. */
-export type MediaStatus = 'none' | 'pending' | 'ready' | 'failed';
+import { hasThumbnail, isPreviewable, type MediaStatus } from '../../media/media-status';
 
 export interface FileItemRow extends Omit<FileItem, 'isFolder' | 'thumbnailUrl' | 'previewable'> {
   /** See `getNameColumns`. */
@@ -54,7 +52,6 @@ export function defineFileItemModel(sequelize: Sequelize): TableModel<FileItemRo
 }
 
 export function serializeFileItem(row: FileItemRow): FileItem {
-  const hasThumbnail = row.mediaStatus === 'pending' || row.mediaStatus === 'ready';
   return {
     id: row.id,
     ownerId: row.ownerId,
@@ -71,7 +68,7 @@ export function serializeFileItem(row: FileItemRow): FileItem {
     takenAt: row.takenAt,
     takenAtLocal: row.takenAtLocal,
     modifiedAt: row.modifiedAt,
-    thumbnailUrl: hasThumbnail ? `/files/${row.id}/thumbnail` : null,
-    previewable: hasThumbnail,
+    thumbnailUrl: hasThumbnail(row) ? `/files/${row.id}/thumbnail` : null,
+    previewable: isPreviewable(row),
   };
 }

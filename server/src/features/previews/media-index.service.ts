@@ -1,92 +1,133 @@
-import type { MediaQueue } from '../../media/media-queue';
-import type { MediaWorkerPool } from '../../media/media-worker-pool';
+import type { FileCategory } from '@homestow/contract';
+import { EVERY_MINUTE, JobLoop } from '../../media/job-loop';
+import { INDEXED_CATEGORIES, type MediaStatus } from '../../media/media-status';
+import type { MediaTools } from '../../media/media-tools';
+import { NoPreviewError } from '../../media/no-preview-error';
+import { isProgramInstalled } from '../../media/programs';
 import type { ServerContext } from '../../server-context';
-import { hasErrorCode } from '../../storage/file-system';
 import type { FileItemRow } from '../files/file-item.model';
 import type { FileRepository } from '../files/file.repository';
+import { getIntactOriginalPath } from '../files/intact-original';
+import { MediaRetryRepository } from './media-retry.repository';
+import { getMetadataColumns } from './metadata-columns';
 import type { ThumbnailService } from './thumbnail.service';
 
 /** The results of one batch share a transaction. */
-const BATCH_SIZE = 16;
+const BATCH_SIZE = 32;
+
+interface IndexResult {
+  fileItemId: string;
+  mediaStatus: MediaStatus;
+  metadataColumns: Partial<FileItemRow>;
+  awaitsFfmpeg?: boolean;
+}
 
 /**
  * Reads the metadata and renders the small thumbnail of every file whose `mediaStatus` is
  * `pending`. That column is the queue, so pending work survives a restart.
  */
 export class MediaIndexService {
-  private isRunning = false;
-  private isRunRequested = false;
+  private readonly retryRepository: MediaRetryRepository;
+  private readonly loops: JobLoop[];
 
   constructor(
     private readonly context: ServerContext,
     private readonly fileRepository: FileRepository,
     private readonly thumbnailService: ThumbnailService,
-    private readonly mediaQueue: MediaQueue,
-    private readonly workerPool: MediaWorkerPool,
-  ) {}
+    private readonly mediaTools: MediaTools,
+  ) {
+    this.retryRepository = new MediaRetryRepository(context.database);
+    this.loops = INDEXED_CATEGORIES.map(
+      category => new JobLoop(context.tasks, 'index media', () => this.indexNextBatch(category)),
+    );
+  }
 
   start(): void {
-    this.context.events.on('filesChanged', () => this.requestRun());
+    const { events, tasks } = this.context;
+    events.on('filesChanged', () => this.requestRun());
+    tasks.startTask('resume media jobs', () => this.resumeJobs());
+    // This also finds the files that the CLI imported, whose events stay in its own process.
+    tasks.scheduleTask('resume media jobs', EVERY_MINUTE, () => this.resumeJobs());
+  }
+
+  async resumeJobs(): Promise<void> {
+    await this.retryRepository.requeueDueFiles(await isProgramInstalled('ffmpeg'));
     this.requestRun();
   }
 
   private requestRun(): void {
-    this.isRunRequested = true;
-    if (!this.isRunning) {
-      this.context.tasks.startTask('index media', signal => this.indexPendingFiles(signal));
+    this.loops.forEach(loop => loop.requestRun());
+  }
+
+  private async indexNextBatch(category: FileCategory): Promise<boolean> {
+    const { database, events } = this.context;
+    const files = await database.selectRows<FileItemRow>(
+      `SELECT * FROM file_items WHERE mediaStatus = 'pending' AND category = $category
+       ORDER BY sequence LIMIT $rowCount`,
+      { category, rowCount: BATCH_SIZE },
+    );
+    if (files.length === 0) {
+      return false;
+    }
+    await this.storeResults(await Promise.all(files.map(file => this.indexFile(file))));
+    for (const userId of new Set(files.map(file => file.ownerId))) {
+      await events.emit('filesChanged', { userId });
+    }
+    return true;
+  }
+
+  /** Never rejects. Metadata is kept when only the thumbnail fails. */
+  private async indexFile(file: FileItemRow): Promise<IndexResult> {
+    const result: IndexResult = { fileItemId: file.id, mediaStatus: 'none', metadataColumns: {} };
+    try {
+      const inputPath = await getIntactOriginalPath(this.context.dataDirectory, file);
+      const decoder = await this.mediaTools.selectDecoder(inputPath, file.category);
+      const metadata = await decoder.queue.runJob(`${file.id}/metadata`, 'background', () =>
+        decoder.readMetadata(inputPath),
+      );
+      result.metadataColumns = getMetadataColumns(file, metadata);
+      if (metadata.hasImage) {
+        await this.thumbnailService.ensureImage(file, 'small', 'background');
+        result.mediaStatus = 'ready';
+      }
+      return result;
+    } catch (error) {
+      return { ...result, ...this.classifyFailure(error, file.id) };
     }
   }
 
-  private async indexPendingFiles(signal: AbortSignal): Promise<void> {
-    this.isRunning = true;
-    try {
-      // Each indexed batch emits filesChanged, which requests the next one.
-      while (this.isRunRequested && !signal.aborted) {
-        this.isRunRequested = false;
-        const files = await this.context.database.selectRows<FileItemRow>(
-          `SELECT * FROM file_items WHERE mediaStatus = 'pending' ORDER BY sequence LIMIT $rowCount`,
-          { rowCount: BATCH_SIZE },
-        );
-        if (files.length > 0) {
-          await this.indexBatch(files, signal);
+  private classifyFailure(
+    error: unknown,
+    fileItemId: string,
+  ): Pick<IndexResult, 'mediaStatus' | 'awaitsFfmpeg'> {
+    const { logger, tasks } = this.context;
+    if (tasks.shutdownSignal.aborted) {
+      return { mediaStatus: 'pending' };
+    }
+    if (!(error instanceof NoPreviewError)) {
+      logger.warn({ error, fileItemId }, 'media job failed and will be repeated');
+      return { mediaStatus: 'deferred' };
+    }
+    if (error.code === 'program_missing') {
+      return { mediaStatus: 'deferred', awaitsFfmpeg: true };
+    }
+    logger.info({ fileItemId, reason: error.code }, 'file has no thumbnail');
+    return { mediaStatus: 'failed' };
+  }
+
+  private storeResults(results: IndexResult[]): Promise<void> {
+    return this.context.database.runTransaction(async transaction => {
+      const settledIds: string[] = [];
+      for (const { fileItemId, mediaStatus, metadataColumns, awaitsFfmpeg = false } of results) {
+        const values = { ...metadataColumns, mediaStatus };
+        await this.fileRepository.updateFileItem(fileItemId, values, transaction);
+        if (mediaStatus === 'deferred') {
+          await this.retryRepository.scheduleRetry(fileItemId, awaitsFfmpeg, transaction);
+        } else {
+          settledIds.push(fileItemId);
         }
       }
-    } finally {
-      this.isRunning = false;
-    }
-  }
-
-  private async indexBatch(files: FileItemRow[], signal: AbortSignal): Promise<void> {
-    const results = await Promise.all(
-      files.map(async file => ({ file, values: await this.analyzeFile(file, signal) })),
-    );
-    await this.context.database.runTransaction(async transaction => {
-      for (const { file, values } of results) {
-        await this.fileRepository.updateFileItem(file.id, values, transaction);
-      }
+      await this.retryRepository.deleteRetries(settledIds, transaction);
     });
-    for (const userId of new Set(files.map(file => file.ownerId))) {
-      await this.context.events.emit('filesChanged', { userId });
-    }
-  }
-
-  private async analyzeFile(file: FileItemRow, signal: AbortSignal): Promise<Partial<FileItemRow>> {
-    const originalPath = this.context.dataDirectory.getOriginalPath(file.id);
-    try {
-      const { width, height, captureTime } = await this.mediaQueue.runJob(
-        `metadata:${file.id}`,
-        'background',
-        () => this.workerPool.runTask('readImageMetadata', originalPath),
-      );
-      await this.thumbnailService.ensureImage(file, 'small', 'background');
-      return { mediaStatus: 'ready', width, height, ...captureTime };
-    } catch (error) {
-      // A shutdown or a full disk says nothing about the file, which stays pending.
-      if (signal.aborted || hasErrorCode(error, 'ENOSPC')) {
-        throw error;
-      }
-      this.context.logger.warn({ error, fileItemId: file.id }, 'file cannot be decoded');
-      return { mediaStatus: 'failed' };
-    }
   }
 }

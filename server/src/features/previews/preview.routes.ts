@@ -1,12 +1,18 @@
-import { thumbnailQuerySchema } from '@homestow/contract';
+import {
+  previewPageParametersSchema,
+  thumbnailQuerySchema,
+  type PendingPreview,
+} from '@homestow/contract';
 import { Router, type Request, type Response } from 'express';
 import { sendFile } from '../../http/send-file';
 import type { FileAccessService } from '../files/file-access.service';
+import type { DocumentPreviewService } from './document-preview.service';
 import type { ImageSize, ThumbnailService } from './thumbnail.service';
 
 export function createPreviewRouter(
   fileAccessService: FileAccessService,
   thumbnailService: ThumbnailService,
+  documentPreviewService: DocumentPreviewService,
 ): Router {
   const router = Router();
 
@@ -25,6 +31,26 @@ export function createPreviewRouter(
   );
 
   router.get('/files/:id/image', (request, response) => sendImage(request, response, 'screen'));
+
+  router.get('/files/:id/preview', async (request, response) => {
+    const file = await fileAccessService.getReadableFile(request.user.id, request.params.id);
+    const preview = await documentPreviewService.pollPreview(
+      file,
+      `/files/${file.id}/preview/pages`,
+    );
+    if (preview) {
+      response.json(preview);
+    } else {
+      response.status(202).json({ status: 'rendering' } satisfies PendingPreview);
+    }
+  });
+
+  router.get('/files/:id/preview/pages/:pageNumber', async (request, response) => {
+    const file = await fileAccessService.getReadableFile(request.user.id, request.params.id);
+    const { pageNumber } = previewPageParametersSchema.parse(request.params);
+    const filePath = await documentPreviewService.getPagePath(file, pageNumber);
+    await sendFile(response, { filePath, mimeType: 'image/jpeg' });
+  });
 
   return router;
 }

@@ -1,52 +1,56 @@
-import path from 'node:path';
-import { ApiError } from '../../http/api-error';
-import type { JobPriority, MediaQueue } from '../../media/media-queue';
-import type { MediaWorkerPool } from '../../media/media-worker-pool';
+import { MAX_DIMENSIONS, MAX_IMAGE_PIXELS } from '../../media/decoders/media-decoder';
+import { MediaQueue, type JobPriority } from '../../media/media-queue';
+import type { MediaTools } from '../../media/media-tools';
+import { NoPreviewError } from '../../media/no-preview-error';
+import { THUMBNAIL_NAME } from '../../media/rendition-cache';
 import type { ServerContext } from '../../server-context';
-import { getFileSize } from '../../storage/file-system';
 import type { FileItemRow } from '../files/file-item.model';
-
-/** The limit of the longer side of each JPEG rendition, in pixels. */
-const MAX_DIMENSIONS = { small: 400, large: 1000, screen: 2560 };
+import { getIntactOriginalPath } from '../files/intact-original';
+import { createRenderingError } from './rendering-error';
 
 export type ImageSize = keyof typeof MAX_DIMENSIONS;
 
 /** Renders and caches the JPEG renditions of a file. The caller checks access. */
 export class ThumbnailService {
+  /** The larger sizes decode the whole image, and must not delay small thumbnails. */
+  private readonly fullImageQueue = new MediaQueue(2);
+
   constructor(
     private readonly context: ServerContext,
-    private readonly mediaQueue: MediaQueue,
-    private readonly workerPool: MediaWorkerPool,
+    private readonly mediaTools: MediaTools,
   ) {}
 
   /** Returns the path of the rendition for a request, which waits if it must be rendered. */
   async getImagePath(file: FileItemRow, size: ImageSize): Promise<string> {
-    if (file.mediaStatus === 'pending' || file.mediaStatus === 'ready') {
-      try {
-        return await this.ensureImage(file, size, 'interactive');
-      } catch (error) {
-        this.context.logger.warn({ error, fileItemId: file.id, size }, 'rendering failed');
+    try {
+      if (file.mediaStatus === 'none' || file.mediaStatus === 'failed') {
+        const pixelCount = (file.width ?? 0) * (file.height ?? 0);
+        throw new NoPreviewError(pixelCount > MAX_IMAGE_PIXELS ? 'too_large' : 'undecodable');
       }
+      return await this.ensureImage(file, size, 'interactive');
+    } catch (error) {
+      throw createRenderingError(error, file.id, this.context.logger);
     }
-    throw new ApiError('not_found', `fileItemId ${file.id} has no image of size ${size}`);
   }
 
   async ensureImage(file: FileItemRow, size: ImageSize, priority: JobPriority): Promise<string> {
-    const { dataDirectory } = this.context;
-    const outputPath =
-      size === 'small'
-        ? dataDirectory.getThumbnailPath(file.id)
-        : path.join(dataDirectory.getRenditionDirectory(file.id), `${size}.jpg`);
-    // The cache is not fsynced, so a power failure can leave an empty file.
-    if ((await getFileSize(outputPath)) === 0) {
-      await this.mediaQueue.runJob(outputPath, priority, () =>
-        this.workerPool.runTask('renderImage', {
-          inputPath: dataDirectory.getOriginalPath(file.id),
-          outputPath,
-          maxDimension: MAX_DIMENSIONS[size],
-        }),
-      );
+    const { cache } = this.mediaTools;
+    const name = size === 'small' ? THUMBNAIL_NAME : `${size}.jpg`;
+    // Selecting the decoder reads the original, which a cache hit must not do.
+    const cachedPath = await cache.findRendition(file.id, name);
+    if (cachedPath) {
+      return cachedPath;
     }
-    return outputPath;
+    const inputPath = await getIntactOriginalPath(this.context.dataDirectory, file);
+    const decoder = await this.mediaTools.selectDecoder(inputPath, file.category);
+    const maxDimension = MAX_DIMENSIONS[size];
+    return cache.ensureRendition({
+      fileItemId: file.id,
+      name,
+      estimatedBytes: maxDimension * maxDimension,
+      queue: size === 'small' ? decoder.queue : this.fullImageQueue,
+      priority,
+      writeOutput: outputPath => decoder.renderImage({ inputPath, outputPath, maxDimension }),
+    });
   }
 }

@@ -1,38 +1,33 @@
-import { randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
-import path from 'node:path';
-import type { Sharp } from 'sharp';
-import { openImage } from './open-image';
+import type { Metadata, Sharp } from 'sharp';
+import { MAX_IMAGE_PIXELS, type RenderImageInput } from '../decoders/media-decoder';
+import { NoPreviewError } from '../no-preview-error';
+import { openImage, readImageHeader } from './open-image';
 
-export interface RenderImageInput {
-  inputPath: string;
-  outputPath: string;
-  /** The limit of the longer side, in pixels. */
-  maxDimension: number;
-}
-
-async function decodeImage(inputPath: string, maxDimension: number): Promise<Sharp> {
-  const image = openImage(inputPath);
-  if ((await image.metadata()).compression !== 'hevc') {
-    return image;
+async function decodeImage(input: RenderImageInput, header: Metadata): Promise<Sharp> {
+  if (header.compression === 'hevc') {
+    // sharp's prebuilt binary has no HEVC decoder. The WebAssembly one is loaded on first use.
+    const { decodeHeic } = await import('./heic/heic-decoder');
+    return decodeHeic(await fs.readFile(input.inputPath), input.maxDimension);
   }
-  // sharp's prebuilt binary has no HEVC decoder. The WebAssembly one is loaded on first use.
-  const { decodeHeic } = await import('./heic-decoder');
-  return decodeHeic(await fs.readFile(inputPath), maxDimension);
+  const image = openImage(input.inputPath);
+  const hasOwnOrientation = (header.orientation ?? 1) !== 1;
+  return input.rotationDegrees && !hasOwnOrientation ? image.rotate(input.rotationDegrees) : image;
 }
 
-/** Writes an upright JPEG without metadata. Transparent areas become white. */
+/** Writes an upright sRGB JPEG without metadata. Transparent areas become white. */
 export async function renderImage(input: RenderImageInput): Promise<void> {
   const { inputPath, outputPath, maxDimension } = input;
-  const image = await decodeImage(inputPath, maxDimension);
+  const header = await readImageHeader(inputPath);
+  if (header.width * header.height > MAX_IMAGE_PIXELS) {
+    throw new NoPreviewError('too_large');
+  }
+  const image = await decodeImage(input, header);
   const jpegBytes = await image
     .resize(maxDimension, maxDimension, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg({ quality: 80 })
+    // DLNA requires the standard Huffman tables.
+    .jpeg({ quality: 80, optimizeCoding: false })
     .toBuffer();
-
-  const temporaryPath = `${outputPath}.${randomUUID()}`;
-  await fs.mkdir(path.dirname(outputPath), { recursive: true });
-  await fs.writeFile(temporaryPath, jpegBytes);
-  await fs.rename(temporaryPath, outputPath);
+  await fs.writeFile(outputPath, jpegBytes);
 }

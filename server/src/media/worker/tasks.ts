@@ -1,3 +1,6 @@
-/** The entry module of a media worker process. Each export is a task of `MediaWorkerPool`. */
+// Each export is a task of `MediaWorkerPool`.
+export { extractCoverArt, readAudioMetadata } from './audio-tags';
 export { readImageMetadata } from './image-metadata';
 export { renderImage } from './image-renderer';
+export { readPdfPageSizes, renderPdfPage } from './pdf-renderer';
+export { prepareTextDocument } from './text-document';

@@ -1,0 +1,39 @@
+import { createPlaybackUrlSchema } from '@homestow/contract';
+import { Router, type Request } from 'express';
+import { isLocalRequest } from '../../http/listener';
+import { limitRequestRate } from '../../http/rate-limit';
+import { sendFile } from '../../http/send-file';
+import type { PlaybackService } from './playback.service';
+
+/** iOS's player reads a video in many small ranges. */
+const PLAYBACK_REQUESTS_PER_MINUTE = 12_000;
+
+export function createPublicPlaybackRouter(playbackService: PlaybackService): Router {
+  const router = Router();
+
+  router.get(
+    '/playback/:token',
+    limitRequestRate(PLAYBACK_REQUESTS_PER_MINUTE),
+    async (request: Request<{ token: string }>, response) => {
+      await sendFile(response, await playbackService.getPlaybackFile(request.params.token));
+    },
+  );
+
+  return router;
+}
+
+export function createPlaybackRouter(playbackService: PlaybackService): Router {
+  const router = Router();
+
+  router.post('/files/:id/playback-url', async (request, response) => {
+    const { quality } = createPlaybackUrlSchema.parse(request.body ?? {});
+    const playbackUrl = await playbackService.createPlaybackUrl(request.user, {
+      fileItemId: request.params.id,
+      quality,
+      isRemote: !isLocalRequest(request),
+    });
+    response.json(playbackUrl);
+  });
+
+  return router;
+}
