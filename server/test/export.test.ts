@@ -23,7 +23,10 @@ it('import-files followed by export-files gives the same tree and dates', async 
     'Ünïcödé 😀.bin': 'x'.repeat(3_000_000),
   };
   const inputDirectory = await createTree(tree);
-  const dates = Object.keys(tree).map((name, index) => [name, new Date(2001 + index, 1, 3, 4, 5, 6, 7)]);
+  const dates = Object.keys(tree).map((name, index) => [
+    name,
+    new Date(2001 + index, 1, 3, 4, 5, 6, 7),
+  ]);
   for (const [relativePath, date] of dates) {
     await fs.utimes(path.join(inputDirectory, relativePath), date, date);
   }
@@ -58,7 +61,10 @@ describe('an export', () => {
     await exportFiles(outputDirectory);
     await exportFiles(outputDirectory);
 
-    expect(await readTree(outputDirectory)).toEqual({ 'a.txt': 'existing', 'a (1).txt': 'exported' });
+    expect(await readTree(outputDirectory)).toEqual({
+      'a.txt': 'existing',
+      'a (1).txt': 'exported',
+    });
   });
 
   it('shortens names to 255 bytes and keeps them distinct', async () => {

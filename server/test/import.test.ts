@@ -98,7 +98,10 @@ describe('an import', () => {
 
     const { failures } = await importFiles(directory);
 
-    expect(failures.sort()).toEqual(['a.bad: EACCES: injected fault', 'b.bad: EACCES: injected fault']);
+    expect(failures.sort()).toEqual([
+      'a.bad: EACCES: injected fault',
+      'b.bad: EACCES: injected fault',
+    ]);
     expect(await readUserTree(owner)).toEqual({ 'b.bad': null, 'd.txt': '3' });
     expect(await listFilePaths(paths.uploadsDirectory)).toEqual([]);
   });
@@ -110,7 +113,10 @@ describe('an import', () => {
 
     const report = await importFiles(await createTree(entries));
 
-    expect(report).toMatchObject({ newCount: 1, failures: ['deeper: exceeds 64 directory levels'] });
+    expect(report).toMatchObject({
+      newCount: 1,
+      failures: ['deeper: exceeds 64 directory levels'],
+    });
   });
 
   it('rejects an input directory within the data directory', async () => {

@@ -31,7 +31,9 @@ describe('sync-replica', () => {
 
     expect(result).toMatchObject({ exitCode: 0, stdout: expect.stringMatching(/copied: 1,/) });
     expect(await fs.readFile(copyPath, 'utf8')).toBe(CONTENT);
-    expect(await fs.readFile(replica.deviceKeyPath)).toEqual(await fs.readFile(paths.deviceKeyPath));
+    expect(await fs.readFile(replica.deviceKeyPath)).toEqual(
+      await fs.readFile(paths.deviceKeyPath),
+    );
     const [{ createdAt }] = await listSnapshots(replica);
     expect((await getDevice(owner)).replica).toEqual({ state: 'ok', lastSyncedAt: createdAt });
   });
@@ -124,7 +126,9 @@ describe('a sync', () => {
 
     const [{ filePath }] = await listSnapshots(replica);
     expect(
-      await runWithDatabase(filePath, database => database.selectRows('SELECT name FROM file_items')),
+      await runWithDatabase(filePath, database =>
+        database.selectRows('SELECT name FROM file_items'),
+      ),
     ).toEqual([{ name: 'notes.txt' }]);
   });
 

@@ -1,4 +1,5 @@
 // Every registered route is in one of the four tables below; route-access.test.ts enforces that.
+import { CIRCLE_REQUESTS_WITH_IDS } from './circle-route-coverage';
 import { getSuccessBody } from './test-client';
 import { createPdf } from './test-documents';
 import { createJpeg } from './test-images';
@@ -35,6 +36,13 @@ export const ROUTES_WITHOUT_IDS = [
   'POST /backup/directory',
   'POST /backup/failures',
   'POST /backup/hash-check',
+  'GET /circles',
+  'POST /circles',
+  'POST /circles/join',
+  'GET /notifications',
+  // It ignores unknown ids, as a notification can be withdrawn at any time.
+  'POST /notifications/read',
+  'PUT /me/push-token',
 ];
 
 async function createFileId(client) {
@@ -72,6 +80,8 @@ async function getSessionId(client) {
  * `holder`. The key is the route, followed by the name of the id when it is not in the path.
  */
 export const REQUESTS_WITH_IDS = {
+  ...CIRCLE_REQUESTS_WITH_IDS,
+
   'DELETE /me/sessions/:id': async (caller, holder) =>
     caller.delete(`/me/sessions/${await getSessionId(holder)}`),
 
