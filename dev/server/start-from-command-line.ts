@@ -1,5 +1,6 @@
 import { parseArgs } from 'node:util';
 import { listLocalUrls } from '../../server/src/network/local-addresses';
+import { startDemoEvents } from '../demo/demo-events';
 import { DEMO_FAMILY } from '../demo/demo-family';
 import { seedDemoData } from '../demo/seed-demo-data';
 import { startDevServer, type DevServer } from './dev-server';
@@ -17,6 +18,7 @@ export async function startFromCommandLine(): Promise<DevServer> {
   });
   if (isSeeded) {
     await seedDemoData(server);
+    startDemoEvents(server);
   }
 
   console.log(`Drive:        ${listLocalUrls(server.address).join(', ')}`);

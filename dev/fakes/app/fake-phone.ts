@@ -3,6 +3,7 @@ import { createTranslate } from '../../../app/src/presentation/i18n/create-trans
 import { FakeAppLifecycle } from './fake-app-lifecycle';
 import { FakeBackgroundScheduler } from './fake-background-scheduler';
 import { FakeBackupRecordStore } from './fake-backup-record-store';
+import { FakeClipboard } from './fake-clipboard';
 import { FakeGalleryWriter, FakeShareSheet } from './fake-export-targets';
 import { FakeFileDownloader } from './fake-file-downloader';
 import { FakeFilePicker } from './fake-file-picker';
@@ -27,6 +28,7 @@ export class FakePhone implements AppAdapters {
   readonly backgroundScheduler = new FakeBackgroundScheduler();
   readonly backupRecordStore = new FakeBackupRecordStore();
   readonly cacheStorage = new FakeStorage();
+  readonly clipboard = new FakeClipboard();
   readonly fileDownloader = new FakeFileDownloader(this.fileSystem);
   readonly filePicker = new FakeFilePicker(this.fileSystem);
   readonly fileTransfer = new FakeFileTransfer(this.fileSystem);

@@ -19,6 +19,7 @@ import type { RandomSource } from './random-source';
 import type { ScreenWakeLock } from './screen-wake-lock';
 import type { ServiceBrowser } from './service-browser';
 import type { ShareSheet } from './share-sheet';
+import type { TextClipboard } from './text-clipboard';
 
 /** The app's interfaces to the phone. The entry point passes them in. */
 export interface AppAdapters {
@@ -26,6 +27,7 @@ export interface AppAdapters {
   backgroundScheduler: BackgroundScheduler;
   backupRecordStore: BackupRecordStore;
   cacheStorage: CacheStorage;
+  clipboard: TextClipboard;
   fileDownloader: FileDownloader;
   filePicker: FilePicker;
   fileTransfer: FileTransfer;

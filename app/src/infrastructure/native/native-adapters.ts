@@ -16,6 +16,7 @@ import { FsFileDownloader } from './fs-file-downloader';
 import { FsPdfCache } from './fs-pdf-cache';
 import { KeepAwakeScreenWakeLock } from './keep-awake-screen-wake-lock';
 import { KeychainStorage } from './keychain-storage';
+import { NativeClipboard } from './native-clipboard';
 import { NativeRandomSource } from './native-random-source';
 import { NativeShareSheet } from './native-share-sheet';
 import { NetInfoNetworkMonitor } from './netinfo-network-monitor';
@@ -32,6 +33,7 @@ export function createNativeAdapters(realm: Realm, translate: Translate): AppAda
     backgroundScheduler: new BackgroundFetchScheduler(),
     backupRecordStore: new RealmBackupRecordStore(realm),
     cacheStorage: new RealmCacheStorage(realm),
+    clipboard: new NativeClipboard(),
     fileDownloader: new FsFileDownloader(),
     filePicker: new DocumentsFilePicker(),
     fileTransfer: new BlobUtilFileTransfer(() => iosAssetExporter.isExportingVideo()),

@@ -8,6 +8,7 @@ import type { DeviceProfile } from '../../domain/device-profile';
 import { AdminService } from './admin.service';
 import { BackupEngine } from './backup/backup-engine';
 import { CastService } from './cast.service';
+import { CircleService } from './circle.service';
 import { DownloadService } from './download.service';
 import { FileViewSettings } from './file-view-settings';
 import { DeviceAddressService } from './device-address.service';
@@ -34,6 +35,7 @@ export class AccountServices {
   readonly notifications: NotificationService;
   readonly pushRegistration: PushRegistrationService;
   readonly liveUpdates: LiveUpdateService;
+  readonly circles: CircleService;
   readonly profile: ProfileService;
   readonly admin: AdminService;
   readonly files: FileService;
@@ -70,6 +72,7 @@ export class AccountServices {
       this.notifications,
       this.pushRegistration,
     );
+    this.circles = new CircleService(apiClient, queryCache, this.notifications);
 
     const uploadEngine = new UploadEngine(apiClient, adapters.fileTransfer, queryCache);
     this.profile = new ProfileService(apiClient, queryCache);

@@ -3,6 +3,7 @@ import { SPACE, type Tone } from '../constants/theme';
 import { ActionButton, type ActionButtonProps } from './ActionButton';
 import { Icon, type IconName } from './Icon';
 import { SurfaceCard } from './SurfaceCard';
+import { TextButton, type TextButtonProps } from './TextButton';
 import { ThemedText } from './ThemedText';
 
 interface ListEmptyStateProps {
@@ -11,6 +12,7 @@ interface ListEmptyStateProps {
   message: string;
   tone?: Tone;
   action?: ActionButtonProps;
+  secondaryAction?: TextButtonProps;
 }
 
 export function ListEmptyState({
@@ -19,6 +21,7 @@ export function ListEmptyState({
   message,
   tone = 'brand',
   action,
+  secondaryAction,
 }: ListEmptyStateProps): React.JSX.Element {
   return (
     <View style={styles.container}>
@@ -32,6 +35,7 @@ export function ListEmptyState({
         {message}
       </ThemedText>
       {action && <ActionButton {...action} />}
+      {secondaryAction && <TextButton {...secondaryAction} />}
     </View>
   );
 }

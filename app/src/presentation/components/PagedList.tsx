@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactNode, Ref } from 'react';
 import { RefreshControl } from 'react-native';
 import type { PagedQuery } from '../hooks/usePagedQuery';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
@@ -9,6 +9,7 @@ import { ScrollContent } from './ScrollContent';
 interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
   query: PagedQuery<Item>;
   emptyContent: ReactNode;
+  ref?: Ref<FlashListRef<Item>>;
 }
 
 /** A list with paging, pull to refresh, and its loading, error and empty states. */

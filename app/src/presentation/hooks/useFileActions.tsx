@@ -2,6 +2,7 @@ import type { FileItem } from '@homestow/contract';
 import { useTranslation } from 'react-i18next';
 import type { SheetAction } from '../components/ActionSheet';
 import { useAccount } from '../providers/AccountProvider';
+import { SendToCircleSheet } from '../screens/circles/posts/SendToCircleSheet';
 import { MoveSheet } from '../screens/files/MoveSheet';
 import { RenameSheet } from '../screens/files/NameSheets';
 import { useIsReadOnly } from './useConnection';
@@ -44,6 +45,11 @@ export function useFileActions(): FileActionsFactory {
   ];
 
   const createOwnerActions: FileActionsFactory = (files, onDone) => [
+    {
+      icon: 'account-group-outline',
+      label: t('posts.sendToCircle'),
+      onPress: () => openSheet(<SendToCircleSheet files={files} onDone={onDone} />),
+    },
     ...(files.length === 1 ? files : []).map((file): SheetAction => ({
       icon: 'pencil-outline',
       label: t('files.rename'),

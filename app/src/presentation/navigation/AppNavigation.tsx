@@ -10,6 +10,7 @@ import { useServices } from '../providers/AppContext';
 import { OverlayProvider } from '../providers/OverlayProvider';
 import { ViewerProvider } from '../providers/ViewerProvider';
 import { AudioOutput } from '../screens/viewer/audio/AudioOutput';
+import { NotificationHost } from './NotificationHost';
 import { AccountStack } from './stacks/AccountStack';
 import { EntryStack } from './stacks/EntryStack';
 
@@ -62,6 +63,7 @@ export function AppNavigation(): React.JSX.Element {
       <ViewerProvider>
         <ThemedContainer>
           <AccountStack />
+          <NotificationHost />
         </ThemedContainer>
       </ViewerProvider>
       <AudioOutput />

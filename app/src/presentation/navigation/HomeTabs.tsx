@@ -8,9 +8,11 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/Icon';
 import { TEXT_VARIANTS } from '../constants/theme';
+import { useTotalUnreadCount } from '../hooks/useCircles';
 import { useColors } from '../hooks/useTheme';
 import { BackupScreen } from '../screens/backup/BackupScreen';
 import { CirclesScreen } from '../screens/circles/CirclesScreen';
+import { formatBadgeCount } from '../screens/circles/format';
 import { MeScreen } from '../screens/me/MeScreen';
 import { PhotosScreen } from '../screens/photos/PhotosScreen';
 import { MiniPlayer } from '../screens/viewer/audio/MiniPlayer';
@@ -48,6 +50,12 @@ export function HomeTabs(): React.JSX.Element {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const unreadCount = useTotalUnreadCount();
+  const unreadBadgeOptions = unreadCount > 0 && {
+    tabBarAccessibilityLabel: t('circles.tabLabel', { count: unreadCount }),
+    tabBarBadge: formatBadgeCount(unreadCount),
+    tabBarBadgeStyle: { color: colors.onBrand },
+  };
   return (
     <Tabs.Navigator
       tabBar={renderTabBar}
@@ -72,7 +80,10 @@ export function HomeTabs(): React.JSX.Element {
       <Tabs.Screen
         name="Circles"
         component={CirclesScreen}
-        options={createTabOptions(t('tabs.Circles'), 'account-group', 'account-group-outline')}
+        options={{
+          ...createTabOptions(t('tabs.Circles'), 'account-group', 'account-group-outline'),
+          ...unreadBadgeOptions,
+        }}
       />
       <Tabs.Screen
         name="Backup"

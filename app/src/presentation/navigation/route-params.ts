@@ -31,6 +31,11 @@ export type AccountStackParams = {
   BackupFailures: undefined;
   AddUser: undefined;
   ChangePassword: undefined;
+  CircleDetail: { circleId: string };
+  CircleInvitation: { circleId: string };
+  CircleMembers: { circleId: string };
+  PostDetail: { circleId: string; postId: string };
+  PostFiles: { postId: string };
   Sessions: undefined;
   Trash: undefined;
   Uploads: undefined;

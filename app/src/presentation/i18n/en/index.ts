@@ -1,6 +1,6 @@
 export { admin, users } from './admin';
 export { backup } from './backup';
-export { circles } from './circles';
+export { circleInvitation, circleMembers, circles, comments, posts } from './circles';
 export { common, connection, scanner, tabs } from './common';
 export { errors } from './errors';
 export { files, selection, trash } from './files';

@@ -1,4 +1,9 @@
-import { MAX_DEVICE_NAME_LENGTH, MAX_FILE_NAME_LENGTH } from '@homestow/contract';
+import {
+  MAX_CIRCLE_NAME_LENGTH,
+  MAX_DEVICE_NAME_LENGTH,
+  MAX_FILE_NAME_LENGTH,
+  MAX_TEXT_LENGTH,
+} from '@homestow/contract';
 
 const passwordLength = {
   too_small: 'Use at least {{minimum}} characters.',
@@ -11,6 +16,10 @@ export const validation = {
   answer: {
     too_small: 'Type the code that the picture shows.',
     too_big: 'That’s longer than the code in the picture.',
+  },
+  circleName: {
+    empty: 'Give your circle a name.',
+    too_big: `Use at most ${MAX_CIRCLE_NAME_LENGTH} characters.`,
   },
   codeOrAddress: {
     invalid_format:
@@ -29,6 +38,7 @@ export const validation = {
     slash: 'A name can’t contain “/”.',
     too_big: `A name has at most ${MAX_FILE_NAME_LENGTH} characters.`,
   },
+  inviteCode: { invalid_format: 'Enter the 8 letters and digits of the invite code.' },
   newPassword: { ...passwordLength, unchanged: 'Choose a password other than your current one.' },
   password: passwordLength,
   passwordConfirmation: { mismatch: 'The passwords don’t match.' },
@@ -38,6 +48,7 @@ export const validation = {
     too_small: 'A quota is at least 1 MB. Leave it empty for no limit.',
     too_big: 'A quota is at most 1000 TB. Leave it empty for no limit.',
   },
+  text: { too_big: `Use at most ${MAX_TEXT_LENGTH} characters.` },
   username: {
     too_small: 'A username has at least {{minimum}} characters.',
     too_big: 'A username has at most {{maximum}} characters.',

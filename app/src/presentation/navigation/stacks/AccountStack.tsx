@@ -3,6 +3,11 @@ import { AddUserScreen } from '../../screens/admin/AddUserScreen';
 import { AdminScreen } from '../../screens/admin/AdminScreen';
 import { BackupAlbumsScreen } from '../../screens/backup/BackupAlbumsScreen';
 import { BackupFailuresScreen } from '../../screens/backup/BackupFailuresScreen';
+import { CircleDetailScreen } from '../../screens/circles/CircleDetailScreen';
+import { CircleInvitationScreen } from '../../screens/circles/CircleInvitationScreen';
+import { CircleMembersScreen } from '../../screens/circles/CircleMembersScreen';
+import { PostDetailScreen } from '../../screens/circles/posts/PostDetailScreen';
+import { PostFilesScreen } from '../../screens/circles/posts/PostFilesScreen';
 import { TrashScreen } from '../../screens/files/TrashScreen';
 import { UploadsScreen } from '../../screens/files/UploadsScreen';
 import { ChangePasswordScreen } from '../../screens/me/ChangePasswordScreen';
@@ -21,6 +26,11 @@ export function AccountStack(): React.JSX.Element {
       <Stack.Screen name="Home" component={HomeTabs} />
       <Stack.Screen name="Trash" component={TrashScreen} />
       <Stack.Screen name="Uploads" component={UploadsScreen} />
+      <Stack.Screen name="CircleDetail" component={CircleDetailScreen} />
+      <Stack.Screen name="CircleInvitation" component={CircleInvitationScreen} />
+      <Stack.Screen name="CircleMembers" component={CircleMembersScreen} />
+      <Stack.Screen name="PostDetail" component={PostDetailScreen} />
+      <Stack.Screen name="PostFiles" component={PostFilesScreen} />
       <Stack.Screen name="Admin" component={AdminScreen} />
       <Stack.Screen name="BackupAlbums" component={BackupAlbumsScreen} />
       <Stack.Screen name="BackupFailures" component={BackupFailuresScreen} />

@@ -1,0 +1,3 @@
+export interface TextClipboard {
+  copyText(text: string): void;
+}
