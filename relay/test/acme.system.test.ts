@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import tls from 'node:tls';
 import { DAY_MS } from '@homestow/contract';
+import { AcmeCertificateIssuer } from '@homestow/runtime';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { advanceClock, startClaimedServer } from '../../server/test/support/test-server';
 import { startPebble } from './support/pebble';
@@ -14,7 +15,8 @@ async function startWithPebble() {
   Object.assign(relay.environment, await startPebble(relay.port), { HOMESTOW_RELAY_URL: relayUrl });
   await relay.start();
   await vi.waitFor(() => fetch(`${relayUrl}/health`), { timeout: 60_000, interval: 200 });
-  return { relayUrl, ...(await startClaimedServer({ relay })) };
+  const adapters = { certificateIssuer: new AcmeCertificateIssuer() };
+  return { relayUrl, ...(await startClaimedServer({ relay, adapters })) };
 }
 
 async function fetchCertificate(url) {

@@ -3,6 +3,12 @@ import { createRelayProcess } from '../../../relay/test/support/relay-process';
 
 const POLL_INTERVAL_MS = 20;
 
+async function waitUntil(condition) {
+  while (!condition()) {
+    await setTimeout(POLL_INTERVAL_MS);
+  }
+}
+
 /** The commands of device-process.mts for the relay of a server. */
 export function createRelayCommands(servers) {
   const relays = new Map();
@@ -24,11 +30,15 @@ export function createRelayCommands(servers) {
 
     async waitForRemoteAccess(id) {
       const { services, adapters } = servers.get(id);
-      while (services.remoteAccess.getStatus() !== 'online') {
-        await setTimeout(POLL_INTERVAL_MS);
-      }
+      await waitUntil(() => services.remoteAccess.getStatus() === 'online');
       const rootCertificate = await adapters.certificateIssuer.getRootCertificate();
       return { remoteUrl: services.remoteAccess.getRemoteUrl(), rootCertificate };
+    },
+
+    async waitForEventSocket(id, accessToken) {
+      const { session, eventHub } = servers.get(id).services;
+      const { sessionId } = await session.authenticateAccessToken(accessToken);
+      await waitUntil(() => eventHub.hasSocket(sessionId));
     },
   };
 }

@@ -18,7 +18,7 @@ beforeAll(() => {
 afterAll(() => deviceProcess.disconnect());
 
 /** A dev server: the real routes on SQLite, with fake adapters. */
-class TestDevice {
+export class TestDevice {
   readonly serverId = randomUUID();
   url = '';
   deviceCode = '';

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AppAdapters } from '../domain/adapters/app-adapters';
 import { mergeDeviceProfile, type DeviceProfile } from '../domain/device-profile';
 import { ConnectionError } from '../domain/errors';
-import { locateDevice, type DeviceEndpoint } from './device-locator';
+import { locateAtRelay, locateDevice, locateOnLan, type DeviceEndpoint } from './device-locator';
 
 const RECONNECT_INTERVAL_MS = 10 * SECOND_MS;
 const LOCAL_PROBE_INTERVAL_MS = MINUTE_MS;
@@ -178,8 +178,7 @@ export class DeviceConnection {
   private async probeDevice(): Promise<string> {
     const initialChangeCount = this.networkChangeCount;
     const isPhoneOnline = (await this.adapters.networkMonitor.getNetworkType()) !== 'none';
-    const { device } = this.store.getState();
-    const endpoint = isPhoneOnline ? await locateDevice(this.adapters, device) : null;
+    const endpoint = isPhoneOnline ? await this.findEndpoint() : null;
     if (this.networkChangeCount !== initialChangeCount) {
       // On the new network, the same address can belong to another host.
       return this.probeDevice();
@@ -192,14 +191,21 @@ export class DeviceConnection {
     return endpoint.baseUrl;
   }
 
+  private async findEndpoint(): Promise<DeviceEndpoint | null> {
+    const { device } = this.store.getState();
+    // During a sign-in away from home, there is no local address to wait for.
+    return device.localUrls.length === 0
+      ? ((await locateAtRelay(device)) ?? locateOnLan(this.adapters, device))
+      : locateDevice(this.adapters, device);
+  }
+
   /** Leaves the relay if the drive answers on the LAN. Requests continue during the probe. */
   private async switchToLocalAddress(): Promise<void> {
     if (!this.isRemote()) {
       return;
     }
     const initialChangeCount = this.networkChangeCount;
-    const { device } = this.store.getState();
-    const endpoint = await locateDevice(this.adapters, { ...device, remoteUrl: null });
+    const endpoint = await locateOnLan(this.adapters, this.store.getState().device);
     if (endpoint && this.isRemote() && this.networkChangeCount === initialChangeCount) {
       this.selectEndpoint(endpoint);
     }

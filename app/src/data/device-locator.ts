@@ -11,18 +11,31 @@ export interface DeviceEndpoint {
   identity: DeviceIdentity;
 }
 
-/** Tries the LAN first, then the relay. Resolves with null if the drive answers on neither. */
-export async function locateDevice(
+type DeviceAddresses = Omit<DeviceProfile, 'name'>;
+
+export async function locateOnLan(
   adapters: AppAdapters,
-  { deviceCode, localUrls, remoteUrl }: Omit<DeviceProfile, 'name'>,
+  { deviceCode, localUrls }: DeviceAddresses,
 ): Promise<DeviceEndpoint | null> {
-  const localDevice = await findLocalDevice(adapters, deviceCode, localUrls);
-  if (localDevice) {
-    return { reachability: 'local', baseUrl: localDevice.localUrl, identity: localDevice.identity };
-  }
+  const device = await findLocalDevice(adapters, deviceCode, localUrls);
+  return device && { reachability: 'local', baseUrl: device.localUrl, identity: device.identity };
+}
+
+export async function locateAtRelay({
+  deviceCode,
+  remoteUrl,
+}: DeviceAddresses): Promise<DeviceEndpoint | null> {
   if (!remoteUrl) {
     return null;
   }
   const identity = await fetchRemoteIdentity(remoteUrl, deviceCode).catch(() => null);
   return identity && { reachability: 'remote', baseUrl: remoteUrl, identity };
+}
+
+/** Tries the LAN first, then the relay. Resolves with null if the drive answers on neither. */
+export async function locateDevice(
+  adapters: AppAdapters,
+  addresses: DeviceAddresses,
+): Promise<DeviceEndpoint | null> {
+  return (await locateOnLan(adapters, addresses)) ?? locateAtRelay(addresses);
 }

@@ -4,6 +4,7 @@ import { fetchLocalIdentity, LOCAL_TIMEOUT_MS } from './device-identity';
 
 /** How long the first known URL may take before the other URLs and mDNS are tried as well. */
 const FALLBACK_DELAY_MS = 500;
+const RETRY_DELAY_MS = 500;
 
 export interface LocalDevice {
   identity: DeviceIdentity;
@@ -37,10 +38,19 @@ export function findLocalDevice(
   knownUrls: string[],
 ): Promise<LocalDevice | null> {
   return new Promise(resolve => {
+    const timers: ReturnType<typeof setTimeout>[] = [];
     let stopScan: (() => void) | undefined;
-    const timeoutTimer = setTimeout(() => finishSearch(null), LOCAL_TIMEOUT_MS);
-    const fallbackTimer = setTimeout(startFallback, knownUrls.length > 0 ? FALLBACK_DELAY_MS : 0);
+    let isFinished = false;
+
+    scheduleStep(() => finishSearch(null), LOCAL_TIMEOUT_MS);
+    scheduleStep(startFallback, knownUrls.length > 0 ? FALLBACK_DELAY_MS : 0);
     knownUrls.slice(0, 1).forEach(probeUrl);
+
+    function scheduleStep(step: () => void, delayMs: number): void {
+      if (!isFinished) {
+        timers.push(setTimeout(step, delayMs));
+      }
+    }
 
     function startFallback(): void {
       knownUrls.slice(1).forEach(probeUrl);
@@ -50,22 +60,21 @@ export function findLocalDevice(
     function probeUrl(localUrl: string): void {
       fetchLocalIdentity(localUrl, adapters.randomSource).then(
         identity => checkDevice({ identity, localUrl }),
-        // Another address can still answer before the timeout.
-        () => undefined,
+        // A request fails at once while the phone is still joining a network.
+        () => scheduleStep(() => probeUrl(localUrl), RETRY_DELAY_MS),
       );
     }
 
     function checkDevice(device: LocalDevice): void {
-      if (device.identity.deviceCode === deviceCode) {
+      if (!isFinished && device.identity.deviceCode === deviceCode) {
         finishSearch(device);
       }
     }
 
     function finishSearch(device: LocalDevice | null): void {
-      clearTimeout(timeoutTimer);
-      clearTimeout(fallbackTimer);
+      isFinished = true;
+      timers.forEach(timer => clearTimeout(timer));
       stopScan?.();
-      stopScan = undefined;
       resolve(device);
     }
   });
