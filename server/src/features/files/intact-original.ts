@@ -3,6 +3,10 @@ import type { DataDirectory } from '../../storage/data-directory';
 import { statIfExists } from '../../storage/file-system';
 import type { FileItemRow } from './file-item.model';
 
+export function createCorruptionError(fileItemId: string): ApiError {
+  return new ApiError('file_corrupted', `the original of fileItemId ${fileItemId} is corrupted`);
+}
+
 /** Returns the path of the original, unless it is marked corrupted, missing or truncated. */
 export async function getIntactOriginalPath(
   dataDirectory: DataDirectory,
@@ -10,7 +14,7 @@ export async function getIntactOriginalPath(
 ): Promise<string> {
   const originalPath = dataDirectory.getOriginalPath(file.id);
   if (file.corruptedAt !== null || (await statIfExists(originalPath))?.size !== file.sizeBytes) {
-    throw new ApiError('file_corrupted', `the original of fileItemId ${file.id} is corrupted`);
+    throw createCorruptionError(file.id);
   }
   return originalPath;
 }

@@ -32,6 +32,9 @@ export class NameAllocator {
 
   /** Returns `name`, or the same with the lowest " (n)" that no other item has. */
   async allocateName({ id, name }: NamedItem): Promise<string> {
+    if (this.itemIds.get(getNameKey(name)) === id) {
+      return name;
+    }
     for (let copyNumber = this.nextCopyNumbers.get(name) ?? 0; ; copyNumber++) {
       const candidateName = getCandidateName(name, copyNumber);
       const nameKey = getNameKey(candidateName);

@@ -1,10 +1,10 @@
 import fs from 'node:fs/promises';
 import { MINUTE_MS, type FileItem } from '@homestow/contract';
 import type { ServerContext } from '../../server-context';
-import { STREAM_BUFFER_BYTES } from '../../storage/file-system';
+import { hasErrorCode, STREAM_BUFFER_BYTES } from '../../storage/file-system';
 import type { FileAccessService } from '../files/file-access.service';
 import type { FileItemRow } from '../files/file-item.model';
-import { getIntactOriginalPath } from '../files/intact-original';
+import { createCorruptionError, getIntactOriginalPath } from '../files/intact-original';
 import { KeyedMutex } from './keyed-mutex';
 import type { UploadService } from './upload.service';
 
@@ -67,6 +67,8 @@ export class FileCopyService {
         throw new Error(`fileItemId ${source.id} is unreadable from offset ${result.offset}`);
       }
       return result.fileItem;
+    } catch (error) {
+      throw hasErrorCode(error, 'hash_mismatch') ? createCorruptionError(source.id) : error;
     } finally {
       await handle.close();
     }
