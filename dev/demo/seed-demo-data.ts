@@ -4,6 +4,7 @@ import type { Services } from '../../server/src/services';
 import { DEMO_FAMILY } from './demo-family';
 import { renderDemoPhoto } from './demo-photo';
 import { seedCircles } from './seed-circles';
+import { seedDocuments } from './seed-documents';
 import { seedFile } from './seed-file';
 import { seedMedia } from './seed-media';
 
@@ -43,6 +44,7 @@ export async function seedDemoData(server: RunningServer): Promise<void> {
   const { deviceName, ownerUsername: username, password, memberUsernames } = DEMO_FAMILY;
   const owner = await services.device.claimDevice({ deviceName, username, password }, null);
   await Promise.all(memberUsernames.map(memberUsername => seedMember(server, memberUsername)));
+  await seedDocuments(services, owner.userId);
   const photos = await seedPhotos(services, owner.userId);
   await seedMedia(services, owner.userId);
   await seedCircles(services, photos);

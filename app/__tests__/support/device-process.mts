@@ -1,5 +1,6 @@
 // Runs dev servers for one test file. It is a separate process, because Jest's React Native
 // environment replaces globals and module resolution that the server depends on.
+import { EventEmitter, once } from 'node:events';
 import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
@@ -7,9 +8,11 @@ import { renderDemoPhoto } from '../../../dev/demo/demo-photo';
 import { createMemberSession } from '../../../dev/server/create-member-session';
 import { startDevServer } from '../../../dev/server/dev-server';
 import { getTimestamp } from '../../../server/src/database/timestamp';
+import { insertFileRows } from '../../../server/test/support/bulk-files';
 import { createRelayCommands } from './relay-commands.mts';
 
 const servers = new Map();
+const writeUnblocks = new EventEmitter();
 
 function createEnvironment(dataDirectory, port) {
   return {
@@ -86,6 +89,16 @@ const commands = {
       ),
     );
   },
+
+  insertFileRows: (id, fileCount, fields) => insertFileRows(servers.get(id), fileCount, fields),
+
+  /** Holds the database's write lock, as a slow disk does, until `unblockWrites`. */
+  blockWrites(id) {
+    const unblock = once(writeUnblocks, id);
+    servers.get(id).context.database.runTransaction(() => unblock);
+  },
+
+  unblockWrites: id => writeUnblocks.emit(id),
 
   renderPhoto: async (_id, seed) => (await renderDemoPhoto(seed)).toString('base64'),
 };

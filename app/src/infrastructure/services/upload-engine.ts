@@ -75,7 +75,9 @@ export class UploadEngine {
   }
 
   private async reserveUpload(task: UploadTask): Promise<Upload> {
-    const upload = await this.apiClient.post<Upload>('/uploads', task.request);
+    const upload = await this.apiClient.post<Upload>('/uploads', task.request, {
+      isIdempotent: true,
+    });
     await task.onReserved?.(upload.id);
     return upload;
   }
