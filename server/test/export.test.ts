@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { createSystemError, interceptCalls } from './support/file-system-faults';
 import { runCli } from './support/run-cli';
 import { createTree, readTree, startArchiveServer } from './support/test-archive';
-import { flipBit } from './support/test-replica';
+import { flipBit } from './support/test-durability';
 
 async function prepareExport(existingEntries = {}) {
   return { ...(await startArchiveServer()), outputDirectory: await createTree(existingEntries) };

@@ -10,7 +10,7 @@ import { runCli } from './support/run-cli';
 import { listFilePaths } from './support/temporary-directory';
 import { createTree, readUserTree, startArchiveServer } from './support/test-archive';
 import { createJpeg } from './support/test-images';
-import { flipBit } from './support/test-replica';
+import { flipBit } from './support/test-durability';
 import { startClaimedServer } from './support/test-server';
 
 describe('an import', () => {

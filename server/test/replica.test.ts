@@ -18,7 +18,7 @@ import {
   startServerWithEmptyReplica,
   startServerWithFile,
   unmountReplica,
-} from './support/test-replica';
+} from './support/test-durability';
 import { advanceClock, startClaimedServer } from './support/test-server';
 
 describe('sync-replica', () => {

@@ -3,15 +3,15 @@ import { describe, expect, it } from 'vitest';
 import { restoreReplica } from '../src/features/replica/restore-replica';
 import { listSnapshots } from '../src/features/replica/snapshot';
 import { runCli } from './support/run-cli';
-import { TestClient } from './support/test-client';
 import {
   CONTENT,
+  createSessionClient,
   flipBit,
   getDevice,
   hashDirectory,
   purgeFile,
   startReplicatedServer,
-} from './support/test-replica';
+} from './support/test-durability';
 
 async function deleteDataDirectory({ server }) {
   await server.stop();
@@ -26,12 +26,7 @@ function runRestore({ server, replica, paths }, serialNumber) {
 /** Returns a client of the owner with a new session. */
 async function startRestoredServer({ server, owner }) {
   await server.start();
-  const { context, services } = server.running;
-  const user = await services.user.getUser(owner.userId);
-  const session = await context.database.runTransaction(transaction =>
-    services.session.createSession(user, null, transaction),
-  );
-  return new TestClient(server, session);
+  return createSessionClient(server, owner.userId);
 }
 
 describe('restore-replica', () => {

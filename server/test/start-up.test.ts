@@ -8,7 +8,7 @@ import { loadDeviceKey } from '../src/features/device/device-key';
 import { createSystemError, interceptCalls } from './support/file-system-faults';
 import { runCli } from './support/run-cli';
 import { createTemporaryDirectory, listFilePaths } from './support/temporary-directory';
-import { CONTENT, startServerWithFile } from './support/test-replica';
+import { CONTENT, startServerWithFile } from './support/test-durability';
 import { advanceClock, startTestServer } from './support/test-server';
 
 async function createStoppedServer() {

@@ -9,7 +9,7 @@ import {
   startReplicatedServer,
   startServerWithFile,
   unmountReplica,
-} from './support/test-replica';
+} from './support/test-durability';
 import { advanceClock } from './support/test-server';
 
 async function startServerWithCorruptedFile() {

@@ -3,9 +3,9 @@ import { MEGABYTE } from '@homestow/contract';
 import { OperatorError } from '@homestow/runtime';
 import type { ArchiveObserver } from '../features/archive/archive-observer';
 import type { ServerContext } from '../server-context';
-import type { Services } from '../services';
 import { runWithServices } from './run-with-services';
 import { Terminal } from './terminal';
+import { resolveUserArgument } from './user-argument';
 
 function formatMegabytes(sizeBytes: number): string {
   return `${(sizeBytes / MEGABYTE).toFixed(1)} MB`;
@@ -62,14 +62,6 @@ function resolveDirectoryArgument(directory: string): string {
   return path.resolve(process.env.INIT_CWD ?? '', directory);
 }
 
-async function getUserId(services: Services, username: string): Promise<string> {
-  const user = await services.user.findByUsername(username.trim().toLowerCase());
-  if (!user) {
-    throw new OperatorError(`username ${username} does not exist.`);
-  }
-  return user.id;
-}
-
 /** Lets Ctrl-C release reservations and remove partial files. */
 function abortOnInterrupt({ tasks }: ServerContext): void {
   for (const signal of ['SIGINT', 'SIGTERM']) {
@@ -82,10 +74,10 @@ function abortOnInterrupt({ tasks }: ServerContext): void {
 export function importFiles(username: string, inputDirectory: string): Promise<void> {
   return runWithServices(async (services, context) => {
     abortOnInterrupt(context);
-    const userId = await getUserId(services, username);
+    const user = await resolveUserArgument(services, username);
     const reporter = new ArchiveReporter();
     await services.fileImport
-      .importFiles(userId, resolveDirectoryArgument(inputDirectory), reporter)
+      .importFiles(user.id, resolveDirectoryArgument(inputDirectory), reporter)
       .finally(() => reporter.printSummary('Imported'));
   });
 }
@@ -93,10 +85,10 @@ export function importFiles(username: string, inputDirectory: string): Promise<v
 export function exportFiles(username: string, outputDirectory: string): Promise<void> {
   return runWithServices(async (services, context) => {
     abortOnInterrupt(context);
-    const userId = await getUserId(services, username);
+    const user = await resolveUserArgument(services, username);
     const reporter = new ArchiveReporter();
     await services.fileExport
-      .exportFiles(userId, resolveDirectoryArgument(outputDirectory), reporter)
+      .exportFiles(user.id, resolveDirectoryArgument(outputDirectory), reporter)
       .finally(() => reporter.printSummary('Exported'));
   });
 }

@@ -37,11 +37,15 @@ export class DiskReserve {
     return subtractReserve(await this.diskSpaceReader.readDiskSpace(rootDirectory));
   }
 
-  /** The usable bytes that no unfinished upload has reserved. */
-  async getAvailableBytes(transaction?: Transaction): Promise<number> {
+  /** The usable bytes that no unfinished upload has reserved. It can be negative. */
+  async getUnreservedBytes(transaction?: Transaction): Promise<number> {
     // In this order, bytes that arrive between the two readings lower the result.
     const pendingBytes = await this.getPendingUploadBytes(transaction);
-    return Math.max(0, (await this.getUsableBytes()) - pendingBytes);
+    return (await this.getUsableBytes()) - pendingBytes;
+  }
+
+  async getAvailableBytes(): Promise<number> {
+    return Math.max(0, await this.getUnreservedBytes());
   }
 
   /** Throws `disk_full` unless `sizeBytes` more bytes fit. */

@@ -12,8 +12,8 @@ export class QuotaService {
     private readonly userService: UserService,
   ) {}
 
-  getAvailableDiskBytes(transaction?: Transaction): Promise<number> {
-    return this.diskReserve.getAvailableBytes(transaction);
+  getAvailableDiskBytes(): Promise<number> {
+    return this.diskReserve.getAvailableBytes();
   }
 
   /** The caller inserts its reservation in the same `transaction`. */
@@ -23,19 +23,24 @@ export class QuotaService {
     transaction: Transaction,
   ): Promise<void> {
     // A repair replaces bytes that `usedBytes` already counts.
-    const quotaBytes = isRepair ? Infinity : await this.getAvailableQuotaBytes(userId, transaction);
-    const diskBytes = await this.getAvailableDiskBytes(transaction);
-    const availableBytes = Math.min(quotaBytes, diskBytes);
+    const quotaBytes = isRepair ? Infinity : await this.getRemainingQuotaBytes(userId, transaction);
+    const diskBytes = await this.diskReserve.getUnreservedBytes(transaction);
+    const remainingBytes = Math.min(quotaBytes, diskBytes);
+    const availableBytes = Math.max(0, remainingBytes);
     if (sizeBytes > availableBytes) {
       throw new ApiError(
         sizeBytes > quotaBytes ? 'quota_exceeded' : 'disk_full',
         `sizeBytes ${sizeBytes} exceeds the ${availableBytes} bytes available`,
-        { trashBytes: await this.getTrashBytes(userId, transaction) },
+        {
+          trashBytes: await this.getTrashBytes(userId, transaction),
+          shortfallBytes: sizeBytes - remainingBytes,
+        },
       );
     }
   }
 
-  private async getAvailableQuotaBytes(userId: string, transaction: Transaction): Promise<number> {
+  /** Negative once the quota is lowered below the usage. */
+  private async getRemainingQuotaBytes(userId: string, transaction: Transaction): Promise<number> {
     const { quotaBytes, usedBytes } = await this.userService.getUser(userId, transaction);
     if (quotaBytes === null) {
       return Infinity;
@@ -45,7 +50,7 @@ export class QuotaService {
       { userId },
       transaction,
     );
-    return Math.max(0, quotaBytes - usedBytes - reservedBytes);
+    return quotaBytes - usedBytes - reservedBytes;
   }
 
   private getTrashBytes(userId: string, transaction: Transaction): Promise<number> {

@@ -2,7 +2,7 @@ import fs from 'node:fs/promises';
 import { ReplicaDirectory } from '../../src/features/replica/replica-directory';
 import { DataDirectory } from '../../src/storage/data-directory';
 import { createTemporaryDirectory, listFilePaths } from './temporary-directory';
-import { getSuccessBody, hashContent } from './test-client';
+import { getSuccessBody, hashContent, TestClient } from './test-client';
 import { startClaimedServer } from './test-server';
 
 export const CONTENT = 'the only copy';
@@ -63,4 +63,14 @@ export async function purgeFile(client, fileItemId) {
 
 export async function getDevice(client) {
   return getSuccessBody(await client.get('/device'));
+}
+
+/** Returns a client with a new session of an existing user. */
+export async function createSessionClient(server, userId) {
+  const { context, services } = server.running;
+  const user = await services.user.getUser(userId);
+  const session = await context.database.runTransaction(transaction =>
+    services.session.createSession(user, null, transaction),
+  );
+  return new TestClient(server, session);
 }
