@@ -10,7 +10,7 @@ import { listFilePaths } from './support/temporary-directory';
 import { hashContent, TestClient } from './support/test-client';
 import { startClaimedServer } from './support/test-server';
 
-const KILL_COUNT = 15;
+const KILL_COUNT = 200;
 /** A step is a query or a file system call. One upload takes about 40. */
 const MAX_STEPS_BEFORE_KILL = 200;
 const TIMEOUT_MS = 900_000;

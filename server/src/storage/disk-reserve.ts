@@ -15,11 +15,13 @@ export function subtractReserve({ freeBytes, totalBytes }: DiskSpace): number {
   return freeBytes - Math.min(DISK_RESERVE_BYTES, Math.floor(totalBytes / 10));
 }
 
-function assertBytesFit(sizeBytes: number, availableBytes: number): void {
+function assertBytesFit(sizeBytes: number, remainingBytes: number): void {
+  const availableBytes = Math.max(0, remainingBytes);
   if (sizeBytes > availableBytes) {
     throw new ApiError(
       'disk_full',
       `sizeBytes ${sizeBytes} exceeds the ${availableBytes} bytes available`,
+      { shortfallBytes: sizeBytes - remainingBytes },
     );
   }
 }
@@ -50,12 +52,12 @@ export class DiskReserve {
 
   /** Throws `disk_full` unless `sizeBytes` more bytes fit. */
   async assertBytesAvailable(sizeBytes: number): Promise<void> {
-    assertBytesFit(sizeBytes, await this.getAvailableBytes());
+    assertBytesFit(sizeBytes, await this.getUnreservedBytes());
   }
 
   /** The same check for bytes that an upload has already reserved. */
   async assertBytesUsable(sizeBytes: number): Promise<void> {
-    assertBytesFit(sizeBytes, Math.max(0, await this.getUsableBytes()));
+    assertBytesFit(sizeBytes, await this.getUsableBytes());
   }
 
   /** The bytes that unfinished uploads have reserved and not yet written. */

@@ -11,19 +11,22 @@ import { OWNER_CLAIM } from './test-server';
 
 const ENTRY_PATH = 'server/test/support/server-process-entry.ts';
 
-/** The packages that take longest to load. The others may have native code or assets. */
-const BUNDLED_PACKAGE_PATTERN = /^(@homestow\/.*|express|sequelize|umzug|zod|execa)$/;
+/** Native code, a worker entry point, and an optional dependency of Sequelize. */
+const EXTERNAL_PACKAGES = [
+  '@node-rs/argon2',
+  'bufferutil',
+  'sharp',
+  'sqlite3',
+  'tinypool',
+  'pg-hstore',
+];
 
 export const SERVER_COMMAND = ['node', '--import', 'tsx', ENTRY_PATH];
 
-const workspacePlugin = {
-  name: 'workspace',
-  setup({ onResolve, onLoad, resolve }) {
-    onResolve({ filter: /^[^./]/ }, async ({ path: name, importer, kind, resolveDir }) =>
-      importer.endsWith('.ts') && !BUNDLED_PACKAGE_PATTERN.test(name)
-        ? { path: (await resolve(name, { kind, resolveDir })).path, external: true }
-        : null,
-    );
+/** The server finds its workers and assets relative to its source files. */
+const sourceUrlPlugin = {
+  name: 'source-url',
+  setup({ onLoad }) {
     onLoad({ filter: /\.ts$/ }, async ({ path: filePath }) => {
       const source = await fs.readFile(filePath, 'utf8');
       const url = JSON.stringify(pathToFileURL(filePath));
@@ -36,21 +39,22 @@ const workspacePlugin = {
 export async function bundleServer() {
   const directory = await createTemporaryDirectory();
   await fs.symlink(path.resolve('node_modules'), path.join(directory, 'node_modules'));
-  const outfile = path.join(directory, 'server.mjs');
   await build({
-    entryPoints: [`./${ENTRY_PATH}`],
-    outfile,
-    conditions: [],
+    entryPoints: { server: `./${ENTRY_PATH}` },
+    outdir: directory,
+    outExtension: { '.js': '.mjs' },
+    splitting: true,
+    minifyWhitespace: true,
     bundle: true,
     platform: 'node',
     format: 'esm',
-    external: ['sqlite3', 'pg-hstore'],
+    external: EXTERNAL_PACKAGES,
     banner: {
       js: `const require = process.getBuiltinModule('module').createRequire(import.meta.url);`,
     },
-    plugins: [workspacePlugin],
+    plugins: [sourceUrlPlugin],
   });
-  return ['node', outfile];
+  return ['node', path.join(directory, 'server.mjs')];
 }
 
 /** Runs `command`, which starts server-process-entry.ts, until the current test ends. */

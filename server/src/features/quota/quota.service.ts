@@ -1,19 +1,45 @@
+import { MEGABYTE } from '@homestow/contract';
 import type { Transaction } from 'sequelize';
 import { ApiError } from '../../http/api-error';
+import type { RenditionCache } from '../../media/rendition-cache';
 import type { ServerContext } from '../../server-context';
 import type { DiskReserve } from '../../storage/disk-reserve';
 import type { UserService } from '../users/user.service';
+
+/** Covers what the database writes between an eviction and the retry. */
+const EVICTION_MARGIN_BYTES = 8 * MEGABYTE;
 
 /** Decides whether new bytes fit. Every unfinished upload is a reservation of its whole size. */
 export class QuotaService {
   constructor(
     private readonly context: ServerContext,
     private readonly diskReserve: DiskReserve,
+    private readonly renditionCache: RenditionCache,
     private readonly userService: UserService,
   ) {}
 
   getAvailableDiskBytes(): Promise<number> {
     return this.diskReserve.getAvailableBytes();
+  }
+
+  /** If the disk lacks space for `operation`, evicts that much cache and runs it once more. */
+  async retryAfterEviction<Result>(operation: () => Promise<Result>): Promise<Result> {
+    try {
+      return await operation();
+    } catch (error) {
+      if (!(error instanceof ApiError && error.code === 'disk_full')) {
+        throw error;
+      }
+      await this.renditionCache.evictBytes(
+        (error.details.shortfallBytes ?? 0) + EVICTION_MARGIN_BYTES,
+      );
+      return operation();
+    }
+  }
+
+  /** Another program may have filled the disk since `sizeBytes` were reserved. */
+  ensureReservedBytesFit(sizeBytes: number): Promise<void> {
+    return this.retryAfterEviction(() => this.diskReserve.assertBytesUsable(sizeBytes));
   }
 
   /** The caller inserts its reservation in the same `transaction`. */

@@ -6,7 +6,6 @@ import { pipeline } from 'node:stream/promises';
 import { LRUCache } from 'lru-cache';
 import { ApiError } from '../../http/api-error';
 import type { DataDirectory } from '../../storage/data-directory';
-import type { DiskReserve } from '../../storage/disk-reserve';
 import { isDiskFullError } from '../../storage/disk-space';
 import { getFileSize, statIfExists, STREAM_BUFFER_BYTES } from '../../storage/file-system';
 import { hashFile } from '../../storage/hash-file';
@@ -19,10 +18,7 @@ export class PartialFileStore {
   /** The running hash of each whole partial file. It spares the commit a second read. */
   private readonly runningHashes = new LRUCache<string, Hash>({ max: MAX_CACHED_HASHES });
 
-  constructor(
-    private readonly dataDirectory: DataDirectory,
-    private readonly diskReserve: DiskReserve,
-  ) {}
+  constructor(private readonly dataDirectory: DataDirectory) {}
 
   getSize(uploadId: string): Promise<number> {
     return getFileSize(this.dataDirectory.getUploadPath(uploadId));
@@ -38,8 +34,6 @@ export class PartialFileStore {
    * that arrived are kept and the call resolves.
    */
   async appendBytes(upload: UploadRow, offset: number, body: Readable): Promise<void> {
-    // Another program may have filled the disk since the reservation.
-    await this.diskReserve.assertBytesUsable(upload.sizeBytes - offset);
     const hash = offset === 0 ? createHash('sha256') : this.runningHashes.get(upload.id);
     this.runningHashes.delete(upload.id);
     let endOffset = offset;

@@ -9,6 +9,11 @@ import { getNameKey } from '../files/file-name';
 import type { QuotaService } from '../quota/quota.service';
 import { defineUploadModel, type UploadRow } from './upload.model';
 
+interface Reservation {
+  row: UploadRow;
+  isNew: boolean;
+}
+
 /** Owns the rows of the `uploads` table. */
 export class UploadReservationService {
   private readonly uploadModel: TableModel<UploadRow>;
@@ -26,11 +31,11 @@ export class UploadReservationService {
     ownerId: string,
     request: CreateUploadRequest,
     options: { isImport?: boolean } = {},
-  ): Promise<{ row: UploadRow; isNew: boolean }> {
+  ): Promise<Reservation> {
     const { parentId, name, sizeBytes, contentHash } = request;
     const isImport = options.isImport ? 1 : 0;
     const identity = { ownerId, parentId, name, sizeBytes, contentHash, isImport } as const;
-    return this.database.runTransaction(async transaction => {
+    const insertReservation = async (transaction: Transaction): Promise<Reservation> => {
       await this.fileAccessService.assertOwnedDirectory(ownerId, parentId, transaction);
       const existingRow = await this.database.selectRow<UploadRow>(
         `SELECT * FROM uploads WHERE ownerId = $ownerId AND contentHash = $contentHash
@@ -55,7 +60,10 @@ export class UploadReservationService {
       };
       await this.uploadModel.create(row, { transaction });
       return { row, isNew: true };
-    });
+    };
+    return this.quotaService.retryAfterEviction(() =>
+      this.database.runTransaction(insertReservation),
+    );
   }
 
   async getOwnedUpload(ownerId: string, uploadId: string): Promise<UploadRow> {

@@ -2,10 +2,10 @@ import type { Readable } from 'node:stream';
 import type { CreateUploadRequest, Upload } from '@homestow/contract';
 import { ApiError } from '../../http/api-error';
 import type { ServerContext } from '../../server-context';
-import type { DiskReserve } from '../../storage/disk-reserve';
 import type { FileCommitService } from '../files/file-commit.service';
 import { serializeFileItem, type FileItemRow } from '../files/file-item.model';
 import type { FileRepository } from '../files/file.repository';
+import type { QuotaService } from '../quota/quota.service';
 import { KeyedMutex } from './keyed-mutex';
 import { PartialFileStore } from './partial-file-store';
 import type { UploadReservationService } from './upload-reservation.service';
@@ -32,9 +32,9 @@ export class UploadService {
     private readonly reservationService: UploadReservationService,
     private readonly fileRepository: FileRepository,
     private readonly fileCommitService: FileCommitService,
-    diskReserve: DiskReserve,
+    private readonly quotaService: QuotaService,
   ) {
-    this.partialFiles = new PartialFileStore(context.dataDirectory, diskReserve);
+    this.partialFiles = new PartialFileStore(context.dataDirectory);
   }
 
   /** Must finish before a listener accepts requests. */
@@ -130,6 +130,7 @@ export class UploadService {
     }
     this.activeChunks.set(row.id, { offset, body });
     try {
+      await this.quotaService.ensureReservedBytesFit(row.sizeBytes - offset);
       await this.partialFiles.appendBytes(row, offset, body);
       if (!this.activeChunks.has(row.id)) {
         // abortActiveChunk() ran: the retry sends this chunk again from its first byte.
