@@ -91,7 +91,7 @@ export class Services {
 
     this.user = new UserService(context);
     this.session = new SessionService(context);
-    this.quota = new QuotaService(context, diskReserve, this.user);
+    this.quota = new QuotaService(context, diskReserve, this.mediaTools.cache, this.user);
     this.health = new HealthService(context, adapters.diskSpaceReader, adapters.diskHealthReader);
     this.remoteAccess = new RemoteAccessService(context, deviceKey, adapters.certificateIssuer);
     this.device = new DeviceService(context, deviceKey, this.user, this.session, this.quota);
@@ -127,7 +127,7 @@ export class Services {
       uploadReservation,
       fileRepository,
       fileCommit,
-      diskReserve,
+      this.quota,
     );
     this.uploadCleanup = new UploadCleanupService(context, uploadReservation, this.upload);
     this.fileCopy = new FileCopyService(context, this.fileAccess, this.upload);

@@ -13,6 +13,7 @@ import { DownloadService } from './download.service';
 import { FileViewSettings } from './file-view-settings';
 import { DeviceAddressService } from './device-address.service';
 import { FileService } from './file.service';
+import { IntegrityService } from './integrity.service';
 import { LiveUpdateService } from './notifications/live-update.service';
 import { NotificationService } from './notifications/notification.service';
 import { PushRegistrationService } from './notifications/push-registration.service';
@@ -38,6 +39,7 @@ export class AccountServices {
   readonly circles: CircleService;
   readonly profile: ProfileService;
   readonly admin: AdminService;
+  readonly integrity: IntegrityService;
   readonly files: FileService;
   readonly photos: PhotoService;
   readonly previews: PreviewService;
@@ -77,6 +79,7 @@ export class AccountServices {
     const uploadEngine = new UploadEngine(apiClient, adapters.fileTransfer, queryCache);
     this.profile = new ProfileService(apiClient, queryCache);
     this.admin = new AdminService(apiClient, queryCache);
+    this.integrity = new IntegrityService(apiClient);
     this.files = new FileService(apiClient, queryCache);
     this.photos = new PhotoService(apiClient, queryCache);
     this.previews = new PreviewService(apiClient);

@@ -27,6 +27,7 @@ export type HomeTabParams = {
 export type AccountStackParams = {
   Home: NavigatorScreenParams<HomeTabParams> | undefined;
   Admin: undefined;
+  CorruptedFiles: undefined;
   BackupAlbums: undefined;
   BackupFailures: undefined;
   AddUser: undefined;

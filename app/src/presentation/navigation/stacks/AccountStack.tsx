@@ -10,6 +10,7 @@ import { PostDetailScreen } from '../../screens/circles/posts/PostDetailScreen';
 import { PostFilesScreen } from '../../screens/circles/posts/PostFilesScreen';
 import { TrashScreen } from '../../screens/files/TrashScreen';
 import { UploadsScreen } from '../../screens/files/UploadsScreen';
+import { CorruptedFilesScreen } from '../../screens/integrity/CorruptedFilesScreen';
 import { ChangePasswordScreen } from '../../screens/me/ChangePasswordScreen';
 import { SessionsScreen } from '../../screens/me/SessionsScreen';
 import { AudioPlayerScreen } from '../../screens/viewer/audio/AudioPlayerScreen';
@@ -32,6 +33,7 @@ export function AccountStack(): React.JSX.Element {
       <Stack.Screen name="PostDetail" component={PostDetailScreen} />
       <Stack.Screen name="PostFiles" component={PostFilesScreen} />
       <Stack.Screen name="Admin" component={AdminScreen} />
+      <Stack.Screen name="CorruptedFiles" component={CorruptedFilesScreen} />
       <Stack.Screen name="BackupAlbums" component={BackupAlbumsScreen} />
       <Stack.Screen name="BackupFailures" component={BackupFailuresScreen} />
       <Stack.Screen name="AddUser" component={AddUserScreen} />

@@ -8,6 +8,7 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useAccount } from '../../providers/AccountProvider';
 import { DeviceStatusCard } from './DeviceStatusCard';
 import { DiskUsageCard } from './DiskUsageCard';
+import { DurabilityCard } from './DurabilityCard';
 import { RemoteAccessCard } from './RemoteAccessCard';
 import { UserListCard } from './UserListCard';
 
@@ -25,6 +26,7 @@ export function AdminScreen(): React.JSX.Element {
           <>
             <DiskUsageCard device={device} />
             <DeviceStatusCard device={device} />
+            <DurabilityCard device={device} />
             <RemoteAccessCard device={device} />
             <UserListCard />
           </>
