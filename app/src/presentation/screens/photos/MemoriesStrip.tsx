@@ -35,8 +35,8 @@ function MemoryCard({ cover, today }: { cover: FileItem; today: string }): React
       <Svg {...CARD_SIZE} style={StyleSheet.absoluteFill}>
         <Defs>
           <LinearGradient id="memory-scrim" x1={0} y1={0} x2={0} y2={1}>
-            <Stop offset={0.4} stopColor={media} stopOpacity={0} />
-            <Stop offset={0.85} stopColor={media} stopOpacity={0.7} />
+            <Stop offset={0.5} stopColor={media} stopOpacity={0} />
+            <Stop offset={0.8} stopColor={media} stopOpacity={0.6} />
           </LinearGradient>
         </Defs>
         <Rect {...CARD_SIZE} fill="url(#memory-scrim)" />

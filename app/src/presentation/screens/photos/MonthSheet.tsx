@@ -21,7 +21,7 @@ export function MonthSheet({ months, onSelect }: MonthSheetProps): React.JSX.Ele
   return (
     <BottomSheet title={t('photos.jumpToMonth')}>
       {years.map(year => (
-        <View key={year} role="radiogroup" aria-label={year}>
+        <View key={year} role="radiogroup" aria-label={year} style={styles.year}>
           <ThemedText role="heading" variant="bodyStrong">
             {year}
           </ThemedText>
@@ -48,5 +48,6 @@ export function MonthSheet({ months, onSelect }: MonthSheetProps): React.JSX.Ele
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
+  year: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.md },
+  chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
 });

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { clamp, FadeIn, FadeOut } from 'react-native-reanimated';
+import Animated, { clamp, FadeIn } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import {
   findSectionIndex,
@@ -77,7 +77,7 @@ export function RollScrubber({
   );
 
   return (
-    <Animated.View entering={FadeIn} exiting={FadeOut} style={[styles.track, { top: trackTop }]}>
+    <View style={[styles.track, { top: trackTop }]}>
       {isDragging &&
         listYearMarks(layout, maxOffset, YEAR_MARK_SPACING / trackHeight).map(mark => (
           <View key={mark.year} style={[styles.row, { top: mark.fraction * trackHeight }]}>
@@ -97,12 +97,12 @@ export function RollScrubber({
           </View>
         )}
         <GestureDetector gesture={dragGesture}>
-          <View {...sliderProps} style={[styles.pill, styles.handle]}>
+          <Animated.View {...sliderProps} entering={FadeIn} style={[styles.pill, styles.handle]}>
             <Icon name="unfold-more-horizontal" color="brand" />
-          </View>
+          </Animated.View>
         </GestureDetector>
       </View>
-    </Animated.View>
+    </View>
   );
 }
 

@@ -22,7 +22,7 @@ interface ViewerToolbarProps {
   isOnMedia?: boolean;
 }
 
-export function ViewerToolbar({ file }: ViewerToolbarProps): React.JSX.Element {
+export function ViewerToolbar({ file, isOnMedia }: ViewerToolbarProps): React.JSX.Element {
   const { t } = useTranslation();
   const { openSheet } = useOverlay();
   const fileActions = useFileActions()([file]);
@@ -45,5 +45,5 @@ export function ViewerToolbar({ file }: ViewerToolbarProps): React.JSX.Element {
     },
     ...fileActions.filter(({ label }) => lastLabels.includes(label)),
   ];
-  return <ActionBar actions={actions} />;
+  return <ActionBar actions={actions} isOnMedia={isOnMedia} />;
 }

@@ -20,6 +20,7 @@ import { useCurrentTrack, type CurrentTrack } from './useCurrentTrack';
 
 function TrackControls({
   playback,
+  file,
   title,
   trackNumber,
   trackCount,
@@ -31,7 +32,7 @@ function TrackControls({
   return (
     <>
       <View style={styles.artwork}>
-        <TrackArtwork size={Math.min(width - 2 * SPACE.xl, height / 3)} />
+        <TrackArtwork file={file} size={Math.min(width - 2 * SPACE.xl, height / 3)} />
       </View>
       <View>
         <ThemedText role="heading" variant="headline" align="center" numberOfLines={3}>

@@ -14,7 +14,7 @@ import { PlayButton } from '../playback/PlayButton';
 import { TrackArtwork } from './TrackArtwork';
 import { useCurrentTrack, type CurrentTrack } from './useCurrentTrack';
 
-function MiniPlayerBar({ playback, title }: CurrentTrack): React.JSX.Element {
+function MiniPlayerBar({ playback, file, title }: CurrentTrack): React.JSX.Element {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { audioPlayer } = useAccount();
@@ -36,7 +36,7 @@ function MiniPlayerBar({ playback, title }: CurrentTrack): React.JSX.Element {
           onPress={() => navigation.navigate('AudioPlayer')}
           style={styles.track}
         >
-          <TrackArtwork size={40} />
+          <TrackArtwork file={file} size={40} />
           <View style={styles.text}>
             <ThemedText variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={1.5}>
               {title}
