@@ -79,6 +79,14 @@ const commands = {
     );
   },
 
+  async syncReplica(id) {
+    const { replica } = servers.get(id).services;
+    await replica.initializeIfEmpty();
+    await replica.syncReplica();
+  },
+
+  verifyChecksums: id => servers.get(id).services.verification.verifyAllOriginals(),
+
   markFileCorrupted(id, fileItemId) {
     const { database } = servers.get(id).context;
     return database.runTransaction(transaction =>
