@@ -2,6 +2,7 @@ import type { ServerContext } from '../../server-context';
 import type { FileSelectionService } from '../files/file-selection.service';
 import type { EventHub } from '../notifications/event-hub';
 import type { NotificationService } from '../notifications/notification.service';
+import type { TranscodeService } from '../playback/transcode.service';
 import type { UserService } from '../users/user.service';
 import { CircleEventService } from './circle-event.service';
 import { CircleListService } from './circle-list.service';
@@ -14,6 +15,7 @@ import { PostService } from './post.service';
 interface CircleDependencies {
   eventHub: EventHub;
   fileSelection: FileSelectionService;
+  media: { transcode: TranscodeService };
   notification: NotificationService;
   user: UserService;
 }
@@ -28,14 +30,21 @@ export class CircleServices {
   readonly comment: CommentService;
 
   constructor(context: ServerContext, dependencies: CircleDependencies) {
-    const { eventHub, fileSelection, notification, user } = dependencies;
+    const { eventHub, fileSelection, media, notification, user } = dependencies;
     const { database } = context;
     const repository = new CircleRepository(database);
     this.event = new CircleEventService(context, repository, eventHub, notification);
     this.list = new CircleListService(database);
     this.circle = new CircleService(context, repository, this.list, this.event, notification);
     this.feed = new FeedService(database, repository);
-    this.post = new PostService(database, repository, this.event, this.feed, fileSelection);
+    this.post = new PostService(
+      database,
+      repository,
+      this.event,
+      this.feed,
+      fileSelection,
+      media.transcode,
+    );
     this.comment = new CommentService(database, repository, this.event, user);
   }
 }

@@ -4,6 +4,7 @@ import type { Database, TableModel } from '../../database/database';
 import { getTimestamp } from '../../database/timestamp';
 import { ApiError } from '../../http/api-error';
 import type { FileSelectionService } from '../files/file-selection.service';
+import type { TranscodeService } from '../playback/transcode.service';
 import type { CircleEventService } from './circle-event.service';
 import type { CircleRepository } from './circle.repository';
 import type { FeedService } from './feed.service';
@@ -18,6 +19,7 @@ export class PostService {
     private readonly circleEventService: CircleEventService,
     private readonly feedService: FeedService,
     private readonly fileSelectionService: FileSelectionService,
+    private readonly transcodeService: TranscodeService,
   ) {
     this.postModel = definePostModel(database.sequelize);
   }
@@ -35,6 +37,7 @@ export class PostService {
         MAX_FILES_PER_POST,
         transaction,
       );
+      const fileIds = files.map(file => file.id);
       await this.postModel.create(
         {
           id: postId,
@@ -49,9 +52,10 @@ export class PostService {
       await this.database.executeStatement(
         `INSERT INTO post_items (postId, itemIndex, fileItemId)
          SELECT $postId, key, value FROM json_each($fileIds)`,
-        { postId, fileIds: files.map(file => file.id) },
+        { postId, fileIds },
         transaction,
       );
+      await this.transcodeService.queueSharedVideos(fileIds, transaction);
       await this.circleEventService.publishActivity(
         { type: 'circle_post', refId: postId, circleId, postId, actorId: authorId },
         transaction,
