@@ -1,10 +1,7 @@
-import { HOUR_MS } from '@homestow/contract';
+import { CLIENT_MODEL_HEADER, HOUR_MS } from '@homestow/contract';
 import { expect, it } from 'vitest';
 import { advanceClock, startClaimedServer } from './support/test-server';
-
-function refreshSession(client) {
-  return client.post('/auth/refresh', { refreshToken: client.session.refreshToken });
-}
+import { createSignedInClient, refreshSession } from './support/test-sign-in';
 
 it('rejects an access token after an hour', async () => {
   const { owner } = await startClaimedServer();
@@ -39,4 +36,28 @@ it('revokes both tokens at sign-out', async () => {
 
   expect((await owner.get('/me')).status).toBe(401);
   expect((await refreshSession(owner)).status).toBe(401);
+});
+
+it("lists the user's own sessions with their phone models, the current one first", async () => {
+  const { server } = await startClaimedServer();
+  await server.createMember('anna');
+  const headers = { [CLIENT_MODEL_HEADER]: encodeURIComponent('Téléphone 8') };
+  const client = await createSignedInClient(server, {}, headers);
+
+  const firstPage = (await client.get('/me/sessions?limit=1')).body;
+  const secondPage = (await client.get(`/me/sessions?cursor=${firstPage.nextCursor}`)).body;
+
+  expect(firstPage.items).toMatchObject([{ clientModel: 'Téléphone 8', isCurrent: true }]);
+  expect(secondPage.items).toMatchObject([{ clientModel: null, isCurrent: false }]);
+});
+
+it('revokes only the selected session', async () => {
+  const { server, owner } = await startClaimedServer();
+  const secondClient = await createSignedInClient(server);
+  const [, secondSession] = (await owner.get('/me/sessions')).body.items;
+
+  await owner.delete(`/me/sessions/${secondSession.id}`);
+
+  expect((await secondClient.get('/me')).status).toBe(401);
+  expect((await owner.get('/me')).status).toBe(200);
 });

@@ -62,6 +62,9 @@ const commands = {
 
   createMember: (id, request) => createMemberSession(servers.get(id), request),
 
+  countRows: (id, tableName) =>
+    servers.get(id).context.database.selectNumber(`SELECT COUNT(*) FROM ${tableName}`),
+
   setDiskHealth(id, diskHealth) {
     const { adapters, services } = servers.get(id);
     adapters.diskHealthReader.diskHealth = diskHealth;

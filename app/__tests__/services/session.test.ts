@@ -1,0 +1,152 @@
+import { waitFor } from '@testing-library/react-native';
+import { REQUEST_TIMEOUT_MS } from '../../src/data/http';
+import { useAdvancingFakeTimers } from '../support/test-backup';
+import { startClaimedDevice } from '../support/test-device';
+import { createSignedInPhone, startServices } from '../support/test-phone';
+import { signInToDevice } from '../support/test-sign-in';
+
+const realFetch = globalThis.fetch;
+
+afterEach(() => {
+  globalThis.fetch = realFetch;
+});
+
+/** Routes the requests for `/auth/refresh` to `sendRefresh`, and returns its mock. */
+function interceptRefresh(sendRefresh = realFetch) {
+  const refreshMock = jest.fn(sendRefresh);
+  globalThis.fetch = (url, options) =>
+    (url.endsWith('/auth/refresh') ? refreshMock : realFetch)(url, options);
+  return refreshMock;
+}
+
+/** A `fetch` that never answers. It skips the fake timers ahead to the caller's timeout. */
+function exceedTimeout(_url, { signal }) {
+  return new Promise((_resolve, reject) => {
+    signal.addEventListener('abort', reject);
+    jest.advanceTimersByTime(REQUEST_TIMEOUT_MS);
+  });
+}
+
+async function startSignedInServices() {
+  const { device, owner } = await startClaimedDevice();
+  const phone = createSignedInPhone(owner);
+  return { device, owner, phone, ...(await startServices(phone)) };
+}
+
+function waitForRevocation(client) {
+  return waitFor(async () => expect((await client.get('/me')).status).toBe(401));
+}
+
+it('restores the session while the phone is offline', async () => {
+  const { owner } = await startClaimedDevice();
+  const phone = createSignedInPhone(owner);
+  phone.networkMonitor.setNetworkType('none');
+
+  const { account } = await startServices(phone);
+
+  expect(account.userId).toBe(owner.userId);
+});
+
+it('refreshes once when ten calls receive 401 together', async () => {
+  const { device, account } = await startSignedInServices();
+  const refreshMock = interceptRefresh();
+  await device.sendCommand('expireAccessTokens');
+
+  const users = await Promise.all(
+    Array.from({ length: 10 }, () => account.profile.getCurrentUser()),
+  );
+
+  expect(users.map(user => user.username)).toEqual(Array(10).fill('owner'));
+  expect(refreshMock).toHaveBeenCalledTimes(1);
+});
+
+it('stays signed in when the refresh call times out', async () => {
+  useAdvancingFakeTimers();
+  const { device, services, account } = await startSignedInServices();
+  const refreshMock = interceptRefresh(exceedTimeout);
+  await device.sendCommand('expireAccessTokens');
+
+  await expect(account.profile.getCurrentUser()).rejects.toHaveProperty('name', 'ConnectionError');
+
+  expect(refreshMock).toHaveBeenCalled();
+  expect(services.session.store.getState().account?.userId).toBe(account.userId);
+});
+
+it('remembers a rejection in a background task for the next launch', async () => {
+  const { owner, phone, account } = await startSignedInServices();
+  await owner.post('/auth/sign-out');
+  await account.profile.getCurrentUser().catch(() => undefined);
+  await waitFor(() => expect(phone.secureStorage.items.has('session')).toBe(false));
+
+  const { services } = await startServices(phone);
+
+  expect(services.session.store.getState()).toMatchObject({ account: null, wasRejected: true });
+});
+
+describe('sign-out', () => {
+  it('revokes the session and removes its tokens from the phone', async () => {
+    const { owner, phone, services } = await startSignedInServices();
+
+    await services.session.signOut();
+
+    await waitForRevocation(owner);
+    await waitFor(() =>
+      expect([...phone.secureStorage.items].join()).not.toContain(owner.session.refreshToken),
+    );
+  });
+
+  it('works offline, and revokes the session when the network returns', async () => {
+    const { owner, phone, services } = await startSignedInServices();
+    phone.networkMonitor.setNetworkType('none');
+
+    await services.session.signOut();
+    expect(services.session.store.getState()).toMatchObject({ account: null, wasRejected: false });
+    phone.networkMonitor.setNetworkType('wifi');
+
+    await waitForRevocation(owner);
+  });
+
+  it('leaves the next user no cached list or image', async () => {
+    const { phone, services, account } = await startSignedInServices();
+    await account.queryCache.queryClient.fetchQuery({
+      queryKey: ['account', 'me'],
+      queryFn: () => account.profile.getCurrentUser(),
+    });
+    await waitFor(() => expect(phone.cacheStorage.items.size).toBeGreaterThan(0));
+    phone.imageCache.images.set('/files/1/thumbnail', 'file:///cache/1');
+
+    await services.session.signOut();
+
+    expect(phone.cacheStorage.items.size).toBe(0);
+    expect(phone.imageCache.images.size).toBe(0);
+  });
+
+  it('leaves the next user no backup setting or queue', async () => {
+    const { device, phone, services, account } = await startSignedInServices();
+    await device.createMember('anna');
+    phone.photoLibrary.addAsset('IMG_1.jpg', new Blob(['photo']));
+    phone.networkMonitor.setNetworkType('cellular');
+    await account.backup.setEnabled(true);
+    await waitFor(() => expect(account.backup.store.getState().counts.queued).toBe(1));
+
+    await services.session.signOut();
+    phone.networkMonitor.setNetworkType('wifi');
+    const nextAccount = await signInToDevice(services, device, 'anna');
+
+    expect(nextAccount.backup.store.getState()).toMatchObject({
+      settings: { enabled: false },
+      counts: { queued: 0 },
+    });
+  });
+
+  it('leaves no push token on the drive', async () => {
+    const { device, owner, services, account } = await startSignedInServices();
+    await account.pushRegistration.registerToken();
+    expect(await device.sendCommand('countRows', 'push_tokens')).toBe(1);
+
+    await services.session.signOut();
+
+    await waitForRevocation(owner);
+    expect(await device.sendCommand('countRows', 'push_tokens')).toBe(0);
+  });
+});
