@@ -21,7 +21,7 @@ export class CaptchaService {
 
   // Separate from the media workers, so that a sign-in never waits for a thumbnail.
   private readonly workerPool = new Tinypool({
-    filename: new URL('./captcha-image.worker.ts', import.meta.url).href,
+    filename: new URL('../../media/worker/captcha-image.ts', import.meta.url).href,
     runtime: 'child_process',
     execArgv: ['--import', 'tsx'],
     minThreads: 0,
@@ -29,12 +29,15 @@ export class CaptchaService {
     idleTimeout: IDLE_WORKER_TIMEOUT_MS,
   });
 
-  constructor(private readonly textSource: CaptchaTextSource) {}
+  constructor(private readonly textSource: CaptchaTextSource) {
+    // The pool reports the exit of an idle worker as an event. The next task starts a new worker.
+    this.workerPool.on('error', () => undefined);
+  }
 
   async createCaptcha(): Promise<Captcha> {
     const answer = captchaAnswerSchema.parse(this.textSource.generateText());
     const signal = AbortSignal.timeout(RENDER_TIMEOUT_MS);
-    const image: string = await this.workerPool.run(answer, { signal });
+    const image: string = await this.workerPool.run(answer, { name: 'renderCaptchaImage', signal });
     const id = randomUUID();
     this.pendingCaptchas.set(id, { answer, expiresAtMs: Date.now() + CAPTCHA_LIFETIME_MS });
     return { id, image };

@@ -1,4 +1,3 @@
-// Runs in a child process, so that the server process never loads sharp.
 import { randomInt } from 'node:crypto';
 import { createRequire } from 'node:module';
 import sharp from 'sharp';
@@ -7,7 +6,7 @@ import type { ConfigObject } from 'svg-captcha';
 /** Pixels for each point, as on the densest phone screens. */
 const PIXEL_RATIO = 3;
 const SVG_DOTS_PER_INCH = 72;
-const DRAWING_OPTIONS = { width: 280, height: 68, fontSize: 72, noise: 3 };
+const DRAWING_OPTIONS = { width: 300, height: 68, fontSize: 70, noise: 3 };
 const MAX_SHEAR_PERCENT = { horizontal: 18, vertical: 4 };
 
 /** By default the strokes of the glyphs are as thin and as dark as the noise lines. */
@@ -15,18 +14,18 @@ const STYLESHEET = `
   path { fill: #1E40AF; stroke: #1E40AF; stroke-width: 1.6; stroke-linejoin: round }
   path[fill="none"] { fill: none; stroke: #7C8BA1; stroke-width: 0.8 }`;
 
-// The library documents its main export, which draws a given text, but its types omit it.
-const drawText: (text: string, options: ConfigObject) => string = createRequire(import.meta.url)(
-  'svg-captcha',
-);
+/** The library documents its main export, which draws a given text, but its types omit it. */
+function loadSvgCaptcha(): (text: string, options: ConfigObject) => string {
+  return createRequire(import.meta.url)('svg-captcha');
+}
 
 function pickShear(maxPercent: number): number {
   return randomInt(-maxPercent, maxPercent + 1) / 100;
 }
 
 /** Returns a PNG data URI. The SVG is never sent, because its glyph paths spell out `text`. */
-export default async function renderCaptchaImage(text: string): Promise<string> {
-  const svg = drawText(text, DRAWING_OPTIONS);
+export async function renderCaptchaImage(text: string): Promise<string> {
+  const svg = loadSvgCaptcha()(text, DRAWING_OPTIONS);
   const { horizontal, vertical } = MAX_SHEAR_PERCENT;
   const png = await sharp(Buffer.from(svg), {
     density: SVG_DOTS_PER_INCH * PIXEL_RATIO,
