@@ -75,7 +75,7 @@ it('signs in to a claimed drive that is picked in Device Discovery', async () =>
 it('finds a typed device code at the remembered address of the last-used drive', async () => {
   const { device } = await openSignIn();
 
-  await pressButton('Change');
+  await pressButton('Use another drive');
   await fillField('Device code', device.deviceCode);
 
   expect(await screen.findByText('Found Test drive.')).toBeVisible();

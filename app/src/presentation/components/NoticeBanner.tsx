@@ -24,14 +24,20 @@ export function NoticeBanner({
   isFullWidth,
 }: NoticeBannerProps): React.JSX.Element {
   const backgroundColor = useColors()[`${tone}Tint`];
+  // A banner under the header does not scroll, so large text must leave room for the screen.
+  const maxFontSizeMultiplier = isFullWidth ? 1.4 : undefined;
   return (
     <View style={[styles.banner, !isFullWidth && styles.rounded, { backgroundColor }]}>
       <Icon name={icon} size={20} color={tone} />
       <View accessible role="alert" aria-live="polite" style={styles.text}>
-        <ThemedText variant="label" color={tone}>
+        <ThemedText variant="label" color={tone} maxFontSizeMultiplier={maxFontSizeMultiplier}>
           {title}
         </ThemedText>
-        {message !== undefined && <ThemedText variant="caption">{message}</ThemedText>}
+        {message !== undefined && (
+          <ThemedText variant="caption" maxFontSizeMultiplier={maxFontSizeMultiplier}>
+            {message}
+          </ThemedText>
+        )}
       </View>
       {action && (
         <View style={styles.action}>

@@ -11,7 +11,7 @@ export const signIn = {
   rejectedTitle: 'You were signed out',
   rejectedText:
     'Your password was changed, or this phone’s access to the drive ended. Sign in again to continue.',
-  changeDevice: 'Change',
+  changeDevice: 'Use another drive',
   deviceCode: 'Device code',
   deviceCodePlaceholder: 'XXXX-XXXX-XXXX-XXXX',
   deviceCodeHint: 'It’s on the drive’s QR label.',

@@ -26,9 +26,9 @@ export function AdminScreen(): React.JSX.Element {
           <>
             <DiskUsageCard device={device} />
             <DeviceStatusCard device={device} />
+            <UserListCard />
             <DurabilityCard device={device} />
             <RemoteAccessCard device={device} />
-            <UserListCard />
           </>
         ) : (
           <QueryPlaceholder query={deviceQuery} />

@@ -43,6 +43,8 @@ export function WelcomeScreen({ navigation }: EntryScreenProps<'Welcome'>): Reac
             subtitle={t('welcome.feeText')}
           />
         </RowGroup>
+      </ScrollContent>
+      <View style={styles.buttons}>
         <ActionButton
           label={t('welcome.setUp')}
           onPress={() => navigation.navigate('DeviceDiscovery')}
@@ -52,14 +54,22 @@ export function WelcomeScreen({ navigation }: EntryScreenProps<'Welcome'>): Reac
           label={t('signIn.title')}
           onPress={() => navigation.navigate('SignIn')}
         />
-      </ScrollContent>
+      </View>
     </SafeAreaView>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  content: { padding: SPACE.lg },
+  content: { padding: SPACE.lg, paddingBottom: SPACE.md },
+  buttons: {
+    width: '100%',
+    maxWidth: 600,
+    alignSelf: 'center',
+    gap: SPACE.sm,
+    padding: SPACE.lg,
+    paddingTop: SPACE.sm,
+  },
   hero: {
     flexGrow: 1,
     alignItems: 'center',

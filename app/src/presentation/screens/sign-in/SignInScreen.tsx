@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import type { DeviceProfile } from '../../../domain/device-profile';
 import { EntryLayout } from '../../components/EntryLayout';
 import { FormField } from '../../components/FormField';
+import { IconButton } from '../../components/IconButton';
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { RowGroup } from '../../components/RowGroup';
 import { SettingsRow } from '../../components/SettingsRow';
@@ -66,7 +67,12 @@ export function SignInScreen({ navigation, route }: EntryScreenProps<'SignIn'>):
             title={selectedDevice.name}
             subtitle={selectedDevice.deviceCode}
             trailingContent={
-              <TextButton label={t('signIn.changeDevice')} onPress={() => selectDevice(null)} />
+              <IconButton
+                icon="swap-horizontal"
+                color="brand"
+                label={t('signIn.changeDevice')}
+                onPress={() => selectDevice(null)}
+              />
             }
           />
         </RowGroup>
