@@ -32,8 +32,8 @@ export function createBarrier(predicate = () => true) {
 }
 
 /** Time keeps passing, and `jest.advanceTimersByTime` skips ahead. */
-export function useAdvancingFakeTimers() {
-  jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'setImmediate'] });
+export function installFakeTimers() {
+  jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   addCleanup(() => jest.useRealTimers());
 }
 

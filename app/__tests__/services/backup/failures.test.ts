@@ -1,5 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@homestow/contract';
-import { createBarrier, startBackupTest, useAdvancingFakeTimers } from '../../support/test-backup';
+import { createBarrier, startBackupTest, installFakeTimers } from '../../support/test-backup';
 
 const UNREADABLE = { errorReason: 'asset_unreadable' };
 
@@ -34,7 +34,7 @@ it('completes the other assets when every transfer of the first one breaks', asy
 });
 
 it('retries after 1, 5 and 30 minutes, and then fails the record', async () => {
-  useAdvancingFakeTimers();
+  installFakeTimers();
   const { backup } = await startBackupTest();
   const asset = backup.addPhoto('unreadable.bin', UNREADABLE);
   await backup.enableBackup();

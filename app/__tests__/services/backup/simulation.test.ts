@@ -1,6 +1,7 @@
+import { MINUTE_MS } from '@homestow/contract';
 import fc from 'fast-check';
 import { addCleanup } from '../../support/cleanup';
-import { launchBackupPhone } from '../../support/test-backup';
+import { installFakeTimers, launchBackupPhone } from '../../support/test-backup';
 import { startClaimedDevice } from '../../support/test-device';
 
 const STEP_COUNT = 80;
@@ -93,6 +94,7 @@ const stepArbitrary = fc.oneof(
 );
 
 it.each([1, 2, 3])('stores every distinct asset exactly once with seed %i', async seed => {
+  installFakeTimers();
   const { device, owner } = await startClaimedDevice({ isRestartable: true });
   const backup = await launchBackupPhone(owner);
   const simulation = new Simulation(device, backup);
@@ -102,8 +104,10 @@ it.each([1, 2, 3])('stores every distinct asset exactly once with seed %i', asyn
     await simulation[step.action](step.argument);
     await simulation.runRequests(step.requestCount);
   }
+  // A transfer that broke twice in a row, or a kill during an export, leaves a retry scheduled.
+  jest.setSystemTime(Date.now() + 30 * MINUTE_MS);
   simulation.changeNetwork('wifi');
-  await backup.waitForStatus('complete');
+  expect(await backup.waitUntilIdle()).toBe('complete');
 
   const files = await backup.listUploadedFiles();
   const storedContents = await Promise.all(files.map(file => owner.downloadFile(file.id)));

@@ -1,4 +1,4 @@
-import { createBarrier, startBackupTest, useAdvancingFakeTimers } from '../../support/test-backup';
+import { createBarrier, startBackupTest, installFakeTimers } from '../../support/test-backup';
 
 /** Ends the process, and starts one without a user interface. */
 async function relaunchHeadless({ backup, phone }) {
@@ -47,7 +47,7 @@ it('stops the transfer when backup is turned off', async () => {
 });
 
 it('leaves no timer and no subscription after stop', async () => {
-  useAdvancingFakeTimers();
+  installFakeTimers();
   const { backup, phone } = await startBackupTest();
   backup.addPhoto('unreadable.bin', { errorReason: 'asset_unreadable' });
   await backup.enableBackup();

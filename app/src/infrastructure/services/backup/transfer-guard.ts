@@ -7,6 +7,7 @@ import {
 } from '../../../domain/backup-record';
 import type { PauseReason } from '../../../domain/backup-state';
 import { CancellationError, getFailureReason } from '../../../domain/errors';
+import { rejectOnAbort } from '../../../domain/reject-on-abort';
 import type { BackupContext } from './backup-context';
 
 /** No record can be uploaded while one of these holds. */
@@ -67,7 +68,7 @@ export class TransferGuard {
 
   async probeDevice(): Promise<boolean> {
     const { connection } = this.context;
-    await connection.reconnect();
+    await rejectOnAbort(connection.reconnect(), this.signal);
     return connection.store.getState().baseUrl !== null;
   }
 
