@@ -33,6 +33,7 @@ describe('getBackupStatus', () => {
     [{ settings: { albumIds: ['Camera'] } }, 'up_to_date'],
     [{ settings: { albumIds: [] } }, 'no_albums'],
     [{ settings: { enabled: false } }, 'off'],
+    [{ settings: { enabled: false }, counts: { failed: 1 } }, 'failed'],
   ])('maps a complete backup with %j to %s', ({ settings, counts, ...fields }, expectedStatus) => {
     const state = {
       ...INITIAL_BACKUP_STATE,

@@ -3,7 +3,9 @@ import { PermissionsAndroid, Platform } from 'react-native';
 import { StaleCursorError } from '../../src/domain/adapters/photo-library';
 import { CameraRollPhotoLibrary } from '../../src/infrastructure/native/camera-roll/camera-roll-photo-library';
 
-jest.mock('@dr.pogodin/react-native-fs', () => ({ stat: () => Promise.reject(new Error('ENOENT')) }));
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  stat: () => Promise.reject(new Error('ENOENT')),
+}));
 jest.mock('@react-native-camera-roll/camera-roll', () => ({
   CameraRoll: { getPhotos: jest.fn(), getAlbums: jest.fn() },
   cameraRollEventEmitter: { addListener: jest.fn() },

@@ -20,7 +20,9 @@ let paths;
 let exporter;
 
 function setPhotoSource(filename, filepath) {
-  CameraRoll.iosGetImageDataById = jest.fn(async () => ({ node: { image: { filename, filepath } } }));
+  CameraRoll.iosGetImageDataById = jest.fn(async () => ({
+    node: { image: { filename, filepath } },
+  }));
 }
 
 /** Resolves to the file or to the error, after every timeout has passed. */
@@ -104,7 +106,9 @@ describe('a video export that hangs', () => {
   let finishExport;
 
   beforeEach(() => {
-    copyAssetsVideoIOS.mockImplementationOnce(() => new Promise(resolve => (finishExport = resolve)));
+    copyAssetsVideoIOS.mockImplementationOnce(
+      () => new Promise(resolve => (finishExport = resolve)),
+    );
   });
 
   it('times out and blocks the next video', async () => {

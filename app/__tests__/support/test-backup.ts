@@ -33,7 +33,10 @@ export function createBarrier(predicate = () => true) {
 
 /** Time keeps passing, and `jest.advanceTimersByTime` skips ahead. */
 export function installFakeTimers() {
-  jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+  jest.useFakeTimers({
+    advanceTimers: true,
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
   addCleanup(() => jest.useRealTimers());
 }
 

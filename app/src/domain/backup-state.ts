@@ -78,8 +78,9 @@ export function isBackupActive({ settings, isManualRun }: BackupState): boolean 
   return settings.enabled || isManualRun;
 }
 
-export function countUnfinished({ queued, retrying, failed }: BackupCounts): number {
-  return queued + retrying + failed;
+/** Counts the assets that backup will still upload by itself. */
+export function countPending({ queued, retrying }: BackupCounts): number {
+  return queued + retrying;
 }
 
 /** Lists the kinds of assets that are on the phone and that backup leaves out on purpose. */
@@ -95,10 +96,11 @@ export function listExclusions({ settings, permission, counts }: BackupState): B
 
 export function getBackupStatus(state: BackupState): BackupStatus {
   const { settings, permission, scanStatus, isTransferring, pauseReason, counts } = state;
-  const isSynchronized = scanStatus === 'current' && countUnfinished(counts) === 0;
+  const hasResult = settings.lastRunAt !== null || counts.failed > 0;
+  const isResultCurrent = hasResult && scanStatus === 'current' && countPending(counts) === 0;
   // The first condition that holds decides.
   const conditions: [BackupStatus, boolean][] = [
-    ['off', !isBackupActive(state) && !(isSynchronized && settings.lastRunAt)],
+    ['off', !isBackupActive(state) && !isResultCurrent],
     ['permission_denied', permission === 'denied'],
     ['no_albums', settings.albumIds?.length === 0],
     ['paused', pauseReason !== null],

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { DAY_MS, GIGABYTE, MEGABYTE } from '@homestow/contract';
 import { hashContent } from '../../../../server/test/support/test-client';
+import { ConnectionError } from '../../../src/domain/errors';
 import {
   createBarrier,
   launchBackupPhone,
@@ -129,6 +130,17 @@ describe('interruptions', () => {
 
     expect(backup.getRecord(asset)).toMatchObject({ status: 'done', attempts: 0 });
   });
+});
+
+it('continues by itself after the response to a hash check is lost', async () => {
+  const { backup } = await startBackupTest();
+  backup.addPhotos(1);
+  jest.spyOn(backup.account.apiClient, 'post').mockRejectedValueOnce(new ConnectionError('lost'));
+
+  await backup.engine.setEnabled(true);
+  await backup.waitForStatus('complete');
+
+  expect(await backup.listUploadedNames()).toEqual(['0.bin']);
 });
 
 describe('space on the drive', () => {

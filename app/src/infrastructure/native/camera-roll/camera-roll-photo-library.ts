@@ -29,7 +29,8 @@ function convertNode(node: AssetNode): PhotoAsset {
     name: node.image.filename,
     // Android's `type` is the MIME type, which MediaStore can leave null.
     isVideo: /^video/.test(node.type),
-    takenAtMs: Math.round(node.timestamp * SECOND_MS),
+    // Any app can write a capture time to MediaStore, including one outside the range of Date.
+    takenAtMs: new Date(node.timestamp * SECOND_MS).getTime() || 0,
     modifiedAtMs: Math.round(node.modificationTimestamp * SECOND_MS),
   };
 }

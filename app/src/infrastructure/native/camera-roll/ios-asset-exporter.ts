@@ -7,7 +7,7 @@ import {
   type AssetFile,
   type PhotoAsset,
 } from '../../../domain/adapters/photo-library';
-import { CancellationError } from '../../../domain/errors';
+import { CancellationError, throwIfCancelled } from '../../../domain/errors';
 import { rejectOnAbort } from '../../../domain/reject-on-abort';
 import { removePath } from '../blob-util-files';
 import { copyIosVideoAsset, getTemporaryPath } from '../file-system';
@@ -38,9 +38,7 @@ async function assertExportAllowed(sizeBytes: number, signal: AbortSignal): Prom
   if (freeBytes < sizeBytes + RESERVED_PHONE_BYTES) {
     throw new AssetError('phone_storage_full');
   }
-  if (signal.aborted) {
-    throw new CancellationError('signal aborted before the export started');
-  }
+  throwIfCancelled(signal);
 }
 
 /** Reads a video's name and size without `iosGetImageDataById`, which can crash on slow motion. */

@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 import { StoredValue } from '../../../data/stored-value';
 import type { LocalNotification } from '../../../domain/adapters/local-notifier';
 import type { BackupRecord } from '../../../domain/backup-record';
-import { countUnfinished, type BackupState } from '../../../domain/backup-state';
+import { countPending, type BackupState } from '../../../domain/backup-state';
 import type { BackupContext } from './backup-context';
 
 const FAILURE_NOTIFICATION_ID = 'backup-failed';
@@ -11,7 +11,7 @@ const REMINDER_NOTIFICATION_ID = 'backup-reminder';
 const REMINDER_DELAY_MS = 3 * DAY_MS;
 
 function hasPendingAssets({ settings, counts }: BackupState): boolean {
-  return settings.enabled && countUnfinished(counts) > 0;
+  return settings.enabled && countPending(counts) > 0;
 }
 
 /** Notifies the user of a backup that has failed, or that has been pending for three days. */
@@ -30,12 +30,11 @@ export class BackupNotifier {
 
   start(): void {
     this.unsubscribe = this.context.store.subscribe((state, previousState) => {
-      const { enabled, lastRunAt } = state.settings;
-      const wasTurnedOff = previousState.settings.enabled && !enabled;
-      if (hasPendingAssets(state) && !hasPendingAssets(previousState)) {
-        this.updateReminder(true);
-      } else if (wasTurnedOff || lastRunAt !== previousState.settings.lastRunAt) {
-        this.updateReminder(false);
+      const isPending = hasPendingAssets(state);
+      // A success also covers pending assets that were deleted while the app was not running.
+      const hasSucceeded = state.settings.lastRunAt !== previousState.settings.lastRunAt;
+      if (hasSucceeded || isPending !== hasPendingAssets(previousState)) {
+        this.updateReminder(isPending);
       }
     });
   }

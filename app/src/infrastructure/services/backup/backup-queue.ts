@@ -57,10 +57,10 @@ export class BackupQueue {
   finishScan(): void {
     const unlistedRecords = this.listUnloadedRecords();
     for (const [localAssetId, scanNumber] of this.scanNumbers) {
-      const record = this.index.get(localAssetId);
       if (scanNumber === this.scanNumber) {
         break;
       }
+      const record = this.index.get(localAssetId);
       if (record) {
         unlistedRecords.push(record);
       }
@@ -68,11 +68,12 @@ export class BackupQueue {
     this.removeRecords(unlistedRecords);
   }
 
-  /** Loads part of the backlog of an earlier process, for a run that has no time to scan. */
-  loadUnfinishedRecords(): void {
+  /** Loads part of an earlier process's backlog without a scan. Returns the number of records. */
+  loadUnfinishedRecords(): number {
     const records = this.listUnloadedRecords();
     records.forEach(record => this.markListed(record.localAssetId));
     this.indexRecords(records);
+    return records.length;
   }
 
   iterateRecords(...groups: BackupRecordGroup[]): Iterable<BackupRecord> {

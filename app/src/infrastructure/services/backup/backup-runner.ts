@@ -1,4 +1,4 @@
-import { countUnfinished, isBackupActive } from '../../../domain/backup-state';
+import { countPending, isBackupActive } from '../../../domain/backup-state';
 import type { BackupContext } from './backup-context';
 import { CoalescingTask } from './coalescing-task';
 import { LibraryScanner } from './library-scanner';
@@ -102,14 +102,24 @@ export class BackupRunner {
     signal.addEventListener('abort', abortTransfer);
     try {
       await this.scanner.scanNewestAssets(signal);
-      this.requestTransfer();
-      await this.transferTask.waitUntilIdle();
-      await this.recordSuccess();
+      await this.transferBacklog(signal);
+      // Before the first success, a complete scan may never have listed the older assets.
+      if (settings.lastRunAt) {
+        await this.finishRun();
+      }
     } finally {
       await this.transferTask.waitUntilIdle();
       signal.removeEventListener('abort', abortTransfer);
       this.backgroundSignal = null;
     }
+  }
+
+  private async transferBacklog(signal: AbortSignal): Promise<void> {
+    const { queue, store } = this.context;
+    do {
+      this.requestTransfer();
+      await this.transferTask.waitUntilIdle();
+    } while (queue.loadUnfinishedRecords() > 0 && !signal.aborted && !store.getState().pauseReason);
   }
 
   private async runTransfer(signal: AbortSignal): Promise<void> {
@@ -126,17 +136,19 @@ export class BackupRunner {
     }
     store.setState({ pauseReason });
     if (isAfterScan && store.getState().scanStatus === 'current') {
-      await this.recordSuccess();
+      await this.finishRun();
     }
   }
 
-  private async recordSuccess(): Promise<void> {
+  private async finishRun(): Promise<void> {
     const { store, updateSettings } = this.context;
     const { counts, pauseReason, permission } = store.getState();
-    if (countUnfinished(counts) === 0 && !pauseReason && permission !== 'denied') {
-      const settingsWrite = updateSettings({ lastRunAt: new Date().toISOString() });
-      store.setState({ isManualRun: false });
-      await settingsWrite;
+    if (countPending(counts) > 0 || pauseReason || permission === 'denied') {
+      return;
+    }
+    store.setState({ isManualRun: false });
+    if (counts.failed === 0) {
+      await updateSettings({ lastRunAt: new Date().toISOString() });
     }
   }
 }

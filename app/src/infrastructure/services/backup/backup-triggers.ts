@@ -5,6 +5,7 @@ import type { BackupRunner } from './backup-runner';
 
 /** iOS reports a library change several times for one photo. */
 const LIBRARY_CHANGE_DELAY_MS = 500;
+/** Bounds the request rate when the drive answers a probe but every request fails. */
 const RECONNECT_DELAY_MS = SECOND_MS;
 /** Nothing reports that space has been freed, on the drive or on the phone. */
 const PAUSED_INTERVAL_MS = 5 * MINUTE_MS;
@@ -28,11 +29,7 @@ export class BackupTriggers {
     this.unsubscribeFunctions.push(
       adapters.appLifecycle.subscribe(() => this.scanInForeground()),
       adapters.networkMonitor.subscribe(() => this.runner.restartTransfer()),
-      connection.store.subscribe(({ baseUrl }, previousState) => {
-        if (baseUrl && !previousState.baseUrl) {
-          this.setTimer('reconnect', RECONNECT_DELAY_MS, () => this.resumeAfterReconnect());
-        }
-      }),
+      connection.store.subscribe(() => this.resumeIfReconnected()),
       store.subscribe((state, previousState) => this.handleStateChange(state, previousState)),
     );
     this.scanInForeground();
@@ -49,9 +46,10 @@ export class BackupTriggers {
     }
   }
 
-  private resumeAfterReconnect(): void {
-    if (this.context.store.getState().pauseReason === 'unreachable') {
-      this.runner.requestTransfer();
+  private resumeIfReconnected(): void {
+    const { connection, store } = this.context;
+    if (store.getState().pauseReason === 'unreachable' && connection.store.getState().baseUrl) {
+      this.setTimer('reconnect', RECONNECT_DELAY_MS, () => this.runner.requestTransfer());
     }
   }
 
@@ -61,6 +59,7 @@ export class BackupTriggers {
       this.subscribeToLibrary();
     }
     if (previousState.isTransferring && !state.isTransferring && isBackupActive(state)) {
+      this.resumeIfReconnected();
       this.setTimer('nextRun', this.getNextRunDelayMs(state), () => this.scanInForeground());
     }
   }

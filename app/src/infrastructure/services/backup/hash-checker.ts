@@ -87,6 +87,7 @@ export class HashChecker {
       return [];
     }
     await this.guard.assertNetworkAllowed();
+    // It is not sent as idempotent, which would repeat it on cellular after a network change.
     const result = await apiClient.post<HashCheckResult>('/backup/hash-check', {
       contentHashes: records.map(record => record.contentHash),
     });

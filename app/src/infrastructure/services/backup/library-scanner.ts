@@ -32,7 +32,6 @@ export class LibraryScanner {
   async scanNewestAssets(signal: AbortSignal): Promise<void> {
     if (await this.checkPermission()) {
       await this.scanAlbums('newest', signal);
-      this.context.queue.loadUnfinishedRecords();
     }
   }
 

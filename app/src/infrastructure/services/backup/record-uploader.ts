@@ -38,7 +38,7 @@ export class RecordUploader {
 
   private async uploadRecord(record: HashedRecord): Promise<void> {
     const { progressStore, queue } = this.context;
-    queue.updateRecords([{ ...record, status: 'uploading' }]);
+    queue.updateRecords([{ ...record, status: 'uploading', error: null }]);
     progressStore.setState({ record, sentBytes: 0 });
     try {
       const file = await this.assetReader.readAsset(record, ({ fileUri }) =>

@@ -6,7 +6,7 @@ import {
   type BackupRecord,
 } from '../../../domain/backup-record';
 import type { PauseReason } from '../../../domain/backup-state';
-import { CancellationError, getFailureReason } from '../../../domain/errors';
+import { getFailureReason, throwIfCancelled } from '../../../domain/errors';
 import { rejectOnAbort } from '../../../domain/reject-on-abort';
 import type { BackupContext } from './backup-context';
 
@@ -61,9 +61,7 @@ export class TransferGuard {
     if (reason) {
       this.pause(reason);
     }
-    if (this.signal.aborted) {
-      throw new CancellationError(`the run has stopped; pauseReason is ${this.pauseReason}`);
-    }
+    throwIfCancelled(this.signal);
   }
 
   async probeDevice(): Promise<boolean> {

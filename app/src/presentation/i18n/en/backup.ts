@@ -87,6 +87,7 @@ export const backup = {
   itemCount_other: '{{count, number}} items',
   lastSuccess: 'Last backup: {{time}}',
   noSuccess: 'No backup has finished yet',
+  preparing: 'Comparing with your drive…',
   progress: '{{sent}} of {{total}}',
   progressLabel: 'Backing up {{name}}',
   runNow: 'Back up now',
@@ -140,7 +141,7 @@ export const backup = {
     title_other: '{{count, number}} items deleted from the drive',
     hint: 'Still on this phone',
     message:
-      'You deleted these from your drive, so backup leaves them out. They’re still on this phone, and you can put them back on the drive.',
+      'Backup leaves out what you deleted from your drive. Anything that’s still on this phone can be put back.',
     action: 'Back up again',
   },
 

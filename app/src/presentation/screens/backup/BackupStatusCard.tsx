@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
-import { countUnfinished, getBackupStatus } from '../../../domain/backup-state';
+import { countPending, getBackupStatus } from '../../../domain/backup-state';
 import { ActionButton } from '../../components/ActionButton';
 import { SurfaceCard } from '../../components/SurfaceCard';
 import { TextButton } from '../../components/TextButton';
@@ -41,7 +41,7 @@ export function BackupStatusCard(): React.JSX.Element {
   const { icon, tone, title, message } = getStatusAppearance(t, state);
   const isBusy = status === 'checking' || status === 'uploading';
   const isPermissionDenied = status === 'permission_denied';
-  const totalCount = counts.stored + countUnfinished(counts);
+  const totalCount = counts.stored + countPending(counts) + counts.failed;
 
   return (
     <SurfaceCard>
@@ -63,17 +63,20 @@ export function BackupStatusCard(): React.JSX.Element {
       ) : (
         <View style={styles.counts}>
           <CountTile label={t('backup.storedCount')} count={counts.stored} />
-          <CountTile label={t('backup.queuedCount')} count={counts.queued + counts.retrying} />
+          <CountTile label={t('backup.queuedCount')} count={countPending(counts)} />
         </View>
       )}
-      {status === 'uploading' && <CurrentUpload />}
-      <ActionButton
-        label={t('backup.runNow')}
-        variant={isPermissionDenied ? 'secondary' : 'primary'}
-        isBusy={isBusy}
-        isDisabled={isReadOnly}
-        onPress={() => backup.runManualBackup().catch(showError)}
-      />
+      {status === 'uploading' ? (
+        <CurrentUpload />
+      ) : (
+        <ActionButton
+          label={t('backup.runNow')}
+          variant={isPermissionDenied ? 'secondary' : 'primary'}
+          isBusy={isBusy}
+          isDisabled={isReadOnly}
+          onPress={() => backup.runManualBackup().catch(showError)}
+        />
+      )}
       {isManualRun && !settings.enabled && (
         <TextButton
           label={t('backup.stop')}

@@ -1,19 +1,27 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { IconTile } from '../../components/IconTile';
 import { ProgressBar } from '../../components/ProgressBar';
 import { ThemedText } from '../../components/ThemedText';
 import { SPACE } from '../../constants/theme';
 import { formatBytes } from '../../i18n/format';
 import { useAccount } from '../../providers/AccountProvider';
-import { AssetThumbnail } from './AssetThumbnail';
+import { ASSET_THUMBNAIL_SIZE, AssetThumbnail } from './AssetThumbnail';
 
 /** The only subscriber of the progress store, so progress renders nothing else. */
-export function CurrentUpload(): React.ReactNode {
+export function CurrentUpload(): React.JSX.Element {
   const { t } = useTranslation();
   const progress = useStore(useAccount().backup.progressStore);
   if (!progress) {
-    return null;
+    return (
+      <View style={styles.row}>
+        <IconTile icon="image-search-outline" size={ASSET_THUMBNAIL_SIZE} />
+        <ThemedText variant="label" style={styles.details}>
+          {t('backup.preparing')}
+        </ThemedText>
+      </View>
+    );
   }
   const { record, sentBytes } = progress;
   return (

@@ -1,28 +1,19 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { getBackupStatus } from '../../../domain/backup-state';
 import { useIsReadOnly } from '../../hooks/useConnection';
+import { useIsForeground } from '../../hooks/useIsForeground';
 import { useAccount } from '../../providers/AccountProvider';
 import { useServices } from '../../providers/AppContext';
 import { useBackupState } from './useBackupState';
-
-/** A screen keeps the navigation focus while the app is in the background. */
-function useIsVisible(): boolean {
-  const { appLifecycle } = useServices().adapters;
-  const subscribe = useCallback(
-    (listener: () => void) => appLifecycle.subscribe(listener),
-    [appLifecycle],
-  );
-  const isForeground = useSyncExternalStore(subscribe, () => appLifecycle.isForeground());
-  return useIsFocused() && isForeground;
-}
 
 /** While Backup is visible: keeps its counts current, keeps the screen on, marks failures read. */
 export function useBackupScreenEffects(): void {
   const { backup, notifications } = useAccount();
   const { screenWakeLock } = useServices().adapters;
-  const isVisible = useIsVisible();
+  const isForeground = useIsForeground();
+  const isVisible = useIsFocused() && isForeground;
   const isReadOnly = useIsReadOnly();
   const isUploading = useBackupState(state => getBackupStatus(state) === 'uploading');
   const failedCount = useBackupState(state => state.counts.failed);
