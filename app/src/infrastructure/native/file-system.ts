@@ -20,10 +20,6 @@ export function hashFilePath(filePath: string): Promise<string> {
   return fs.hash(filePath, 'sha256');
 }
 
-export function copyFile(sourceUri: string, targetPath: string): Promise<void> {
-  return fs.copyFile(sourceUri, targetPath);
-}
-
 export async function copyIosVideoAsset(assetUri: string, targetPath: string): Promise<void> {
   await fs.copyAssetsVideoIOS(assetUri, targetPath);
 }
