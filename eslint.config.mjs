@@ -33,6 +33,8 @@ export default [
     rules: {
       ...recommendedRules,
       '@typescript-eslint/no-namespace': ['error', { allowDeclarations: true }],
+      // Firebase is loaded only in a build that has its configuration files.
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['^@react-native-firebase/'] }],
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_' }],
     },
   },

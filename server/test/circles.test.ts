@@ -225,10 +225,11 @@ describe('removing a user from the device', () => {
   });
 
   it('deletes a circle that has no other member', async () => {
-    const { creator: owner, member } = await startFamily();
+    const { creator: owner, member, circle } = await startFamily();
     const { inviteCode } = await createCircle(member);
 
     await owner.delete(`/users/${member.userId}`);
+    await expect.poll(() => getCircle(owner, circle)).toMatchObject({ memberIds: [owner.userId] });
 
     expect((await owner.post('/circles/join', { inviteCode })).status).toBe(404);
   });

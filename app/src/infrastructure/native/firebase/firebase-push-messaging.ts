@@ -4,21 +4,25 @@ import type { PushMessage, PushMessaging } from '../../../domain/adapters/push-m
 import { BufferedEmitter } from '../../../domain/buffered-emitter';
 import { isFirebaseConfigured } from './firebase-configuration';
 
-/** Construct it at start-up, so that a message that launches the app finds its handler. */
+/** Construct it at start-up, so that a message that launches the app finds its headless task. */
 export class FirebasePushMessaging implements PushMessaging {
+  private readonly library: typeof MessagingLibrary | null;
   private readonly taps = new BufferedEmitter<PushPayload>();
   private readonly tokenChanges = new BufferedEmitter<void>();
-  private readonly library = this.loadLibrary();
-  private backgroundHandler?: (message: PushMessage) => Promise<void>;
+
+  constructor() {
+    this.library = isFirebaseConfigured() ? require('@react-native-firebase/messaging') : null;
+    const { library } = this;
+    library?.onTokenRefresh(library.getMessaging(), () => this.tokenChanges.emit());
+    library?.onNotificationOpenedApp(library.getMessaging(), message => this.emitTap(message));
+  }
 
   async getToken(): Promise<string | null> {
-    const library = await this.library;
-    return library ? library.getToken(library.getMessaging()) : null;
+    return this.library?.getToken(this.library.getMessaging()) ?? null;
   }
 
   async deleteToken(): Promise<void> {
-    const library = await this.library;
-    await library?.deleteToken(library.getMessaging());
+    await this.library?.deleteToken(this.library.getMessaging());
   }
 
   subscribeToTokenChanges(listener: () => void): () => void {
@@ -31,32 +35,17 @@ export class FirebasePushMessaging implements PushMessaging {
   }
 
   setBackgroundHandler(handler: (message: PushMessage) => Promise<void>): void {
-    this.backgroundHandler = handler;
-  }
-
-  private async loadLibrary(): Promise<typeof MessagingLibrary | null> {
-    if (!(await isFirebaseConfigured())) {
-      return null;
-    }
-    const library = await import('@react-native-firebase/messaging');
-    const messaging = library.getMessaging();
-    library.setBackgroundMessageHandler(messaging, message => this.handleMessage(message));
-    library.onTokenRefresh(messaging, () => this.tokenChanges.emit());
-    library.onNotificationOpenedApp(messaging, message => this.emitTap(message));
-    return library;
-  }
-
-  private async handleMessage(message: MessagingLibrary.RemoteMessage): Promise<void> {
-    const payload = pushPayloadSchema.safeParse(message.data).data;
-    if (payload) {
-      await this.backgroundHandler?.({ payload, isDisplayed: Boolean(message.notification) });
-    }
+    this.library?.setBackgroundMessageHandler(this.library.getMessaging(), async message => {
+      const payload = pushPayloadSchema.safeParse(message.data).data;
+      if (payload) {
+        await handler({ payload, isDisplayed: Boolean(message.notification) });
+      }
+    });
   }
 
   /** The library returns the launching message only once. */
   private async emitLaunchingTap(): Promise<void> {
-    const library = await this.library;
-    this.emitTap(await library?.getInitialNotification(library.getMessaging()));
+    this.emitTap(await this.library?.getInitialNotification(this.library.getMessaging()));
   }
 
   private emitTap(message: MessagingLibrary.RemoteMessage | null | undefined): void {

@@ -42,6 +42,7 @@ export function CommentComposer({ postId, onSent }: CommentComposerProps): React
       <View style={styles.box}>
         <TextInput
           multiline
+          readOnly={form.isSubmitting}
           aria-label={t('comments.field')}
           placeholder={t('comments.field')}
           placeholderTextColor={colors.textSecondary}

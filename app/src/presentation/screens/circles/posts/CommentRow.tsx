@@ -5,6 +5,7 @@ import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { IconButton } from '../../../components/IconButton';
 import { ThemedText } from '../../../components/ThemedText';
 import { UserAvatar } from '../../../components/UserAvatar';
+import { MIN_TOUCH_SIZE } from '../../../constants/theme';
 import { useIsReadOnly } from '../../../hooks/useConnection';
 import { useOverlay } from '../../../hooks/useOverlay';
 import { useAccount } from '../../../providers/AccountProvider';
@@ -51,4 +52,7 @@ export function CommentRow({ comment }: { comment: PostComment }): React.JSX.Ele
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: 12 }, text: { flex: 1 } });
+const styles = StyleSheet.create({
+  row: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', gap: 12 },
+  text: { flex: 1 },
+});

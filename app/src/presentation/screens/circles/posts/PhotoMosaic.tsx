@@ -9,6 +9,7 @@ import { RADII, SPACE } from '../../../constants/theme';
 import { createThemedStyles } from '../../../hooks/useTheme';
 
 const TILE_GAP = 2;
+const MAX_LARGE_TILES_PER_ROW = 2;
 const FULL_WIDTH_ASPECT_RATIO = 3 / 2;
 
 interface PhotoMosaicProps {
@@ -33,7 +34,7 @@ export function PhotoMosaic({ rows, onFilePress }: PhotoMosaicProps): React.JSX.
               style={styles.tile}
             >
               <FileThumbnail file={file} style={styles.thumbnail} />
-              {files.length === 1 && file.thumbnailUrl !== null && (
+              {files.length <= MAX_LARGE_TILES_PER_ROW && file.thumbnailUrl !== null && (
                 <DeviceImage path={getLargeThumbnailPath(file)} />
               )}
               {file.category === 'video' && (
