@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@homestow/contract';
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import Video, { type ReactVideoSource, type VideoRef } from 'react-native-video';
+import Video, { type OnLoadData, type ReactVideoSource, type VideoRef } from 'react-native-video';
 import type { MediaPlayerProps, MediaSource } from '../../domain/adapters/media-player';
 
 function convertSource({ url, title, startSeconds }: MediaSource): ReactVideoSource {
@@ -16,6 +16,7 @@ export function VideoPlayerView({
   ...listeners
 }: MediaPlayerProps): React.JSX.Element {
   const videoRef = useRef<VideoRef>(null);
+  const isPlayingRef = useRef(false);
   const isAudio = kind === 'audio';
   useImperativeHandle(ref, () => ({
     seek: positionSeconds => videoRef.current?.seek(positionSeconds),
@@ -32,6 +33,19 @@ export function VideoPlayerView({
     }
   }, [source]);
 
+  function handleLoad({ duration, naturalSize }: OnLoadData): void {
+    // A player that lacks the video codec can play the sound alone and report no error.
+    if (!isAudio && naturalSize.width === 0) {
+      listeners.onError();
+      return;
+    }
+    listeners.onLoad(duration);
+    // iOS reports only changes of `isPlaying`, which can stay true across a change of source.
+    if (isPlayingRef.current && !isPaused) {
+      listeners.onPlayingChange(true);
+    }
+  }
+
   return (
     <Video
       ref={videoRef}
@@ -43,13 +57,13 @@ export function VideoPlayerView({
       playWhenInactive={isAudio}
       showNotificationControls={isAudio}
       preventsDisplaySleepDuringVideoPlayback={!isAudio}
-      // Both platforms play the sound alone, with no error, when they lack the video codec.
-      onLoad={({ duration, naturalSize }) =>
-        isAudio || naturalSize.width > 0 ? listeners.onLoad(duration) : listeners.onError()
-      }
+      onLoad={handleLoad}
       onProgress={({ currentTime }) => listeners.onProgress(currentTime)}
       onBuffer={({ isBuffering }) => listeners.onBufferingChange(isBuffering)}
-      onPlaybackStateChanged={({ isPlaying }) => listeners.onPlayingChange(isPlaying)}
+      onPlaybackStateChanged={({ isPlaying }) => {
+        isPlayingRef.current = isPlaying;
+        listeners.onPlayingChange(isPlaying);
+      }}
       onAudioBecomingNoisy={() => videoRef.current?.pause()}
       onEnd={listeners.onEnd}
       onError={listeners.onError}

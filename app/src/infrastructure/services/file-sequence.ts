@@ -23,6 +23,8 @@ export interface FileSequenceState {
   currentIndex: number;
   /** `index - prependedCount` is a file's position, which loading earlier files does not change. */
   prependedCount: number;
+  /** The last removed file, which an undo can bring back. */
+  removal: { fileItemId: string; position: number } | null;
 }
 
 export function isGalleryFile({ category }: FileItem): boolean {
@@ -41,7 +43,12 @@ export class FileSequence {
     this.source = isInGallery ? source : { files: [file] };
     const files = isInGallery ? this.registerFiles(source.files) : [file];
     const currentIndex = files.findIndex(({ id }) => id === file.id);
-    this.store = createStore(() => ({ files, currentIndex, prependedCount: 0 }));
+    this.store = createStore<FileSequenceState>(() => ({
+      files,
+      currentIndex,
+      prependedCount: 0,
+      removal: null,
+    }));
     void this.loadFiles(1);
     void this.loadFiles(-1);
   }
@@ -55,19 +62,31 @@ export class FileSequence {
     void this.loadFiles(direction);
   }
 
+  /** If `updatedFile` is the last removed file, it returns to its position as the current file. */
   replaceFile(updatedFile: FileItem): void {
-    this.store.setState(({ files }) => ({
-      files: files.map(file => (file.id === updatedFile.id ? updatedFile : file)),
-    }));
+    this.store.setState(({ files, prependedCount, removal }) => {
+      if (removal?.fileItemId !== updatedFile.id) {
+        return { files: files.map(file => (file.id === updatedFile.id ? updatedFile : file)) };
+      }
+      const index = removal.position + prependedCount;
+      return {
+        files: [...files.slice(0, index), updatedFile, ...files.slice(index)],
+        currentIndex: index,
+        removal: null,
+      };
+    });
   }
 
-  /** The following file replaces a removed current file, or the preceding one at the end. */
+  /** Removes the current file if it has this id. The next file replaces it, else the previous one. */
   removeFile(fileItemId: string): void {
-    this.store.setState(state => {
-      const isKept = ({ id }: FileItem): boolean => id !== fileItemId;
-      const files = state.files.filter(isKept);
-      const precedingCount = state.files.slice(0, state.currentIndex).filter(isKept).length;
-      return { files, currentIndex: Math.min(precedingCount, files.length - 1) };
+    const { files, currentIndex, prependedCount } = this.store.getState();
+    if (files[currentIndex]?.id !== fileItemId) {
+      return;
+    }
+    this.store.setState({
+      files: files.filter(({ id }) => id !== fileItemId),
+      currentIndex: Math.min(currentIndex, files.length - 2),
+      removal: { fileItemId, position: currentIndex - prependedCount },
     });
     void this.loadFiles(1);
     void this.loadFiles(-1);

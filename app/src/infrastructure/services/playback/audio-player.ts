@@ -36,7 +36,6 @@ export class AudioPlayer {
     const tracks = files.filter(({ category }) => category === 'music');
     const trackIndex = tracks.findIndex(({ id }) => id === file.id);
     this.openTrack(trackIndex === -1 ? [file] : tracks, Math.max(0, trackIndex));
-    this.store.getState().playback?.play();
   }
 
   /** Does nothing on the last track. */
@@ -80,20 +79,18 @@ export class AudioPlayer {
 
   private openTrack(tracks: FileItem[], trackIndex: number): void {
     const preparedTracks = tracks.slice(trackIndex, trackIndex + 1 + PREPARED_TRACK_COUNT);
+    const previousPlayback = this.store.getState().playback;
     for (const [fileItemId, playback] of this.playbacksById) {
-      if (!preparedTracks.some(({ id }) => id === fileItemId)) {
+      const preparedIndex = preparedTracks.findIndex(({ id }) => id === fileItemId);
+      // A track that was left starts from its beginning the next time.
+      if (preparedIndex === -1 || (preparedIndex > 0 && playback === previousPlayback)) {
         playback.sourceSelector.stop();
         this.playbacksById.delete(fileItemId);
       }
     }
-    const previousPlayback = this.store.getState().playback;
-    if (previousPlayback && previousPlayback.file.id !== tracks[trackIndex]?.id) {
-      // A track that was left starts from its beginning the next time.
-      previousPlayback.sourceSelector.stop();
-      this.playbacksById.delete(previousPlayback.file.id);
-    }
     const [playback = null] = preparedTracks.map(track => this.preparePlayback(track));
     this.store.setState({ tracks, trackIndex, playback });
+    playback?.play();
   }
 
   private preparePlayback(track: FileItem): Playback {

@@ -1,4 +1,5 @@
 import {
+  MINUTE_MS,
   SECOND_MS,
   type FileItem,
   type PlaybackQuality,
@@ -13,12 +14,15 @@ import { isPlaybackActive, type PlaybackState } from './playback-state';
 const TRANSCODE_POLL_INTERVAL_MS = 3 * SECOND_MS;
 /** Two player errors this close in the media, each with a new URL, mean that decoding fails. */
 const REPEATED_ERROR_SECONDS = 2;
+/** After a longer outage, sound that starts by itself would surprise the user. */
+const MAX_RESUME_DELAY_MS = MINUTE_MS;
 
 /** Keeps `source` on the drive's current address, in the quality that suits the connection. */
 export class SourceSelector {
   private requestCount = 0;
   private isReloadRequired = false;
   private lastErrorSeconds: number | null = null;
+  private failedAtMs: number | null = null;
   private pollTimer?: ReturnType<typeof setTimeout>;
   private unsubscribeFromConnection?: () => void;
 
@@ -48,6 +52,7 @@ export class SourceSelector {
   }
 
   retryPlayback(): void {
+    this.failedAtMs = null;
     this.store.setState({ failure: null, isBuffering: true });
     void this.updateSource();
   }
@@ -76,7 +81,9 @@ export class SourceSelector {
   private handleConnectionChange(state: ConnectionState, previousState: ConnectionState): void {
     if (state.baseUrl && state.baseUrl !== previousState.baseUrl) {
       this.lastErrorSeconds = null;
-      void this.updateSource();
+      if (state.baseUrl !== this.store.getState().source?.baseUrl) {
+        void this.updateSource();
+      }
     } else if (state.status === 'offline' && previousState.status !== 'offline') {
       // The player must not keep sending the URL to an address that is not verified.
       this.failPlayback('unreachable');
@@ -136,8 +143,8 @@ export class SourceSelector {
       const failure = isRenditionPending ? null : 'undecodable';
       this.store.setState({ source: null, isPlaying: false, failure });
     } else if (this.isReloadRequired || source?.baseUrl !== baseUrl || source.quality !== quality) {
-      // A pause by the system, such as for a phone call, must outlast the change of source.
-      const isPaused = source && !this.isReloadRequired ? !isPlaybackActive(state) : state.isPaused;
+      const isPaused = this.shouldStartPaused(state);
+      this.failedAtMs = null;
       this.isReloadRequired = false;
       this.store.setState({
         source: { baseUrl, quality, url: baseUrl + url, title: this.file.name, startSeconds },
@@ -148,12 +155,22 @@ export class SourceSelector {
     }
   }
 
+  private shouldStartPaused(state: PlaybackState): boolean {
+    if (state.source && !this.isReloadRequired) {
+      // A pause by the system, such as for a phone call, must outlast the change of source.
+      return !isPlaybackActive(state);
+    }
+    const outageMs = this.failedAtMs === null ? 0 : Date.now() - this.failedAtMs;
+    return state.isPaused || outageMs > MAX_RESUME_DELAY_MS;
+  }
+
   private schedulePoll(): void {
     this.pollTimer = setTimeout(() => this.updateSource(), TRANSCODE_POLL_INTERVAL_MS);
   }
 
   private failPlayback(failure: PlaybackState['failure']): void {
     this.lastErrorSeconds = null;
+    this.failedAtMs ??= Date.now();
     this.store.setState({ source: null, isPlaying: false, failure });
   }
 }

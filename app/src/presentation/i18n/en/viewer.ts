@@ -6,14 +6,13 @@ export const viewer = {
   photoFailed: 'Couldn’t load this photo',
   opening: 'Opening…',
   preparingTitle: 'Preparing the preview…',
-  preparingText: 'A long document can take a minute the first time.',
+  preparingText: 'The first time can take a minute.',
   page: 'Page {{pageNumber, number}}',
   pageCounter: 'Page {{pageNumber, number}} of {{pageCount, number}}',
   noPreview: 'Preview not available',
   noPreviewReasons: {
     unsupported: 'Homestow can’t show this kind of file. Download it to open it in another app.',
-    undecodable:
-      'Homestow can’t show this file. It’s stored on your drive just as it was uploaded.',
+    undecodable: 'Homestow can’t show this file. Download it to open it in another app.',
     password_protected: 'This file has a password. Download it to open it in another app.',
     too_large: 'This file is too large to show here. Download it to open it in another app.',
     program_missing:

@@ -1,13 +1,17 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import { isGalleryFile, type FileSequence } from '../../../infrastructure/services/file-sequence';
+import { useFileUpdates } from '../../hooks/useFileUpdates';
 import { useViewerStore } from '../../providers/ViewerProvider';
 import { DocumentViewer } from './document/DocumentViewer';
 import { Gallery } from './gallery/Gallery';
 import { useCloseWhenEmpty } from './useCloseWhenEmpty';
 
 function SequenceViewer({ sequence }: { sequence: FileSequence }): React.ReactNode {
-  const file = useStore(sequence.store, ({ files, currentIndex }) => files[currentIndex]);
+  const { files, currentIndex, removal } = useStore(sequence.store);
+  const file = files[currentIndex];
+  useFileUpdates(file?.id, sequence);
+  useFileUpdates(removal?.fileItemId, sequence);
   useCloseWhenEmpty(!file);
   if (!file) {
     return null;
@@ -15,7 +19,7 @@ function SequenceViewer({ sequence }: { sequence: FileSequence }): React.ReactNo
   return isGalleryFile(file) ? (
     <Gallery sequence={sequence} file={file} />
   ) : (
-    <DocumentViewer sequence={sequence} file={file} />
+    <DocumentViewer file={file} />
   );
 }
 

@@ -1,10 +1,8 @@
 import { MEGABYTE, type FileItem } from '@homestow/contract';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { FileSequence } from '../../../../infrastructure/services/file-sequence';
 import { ScreenLayout } from '../../../components/ScreenLayout';
 import { ScrollContent } from '../../../components/ScrollContent';
-import { useFileUpdates } from '../../../hooks/useFileUpdates';
 import { NoPreview } from '../NoPreview';
 import { useMoreAction } from '../useViewerActions';
 import { ViewerToolbar } from '../ViewerToolbar';
@@ -31,14 +29,8 @@ function DocumentContent({ file }: { file: FileItem }): React.JSX.Element {
   );
 }
 
-interface DocumentViewerProps {
-  sequence: FileSequence;
-  file: FileItem;
-}
-
 /** The Viewer for every file that is not a photo, a video or music. */
-export function DocumentViewer({ sequence, file }: DocumentViewerProps): React.JSX.Element {
-  useFileUpdates(file.id, sequence);
+export function DocumentViewer({ file }: { file: FileItem }): React.JSX.Element {
   return (
     <ScreenLayout title={file.name} trailingActions={[useMoreAction(file)]}>
       <View style={styles.content}>

@@ -7,7 +7,6 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import type { FileSequence } from '../../../../infrastructure/services/file-sequence';
 import { ConnectionBanner } from '../../../components/ConnectionBanner';
 import { useIsReadOnly } from '../../../hooks/useConnection';
-import { useFileUpdates } from '../../../hooks/useFileUpdates';
 import { createThemedStyles } from '../../../hooks/useTheme';
 import { CastBanner } from '../cast/CastBanner';
 import { useCasting } from '../cast/useCasting';
@@ -38,7 +37,6 @@ export function Gallery({ sequence, file }: GalleryProps): React.JSX.Element {
   const [zoomedFileId, setZoomedFileId] = useState<string | null>(null);
   const playback = useVideoPlayback(file);
   const casting = useCasting(file);
-  useFileUpdates(file.id, sequence);
 
   const toggleBars = (): void => setHasBars(value => !value);
 

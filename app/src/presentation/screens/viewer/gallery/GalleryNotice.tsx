@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SurfaceCard } from '../../../components/SurfaceCard';
 import { SPACE } from '../../../constants/theme';
 
@@ -7,7 +7,9 @@ import { SPACE } from '../../../constants/theme';
 export function GalleryNotice({ children }: PropsWithChildren): React.JSX.Element {
   return (
     <View style={styles.frame}>
-      <SurfaceCard style={styles.card}>{children}</SurfaceCard>
+      <SurfaceCard style={styles.card}>
+        <ScrollView alwaysBounceVertical={false}>{children}</ScrollView>
+      </SurfaceCard>
     </View>
   );
 }
@@ -21,5 +23,5 @@ const styles = StyleSheet.create({
     padding: SPACE.lg,
     pointerEvents: 'box-none',
   },
-  card: { width: '100%', maxWidth: 400, padding: 0, overflow: 'hidden' },
+  card: { width: '100%', maxWidth: 400, maxHeight: '65%', padding: 0, overflow: 'hidden' },
 });

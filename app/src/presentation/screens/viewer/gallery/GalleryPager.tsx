@@ -1,6 +1,6 @@
 import type { FileItem } from '@homestow/contract';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -9,6 +9,7 @@ import Animated, {
   useAnimatedStyle,
   useSharedValue,
   withTiming,
+  type SharedValue,
 } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -24,6 +25,36 @@ const PROJECTION_SECONDS = 0.25;
 const OVERSCROLL_FACTOR = 0.3;
 const SNAP_TIMING = { duration: 260, easing: Easing.out(Easing.cubic) };
 
+interface PagerPageProps extends PropsWithChildren {
+  isCurrent: boolean;
+  /** The `scrollOffset` at which this page fills the screen. */
+  pageOffset: number;
+  scrollOffset: SharedValue<number>;
+  pullDistance: SharedValue<number>;
+}
+
+function PagerPage({
+  isCurrent,
+  pageOffset,
+  scrollOffset,
+  pullDistance,
+  children,
+}: PagerPageProps): React.JSX.Element {
+  const { height } = useSafeAreaFrame();
+  const animatedStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: pageOffset - scrollOffset.get() },
+      { translateY: pullDistance.get() },
+    ],
+    opacity: 1 - pullDistance.get() / height,
+  }));
+  return (
+    <Animated.View aria-hidden={!isCurrent} style={[styles.page, animatedStyle]}>
+      {children}
+    </Animated.View>
+  );
+}
+
 interface GalleryPagerProps {
   sequence: FileSequence;
   isEnabled: boolean;
@@ -38,7 +69,7 @@ export function GalleryPager({
 }: GalleryPagerProps): React.JSX.Element {
   const navigation = useNavigation();
   const { files, currentIndex, prependedCount } = useStore(sequence.store);
-  const { width, height } = useSafeAreaFrame();
+  const { width } = useSafeAreaFrame();
   const pageStride = width + SPACE.md;
   const restingOffset = (currentIndex - prependedCount) * pageStride;
   const hasPrevious = currentIndex > 0;
@@ -88,27 +119,25 @@ export function GalleryPager({
       }
     });
 
-  const pagesStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: -scrollOffset.get() }, { translateY: pullDistance.get() }],
-    opacity: 1 - pullDistance.get() / height,
-  }));
-
   return (
     <GestureDetector gesture={Gesture.Race(swipeGesture, dismissGesture)}>
       <View collapsable={false} style={styles.viewport}>
-        <Animated.View style={[StyleSheet.absoluteFill, pagesStyle]}>
-          {[-1, 0, 1].map(distance => {
-            const file = files[currentIndex + distance];
-            const left = restingOffset + distance * pageStride;
-            return (
-              file && (
-                <View key={file.id} aria-hidden={distance !== 0} style={[styles.page, { left }]}>
-                  {renderPage(file, distance === 0)}
-                </View>
-              )
-            );
-          })}
-        </Animated.View>
+        {[-1, 0, 1].map(distance => {
+          const file = files[currentIndex + distance];
+          return (
+            file && (
+              <PagerPage
+                key={file.id}
+                isCurrent={distance === 0}
+                pageOffset={restingOffset + distance * pageStride}
+                scrollOffset={scrollOffset}
+                pullDistance={pullDistance}
+              >
+                {renderPage(file, distance === 0)}
+              </PagerPage>
+            )
+          );
+        })}
       </View>
     </GestureDetector>
   );
