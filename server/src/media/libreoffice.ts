@@ -1,64 +1,54 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import { pathToFileURL } from 'node:url';
 import { MINUTE_MS } from '@homestow/contract';
+import type { ServerContext } from '../server-context';
 import { getFileSize } from '../storage/file-system';
 import { NoPreviewError } from './no-preview-error';
-import { runProgram } from './programs';
+import { runInSandbox, SANDBOX_JOB_DIRECTORY } from './sandbox';
 
-const CONVERSION_TIMEOUT_MS = 3 * MINUTE_MS;
+export const CONVERSION_TIMEOUT_MS = 3 * MINUTE_MS;
+
 const LOAD_FAILURE_MESSAGE = 'source file could not be loaded';
-
-/** By default LibreOffice embeds the local files that a document links, such as other originals. */
-const SECURITY_SETTINGS = [
-  'BlockUntrustedRefererLinks',
-  'DisableMacrosExecution',
-  'DisableActiveContent',
-];
 
 const PROFILE_SETTINGS = `<?xml version="1.0" encoding="UTF-8"?>
 <oor:items xmlns:oor="http://openoffice.org/2001/registry">
   <item oor:path="/org.openoffice.Office.Common/Security/Scripting">
-    ${SECURITY_SETTINGS.map(name => `<prop oor:name="${name}" oor:op="fuse"><value>true</value></prop>`).join('')}
+    <prop oor:name="BlockUntrustedRefererLinks" oor:op="fuse"><value>true</value></prop>
+    <prop oor:name="DisableMacrosExecution" oor:op="fuse"><value>true</value></prop>
   </item>
 </oor:items>`;
-
-async function createProfile(profileDirectory: string): Promise<void> {
-  const settingsPath = path.join(profileDirectory, 'user', 'registrymodifications.xcu');
-  await fs.mkdir(path.dirname(settingsPath), { recursive: true });
-  await fs.writeFile(settingsPath, PROFILE_SETTINGS);
-}
 
 /**
  * Converts a document and returns the path of the PDF. The directory of `inputPath` must belong to
  * this job: it also receives the private profile and LibreOffice's temporary files.
+ *
+ * LibreOffice embeds the local files that a document links, which could be other users' originals.
+ * The profile blocks only some links: not those of an SVG, a background image or a style sheet.
+ * The sandbox leaves nothing for those to reach.
  */
-export async function convertToPdf(inputPath: string, signal: AbortSignal): Promise<string> {
-  const { dir: jobDirectory, name, ext: extension } = path.parse(inputPath);
-  const profileDirectory = path.join(jobDirectory, 'profile');
-  await createProfile(profileDirectory);
+export async function convertToPdf(context: ServerContext, inputPath: string): Promise<string> {
+  const { dir: jobDirectory, base: inputName, name: stem } = path.parse(inputPath);
+  const settingsPath = path.join(jobDirectory, 'profile', 'user', 'registrymodifications.xcu');
+  await fs.mkdir(path.dirname(settingsPath), { recursive: true });
+  await fs.writeFile(settingsPath, PROFILE_SETTINGS);
 
-  const { exitCode, stderr } = await runProgram(
-    'soffice',
-    [
-      `-env:UserInstallation=${pathToFileURL(profileDirectory).href}`,
-      ...['--headless', '--norestore', '--nolockcheck'],
-      // Otherwise the content selects the filter, and a text file with markup is laid out as HTML.
-      ...(extension === '.txt' ? ['--infilter=Text (encoded):UTF8'] : []),
-      ...['--convert-to', 'pdf', '--outdir', jobDirectory, inputPath],
-    ],
-    {
-      timeoutMs: CONVERSION_TIMEOUT_MS,
-      signal,
-      environment: { HOME: jobDirectory, TMPDIR: jobDirectory },
-    },
-  );
+  const command = [
+    ...['soffice', '--headless', '--norestore', '--nolockcheck'],
+    `-env:UserInstallation=file://${SANDBOX_JOB_DIRECTORY}/profile`,
+    // Otherwise the content selects the filter, and a text file with markup is laid out as HTML.
+    ...(inputName.endsWith('.txt') ? ['--infilter=Text (encoded):UTF8'] : []),
+    ...['--convert-to', 'pdf', inputName],
+  ];
+  const { exitCode, stderr } = await runInSandbox(context, command, {
+    jobDirectory,
+    timeoutMs: CONVERSION_TIMEOUT_MS,
+  });
 
   // LibreOffice also exits with 0 when it fails.
   if (stderr.includes(LOAD_FAILURE_MESSAGE)) {
     throw new NoPreviewError('undecodable');
   }
-  const outputPath = path.join(jobDirectory, `${name}.pdf`);
+  const outputPath = path.join(jobDirectory, `${stem}.pdf`);
   if (exitCode !== 0 || (await getFileSize(outputPath)) === 0) {
     throw new Error(`soffice wrote no PDF; exitCode is ${exitCode}`);
   }

@@ -8,7 +8,7 @@ import { hasErrorCode } from '../storage/file-system';
 import { NoPreviewError } from './no-preview-error';
 
 /** The executables of each optional program that previews need. */
-const PROGRAM_COMMANDS = { ffmpeg: ['ffmpeg', 'ffprobe'], libreoffice: ['soffice'] };
+const PROGRAM_COMMANDS = { ffmpeg: ['ffmpeg', 'ffprobe'], libreoffice: ['soffice', 'unshare'] };
 const PROGRAM_NAMES = ['ffmpeg', 'libreoffice'] as const;
 const MAX_OUTPUT_LENGTH = 4_000_000;
 

@@ -62,7 +62,7 @@ export class DocumentConverter {
     await assertProgramInstalled('libreoffice');
     await this.mediaTools.cache.runInTemporaryDirectory(async directory => {
       const inputPath = await this.prepareInput(file, format, directory);
-      await fs.rename(await convertToPdf(inputPath, this.context.tasks.shutdownSignal), outputPath);
+      await fs.rename(await convertToPdf(this.context, inputPath), outputPath);
     });
   }
 
