@@ -15,6 +15,8 @@ const IGNORED_TAGS = ['GPSVersionID', 'MCCData'];
 const READ_ARGUMENTS = [
   // -ee includes the tracks of action cameras and dashcams, and the secondary images of a JPEG.
   ...['-ee', '-location:all', '-*gps*', '-*latitude*'],
+  // Without the document and copy numbers in its key, only a tag's first value is reported.
+  '-G1:3:4',
   // A file that exiftool cannot parse yields the tag Error, and so counts as having a location.
   '-Error',
   ...EMBEDDED_VIDEO_TAGS.map(tagName => `-${tagName}`),
@@ -53,7 +55,7 @@ export class LocationService {
   /** Reads all metadata of any file: EXIF, XMP, IPTC, QuickTime and maker notes. */
   async scanForLocation(filePath: string): Promise<boolean> {
     const { cache, exiftool } = this.mediaTools;
-    const tagKeys = Object.keys(await exiftool.readTags(filePath, READ_ARGUMENTS));
+    const tagKeys = await this.listLocationTagKeys(filePath);
     if (tagKeys.some(tagKey => !EMBEDDED_VIDEO_TAGS.includes(getTagName(tagKey)))) {
       return true;
     }
@@ -63,8 +65,14 @@ export class LocationService {
     }
     return cache.runInTemporaryDirectory(async directory => {
       const videoPath = path.join(directory, 'embedded.mp4');
-      await exiftool.extractBinaryTag(filePath, videoKey, videoPath);
-      return Object.keys(await exiftool.readTags(videoPath, READ_ARGUMENTS)).length > 0;
+      await exiftool.extractBinaryTag(filePath, getTagName(videoKey), videoPath);
+      return (await this.listLocationTagKeys(videoPath)).length > 0;
     });
+  }
+
+  /** A phone without a GPS fix writes zeros. */
+  private async listLocationTagKeys(filePath: string): Promise<string[]> {
+    const tags = await this.mediaTools.exiftool.readTags(filePath, READ_ARGUMENTS);
+    return Object.keys(tags).filter(tagKey => /[^0\s]/.test(String(tags[tagKey])));
   }
 }

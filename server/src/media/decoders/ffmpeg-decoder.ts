@@ -34,7 +34,9 @@ export class FfmpegDecoder implements MediaDecoder {
       // QuickTime writes the UTC offset without a colon.
       cameraTime: tags['com.apple.quicktime.creationdate']?.replace(/([+-]\d\d)(\d\d)$/, '$1:$2'),
       creationTime: tags.creation_time,
-      hasLocationTag: Object.keys(tags).some(tagName => /location/i.test(tagName)),
+      hasLocationTag: /[1-9]/.test(
+        tags['com.apple.quicktime.location.ISO6709'] ?? tags.location ?? '',
+      ),
       hasImage: true,
     };
   }

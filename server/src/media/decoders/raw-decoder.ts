@@ -52,9 +52,10 @@ export class RawDecoder implements MediaDecoder {
   }
 
   async renderImage(input: RenderImageInput): Promise<void> {
-    const tags = await this.readTags(input.inputPath, PREVIEW_TAGS);
+    const tags = await this.readTags(input.inputPath, ['FileType', ...PREVIEW_TAGS]);
     const previewKey = findLargestPreviewKey(tags);
-    if (previewKey === undefined) {
+    // exiftool takes the strip of a JPEG-compressed TIFF for a preview, which it is not by itself.
+    if (previewKey === undefined || findTagValue(tags, 'FileType') === 'TIFF') {
       return this.imageDecoder.renderImage(input);
     }
     const rotationDegrees = ROTATION_DEGREES[getOrientation(tags)];
