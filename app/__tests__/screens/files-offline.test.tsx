@@ -1,0 +1,46 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { launchApp, pressButton } from '../support/test-app';
+import { launchWithFiles, waitForFileNames } from '../support/test-files-tab';
+
+/** Opens Files once, closes the app, unplugs the drive and opens the app again. */
+async function relaunchWithDeviceOffline() {
+  const { device, owner, phone, app } = await launchWithFiles();
+  await waitFor(() => expect([...phone.cacheStorage.items.values()].join()).toContain('notes.txt'));
+  await app.terminate();
+  await owner.uploadFile('unseen.txt');
+  await device.sendCommand('setConnected', false);
+  await launchApp(phone);
+  await screen.findByText('Drive unreachable');
+  return device;
+}
+
+it('acceptance check 12: an unplugged drive leaves the cached list read-only', async () => {
+  await relaunchWithDeviceOffline();
+
+  await waitForFileNames(['Tax', 'notes.txt']);
+  expect(screen.getByRole('button', { name: 'Upload' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'New folder' })).toBeDisabled();
+});
+
+it('recovers with Retry once the drive is back', async () => {
+  const device = await relaunchWithDeviceOffline();
+  await device.sendCommand('setConnected', true);
+
+  await pressButton('Retry');
+
+  await waitForFileNames(['Tax', 'notes.txt', 'unseen.txt']);
+  expect(screen.getByRole('button', { name: 'Upload' })).toBeEnabled();
+});
+
+it('disables the actions of a file while the phone is offline', async () => {
+  const { phone } = await launchWithFiles();
+  await waitForFileNames(['Tax', 'notes.txt']);
+
+  phone.networkMonitor.setNetworkType('none');
+  await screen.findByText('Your phone is offline');
+  await pressButton('Options for notes.txt');
+
+  for (const name of ['Download', 'Send to another app', 'Rename', 'Move', 'Delete']) {
+    expect(await screen.findByRole('button', { name })).toBeDisabled();
+  }
+});
