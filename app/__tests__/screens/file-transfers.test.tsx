@@ -15,7 +15,7 @@ async function pickFiles(phone, contentsByName) {
 }
 
 describe('uploads', () => {
-  it('sends several files into the open folder', async () => {
+  it('sends several files into the open directory', async () => {
     const { phone } = await launchWithFiles();
     await pressButton('Tax');
     await waitForFileNames(['2024']);

@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { listPaths } from '../../../server/test/support/test-files';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+import { listPaths, trashItems } from '../../../server/test/support/test-files';
 import { fillField, launchApp, pressButton, selectChip } from '../support/test-app';
 import {
   chooseFileAction,
@@ -39,7 +40,17 @@ describe('browsing', () => {
     await waitForFileNames(['2024']);
   });
 
-  it('lists a category across folders, newest first', async () => {
+  it('leaves a directory that another phone deleted', async () => {
+    const { owner, tax } = await launchWithFiles();
+    await pressButton('Tax');
+    await waitForFileNames(['2024']);
+
+    await trashItems(owner, tax);
+
+    await waitForFileNames(['notes.txt']);
+  });
+
+  it('lists a category across directories, newest first', async () => {
     await launchWithFiles(({ owner }) => owner.uploadFile('zoo.txt'));
 
     await selectChip('Documents');
@@ -67,7 +78,7 @@ describe('browsing', () => {
     expect(await screen.findByLabelText('Show as list')).toBeOnTheScreen();
   });
 
-  it('searches all folders and stores no result on the phone', async () => {
+  it('searches all directories and stores no result on the phone', async () => {
     const { phone } = await launchWithFiles();
 
     await searchFor('RÉTURN');
@@ -80,7 +91,7 @@ describe('browsing', () => {
 });
 
 describe('organizing', () => {
-  it('creates a folder inside the open folder', async () => {
+  it('creates a directory inside the open directory', async () => {
     await launchWithFiles();
     await pressButton('Tax');
     await waitForFileNames(['2024']);
@@ -113,7 +124,7 @@ describe('organizing', () => {
     await waitForFileNames(['Tax', 'tax (1)']);
   });
 
-  it('moves a selection into a folder that is created in the picker', async () => {
+  it('moves a selection into a directory that is created in the picker', async () => {
     const { owner } = await launchWithFiles();
     await longPressFile('Tax');
     await toggleFile('notes.txt');
@@ -128,7 +139,7 @@ describe('organizing', () => {
     expect(await listPaths(owner)).toEqual(expect.arrayContaining(['Old/Tax', 'Old/notes.txt']));
   });
 
-  it('does not offer a folder as its own destination', async () => {
+  it('does not offer a directory as its own destination', async () => {
     await launchWithFiles();
 
     await chooseFileAction('Tax', 'Move');
@@ -145,5 +156,37 @@ describe('organizing', () => {
     await pressButton('Select all');
 
     expect(await screen.findByText('602 selected')).toBeOnTheScreen();
+  });
+});
+
+describe('on Android', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  /** Returns a function that presses the back button. The latest listener runs first. */
+  function mockBackButton() {
+    let listeners = [];
+    jest.replaceProperty(Platform, 'OS', 'android');
+    jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, listener) => {
+      listeners = [listener, ...listeners];
+      return {
+        remove: () => {
+          listeners = listeners.filter(other => other !== listener);
+        },
+      };
+    });
+    return () => act(() => listeners.some(listener => listener()));
+  }
+
+  it('the back button ends the selection before it leaves the directory', async () => {
+    const pressBack = mockBackButton();
+    await launchWithFiles();
+    await pressButton('Tax');
+    await longPressFile('2024');
+
+    pressBack();
+    await waitForFileNames(['2024']);
+    pressBack();
+
+    await waitForFileNames(['Tax', 'notes.txt']);
   });
 });

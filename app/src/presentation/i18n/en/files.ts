@@ -12,6 +12,7 @@ export const files = {
   directory: 'Folder',
   root: 'My files',
   allDirectories: 'In all folders',
+  directoryDeleted: 'That folder was deleted',
   emptyTitle: 'No files yet',
   emptyText: 'Upload files from this phone, or turn on backup for your photos.',
   emptyDirectoryTitle: 'This folder is empty',

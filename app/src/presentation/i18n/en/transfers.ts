@@ -15,7 +15,7 @@ export const uploads = {
   failed_one: '“{{name}}” wasn’t uploaded.',
   failed_other: '{{count, number}} files weren’t uploaded.',
   statuses: { copying: 'Preparing', queued: 'Waiting', done: 'Uploaded', failed: 'Failed' },
-  unreadable: 'Couldn’t read this file. Check this phone’s free space, then pick it again.',
+  unreadable: 'Couldn’t read the file. Pick it again.',
   details: 'Details',
   dismiss: 'Dismiss',
   retryItem: 'Retry {{name}}',

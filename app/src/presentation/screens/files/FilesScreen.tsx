@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { SelectionBar } from '../../components/SelectionBar';
 import { useFileActions } from '../../hooks/useFileActions';
-import { useFileDetails, useFiles, useSortedFilter } from '../../hooks/useFiles';
+import { useFiles, useSortedFilter } from '../../hooks/useFiles';
 import { useOpenViewer } from '../../hooks/useOpenViewer';
 import { useSelection } from '../../hooks/useSelection';
 import { useSelectionHeader } from '../../hooks/useSelectionHeader';
@@ -20,17 +20,9 @@ import { SearchField } from './SearchField';
 import { SelectableFileList } from './SelectableFileList';
 import { TransferStatus } from './TransferStatus';
 import { UploadButton } from './UploadButton';
+import { useDirectoryPath } from './useDirectoryPath';
 import { useFilesHeaderActions } from './useFilesHeaderActions';
 import { useSearch } from './useSearch';
-
-/** Returns the path down to `directory`, which is only the directory itself until it is loaded. */
-function useDirectoryPath(directory: FileAncestor | undefined): FileAncestor[] {
-  const { data: details } = useFileDetails(directory?.id);
-  if (details) {
-    return [...details.ancestors, details];
-  }
-  return directory ? [directory] : [];
-}
 
 export function FilesScreen({
   route: { params: directory },

@@ -63,7 +63,7 @@ export function UploadsScreen(): React.JSX.Element {
         </ScrollContent>
       ) : (
         <>
-          <UploadFailureBanner />
+          {entries.some(entry => entry.failure?.fitsAfterEmptyingTrash) && <UploadFailureBanner />}
           <FlashList
             data={entries}
             keyExtractor={entry => entry.id}
