@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_DIRECTORY_DEPTH } from '@homestow/contract';
 import { describe, expect, it } from 'vitest';
+import { createCircle, createPost } from './support/test-circles';
 import {
   createDirectory,
   createTaxTree,
@@ -19,6 +20,15 @@ it('returns the ancestors of an item from the top level down', async () => {
     { id: tax.id, name: 'Tax' },
     { id: year.id, name: '2024' },
   ]);
+});
+
+it('hides the location of a file from a reader who is not its owner', async () => {
+  const { server, owner } = await startClaimedServer();
+  const member = await server.createMember('member');
+  const { file } = await createTaxTree(owner);
+  await createPost(owner, await createCircle(owner, [member]), [file]);
+
+  expect(await member.getFile(file.id)).toMatchObject({ parentId: null, ancestors: [] });
 });
 
 describe('a name', () => {

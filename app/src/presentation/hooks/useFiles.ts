@@ -8,11 +8,14 @@ import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
 const CATEGORY_SORT: FileSort = { sortBy: 'date', sortOrder: 'desc' };
 
-/** Adds the user's sort. Without one, a category is newest first and the drive orders the rest. */
+/**
+ * Adds the user's sort; without one, a category is newest first. A search keeps the drive's order,
+ * which is the only one whose cost does not depend on the number of matches.
+ */
 export function useSortedFilter(filter: FileFilter): FileFilter {
   const sort = useStore(useAccount().fileView.store, state => state.sort);
-  const defaultSort = filter.category && !filter.search ? CATEGORY_SORT : null;
-  return { ...(sort ?? defaultSort), ...filter };
+  const defaultSort = filter.category ? CATEGORY_SORT : null;
+  return filter.search ? filter : { ...(sort ?? defaultSort), ...filter };
 }
 
 export function useFiles(filter: FileFilter): PagedQuery<FileItem> {

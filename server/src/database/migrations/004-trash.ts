@@ -15,6 +15,8 @@ const INDEX_NAME_STATEMENT = `
   ))`;
 
 const SEARCH_STATEMENTS = [
+  `CREATE INDEX file_items_by_parent_category
+    ON file_items (ownerId, parentId, category, isFolder, modifiedAt, id) WHERE trashedAt IS NULL`,
   `ALTER TABLE file_items ADD COLUMN searchKey TEXT NOT NULL DEFAULT ''`,
   `CREATE VIRTUAL TABLE file_name_index
     USING fts5 (tokens, content = '', contentless_delete = 1, detail = none, tokenize = ascii)`,

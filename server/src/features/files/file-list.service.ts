@@ -33,7 +33,8 @@ interface Filter {
   parameters: BindParameters;
 }
 
-function createFilter({ ownerId, isFolder, parentId, category, terms, limit }: GroupQuery): Filter {
+function createFilter(group: GroupQuery): Filter {
+  const { ownerId, isFolder, parentId, category, terms, sortBy, limit } = group;
   const conditions = ['ownerId = $ownerId', 'isFolder = $isFolder', 'trashedAt IS NULL'];
   const parameters: BindParameters = { ownerId, isFolder, rowCount: limit + 1 };
   const isWholeSpace = !parentId && (category !== undefined || terms.length > 0);
@@ -42,12 +43,10 @@ function createFilter({ ownerId, isFolder, parentId, category, terms, limit }: G
     parameters.parentId = parentId ?? null;
   }
   if (category) {
-    // The unary plus makes SQLite prefer the directory's index to the category's.
-    conditions.push(isWholeSpace ? 'category = $category' : '+category = $category');
+    // A category within a directory is indexed only by date. For another order, the unary plus
+    // makes SQLite read the directory's sorted index.
+    conditions.push(`${isWholeSpace || sortBy === 'date' ? '' : '+'}category = $category`);
     parameters.category = category;
-  } else if (isWholeSpace) {
-    // Always true. It lets SQLite read the sorted index of each category.
-    conditions.push(`category IN ('${FILE_CATEGORIES.join("', '")}')`);
   }
   terms.forEach((term, index) => {
     conditions.push(`instr(searchKey, $term${index})`);
@@ -111,8 +110,14 @@ export class FileListService {
     if (terms.length > 0 && (await this.hasFewMatches(group))) {
       return this.selectMatches(group, { conditions, parameters }, order);
     }
+    const select = `SELECT * FROM file_items WHERE ${conditions.join(' AND ')}`;
+    // No sorted index spans the whole space, so SQLite merges those of the categories.
+    const selects =
+      terms.length > 0 && !group.parentId && !group.category
+        ? FILE_CATEGORIES.map(category => `${select} AND category = '${category}'`)
+        : [select];
     return this.database.selectRows(
-      `SELECT * FROM file_items WHERE ${conditions.join(' AND ')} ORDER BY ${order} LIMIT $rowCount`,
+      `${selects.join(' UNION ALL ')} ORDER BY ${order} LIMIT $rowCount`,
       parameters,
     );
   }

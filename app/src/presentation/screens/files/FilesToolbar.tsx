@@ -58,13 +58,15 @@ export function FilesToolbar({
           onPress={() => openSheet(<NewDirectorySheet parentId={filter.parentId ?? null} />)}
         />
       )}
-      <IconButton
-        icon="sort"
-        color="textSecondary"
-        label={t('files.sort')}
-        isDisabled={isReadOnly}
-        onPress={() => openSheet(<SortSheet />)}
-      />
+      {!filter.search && (
+        <IconButton
+          icon="sort"
+          color="textSecondary"
+          label={t('files.sort')}
+          isDisabled={isReadOnly}
+          onPress={() => openSheet(<SortSheet />)}
+        />
+      )}
       <IconButton
         icon={isGrid ? 'view-list-outline' : 'view-grid-outline'}
         color="textSecondary"
