@@ -1,11 +1,14 @@
 import { setTimeout } from 'node:timers/promises';
+import { trustRootCertificate } from '../../../relay/test/support/loopback-tls';
 import { createRelayProcess } from '../../../relay/test/support/relay-process';
 
 const POLL_INTERVAL_MS = 20;
+const TIMEOUT_MS = 30_000;
 
 async function waitUntil(condition) {
+  const signal = AbortSignal.timeout(TIMEOUT_MS);
   while (!condition()) {
-    await setTimeout(POLL_INTERVAL_MS);
+    await setTimeout(POLL_INTERVAL_MS, undefined, { signal });
   }
 }
 
@@ -17,6 +20,7 @@ export function createRelayCommands(servers) {
       const relay = await createRelayProcess();
       relays.set(id, relay);
       await relay.installTestCertificate();
+      trustRootCertificate(relay.rootCertificate);
       return { environment: relay.environment, rootCertificate: relay.rootCertificate };
     },
 
