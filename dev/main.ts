@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
+import { exitWithError, stopOnSignal } from '@homestow/runtime';
 import { execa } from 'execa';
 import { createServer } from 'vite';
-import { exitWithError, stopOnSignal } from '../server/src/process-lifecycle';
 import { createPreviewServerConfig } from './preview/vite/server-config';
 import { startFromCommandLine } from './server/start-from-command-line';
 

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
+import { createLogger } from '@homestow/runtime';
 import { parseConfiguration } from '../../server/src/configuration';
-import { createLogger } from '../../server/src/logger';
 import { MdnsAdvertiser } from '../../server/src/network/mdns-advertiser';
 import { startServer, type RunningServer } from '../../server/src/server';
 import { DEFAULT_CAPTCHA_ANSWER } from '../fakes/server/fake-captcha-text-source';

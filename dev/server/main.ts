@@ -1,4 +1,4 @@
-import { exitWithError, stopOnSignal } from '../../server/src/process-lifecycle';
+import { exitWithError, stopOnSignal } from '@homestow/runtime';
 import { startFromCommandLine } from './start-from-command-line';
 
 startFromCommandLine().then(server => stopOnSignal(server.stop), exitWithError);

@@ -1,7 +1,7 @@
 import { setMaxListeners } from 'node:events';
 import { SECOND_MS } from '@homestow/contract';
+import type { Logger } from '@homestow/runtime';
 import { Cron } from 'croner';
-import type { Logger } from './logger';
 
 type Task = (signal: AbortSignal) => Promise<unknown>;
 

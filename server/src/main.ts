@@ -1,6 +1,5 @@
+import { createLogger, exitWithError, stopOnSignal } from '@homestow/runtime';
 import { parseConfiguration } from './configuration';
-import { createLogger } from './logger';
-import { exitWithError, stopOnSignal } from './process-lifecycle';
 import { startServer } from './server';
 import { createProductionAdapters } from './server-adapters';
 

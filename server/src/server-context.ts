@@ -1,8 +1,8 @@
+import type { Logger } from '@homestow/runtime';
 import type Emittery from 'emittery';
 import type { BackgroundTasks } from './background-tasks';
 import type { Configuration } from './configuration';
 import type { Database } from './database/database';
-import type { Logger } from './logger';
 import type { DataDirectory } from './storage/data-directory';
 
 /** How a feature informs the features that depend on it, without importing them. */

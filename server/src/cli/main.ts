@@ -1,6 +1,6 @@
+import { exitWithError } from '@homestow/runtime';
 import { Command } from 'commander';
 import { parseConfiguration } from '../configuration';
-import { exitWithError } from '../process-lifecycle';
 import { exportFiles, importFiles } from './archive-commands';
 import { printLabel } from './print-label';
 import { resetPassword } from './reset-password';

@@ -1,7 +1,7 @@
 import { ERROR_STATUSES, MAX_JSON_BYTES, type ErrorResponse } from '@homestow/contract';
+import type { Logger } from '@homestow/runtime';
 import type { ErrorRequestHandler } from 'express';
 import { ZodError } from 'zod';
-import type { Logger } from '../logger';
 import { isDiskFullError } from '../storage/disk-space';
 import { ApiError } from './api-error';
 

@@ -1,5 +1,5 @@
+import type { Logger } from '@homestow/runtime';
 import type { RequestHandler } from 'express';
-import type { Logger } from '../logger';
 
 /** Logs the route pattern in place of the URL, which can hold a token or a search term. */
 export function createRequestLogger(logger: Logger): RequestHandler {

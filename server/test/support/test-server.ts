@@ -1,9 +1,9 @@
+import { createLogger } from '@homestow/runtime';
 import { inject, onTestFinished, vi } from 'vitest';
 import { FakeServerAdapters } from '../../../dev/fakes/server/fake-server-adapters';
 import { createMemberSession } from '../../../dev/server/create-member-session';
 import { trustRootCertificate } from '../../../relay/test/support/loopback-tls';
 import { parseConfiguration } from '../../src/configuration';
-import { createLogger } from '../../src/logger';
 import { startServer } from '../../src/server';
 import { createTemporaryDirectory } from './temporary-directory';
 import { getSuccessBody, TestClient } from './test-client';

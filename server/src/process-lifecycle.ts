@@ -1,1 +1,0 @@
-export { exitWithError, stopOnSignal } from '@homestow/runtime';
