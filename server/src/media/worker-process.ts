@@ -28,6 +28,8 @@ export class WorkerProcess {
   private idleTimer?: NodeJS.Timeout;
   private nextTaskId = 0;
 
+  constructor(private readonly cpuPriority: 'low' | 'normal' = 'low') {}
+
   get isIdle(): boolean {
     return this.runningTasks.size === 0;
   }
@@ -79,7 +81,7 @@ export class WorkerProcess {
     };
     child.on('error', handleExit).on('exit', handleExit);
     child.on('message', (response: TaskResponse) => this.settleTask(response));
-    if (child.pid !== undefined) {
+    if (child.pid !== undefined && this.cpuPriority === 'low') {
       lowerProcessPriority(child.pid);
     }
     return child;

@@ -1,17 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import {
-  CAPTCHA_LIFETIME_MS,
-  captchaAnswerSchema,
-  MINUTE_MS,
-  type Captcha,
-} from '@homestow/contract';
+import { CAPTCHA_LIFETIME_MS, captchaAnswerSchema, type Captcha } from '@homestow/contract';
 import { LRUCache } from 'lru-cache';
-import { Tinypool } from 'tinypool';
+import { WorkerProcess } from '../../media/worker-process';
 import type { CaptchaTextSource } from './captcha-text-source';
 
 const MAX_PENDING_CAPTCHAS = 10_000;
-const RENDER_TIMEOUT_MS = MINUTE_MS;
-const IDLE_WORKER_TIMEOUT_MS = MINUTE_MS / 2;
 
 /** Issues and checks captchas. They live in memory, so none of this writes to the disk. */
 export class CaptchaService {
@@ -20,24 +13,13 @@ export class CaptchaService {
   });
 
   // Separate from the media workers, so that a sign-in never waits for a thumbnail.
-  private readonly workerPool = new Tinypool({
-    filename: new URL('../../media/worker/captcha-image.ts', import.meta.url).href,
-    runtime: 'child_process',
-    execArgv: ['--import', 'tsx'],
-    minThreads: 0,
-    maxThreads: 1,
-    idleTimeout: IDLE_WORKER_TIMEOUT_MS,
-  });
+  private readonly worker = new WorkerProcess('normal');
 
-  constructor(private readonly textSource: CaptchaTextSource) {
-    // The pool reports the exit of an idle worker as an event. The next task starts a new worker.
-    this.workerPool.on('error', () => undefined);
-  }
+  constructor(private readonly textSource: CaptchaTextSource) {}
 
   async createCaptcha(): Promise<Captcha> {
     const answer = captchaAnswerSchema.parse(this.textSource.generateText());
-    const signal = AbortSignal.timeout(RENDER_TIMEOUT_MS);
-    const image: string = await this.workerPool.run(answer, { name: 'renderCaptchaImage', signal });
+    const image = await this.worker.runTask('renderCaptchaImage', answer);
     const id = randomUUID();
     this.pendingCaptchas.set(id, { answer, expiresAtMs: Date.now() + CAPTCHA_LIFETIME_MS });
     return { id, image };
@@ -51,6 +33,6 @@ export class CaptchaService {
   }
 
   async stop(): Promise<void> {
-    await this.workerPool.destroy();
+    await this.worker.stop();
   }
 }

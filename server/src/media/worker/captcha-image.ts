@@ -25,6 +25,8 @@ function pickShear(maxPercent: number): number {
 
 /** Returns a PNG data URI. The SVG is never sent, because its glyph paths spell out `text`. */
 export async function renderCaptchaImage(text: string): Promise<string> {
+  // open-image.ts blocks SVG. Users' files are opened by path, and that loader stays blocked.
+  sharp.unblock({ operation: ['VipsForeignLoadSvgBuffer'] });
   const svg = loadSvgCaptcha()(text, DRAWING_OPTIONS);
   const { horizontal, vertical } = MAX_SHEAR_PERCENT;
   const png = await sharp(Buffer.from(svg), {
