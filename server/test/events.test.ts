@@ -7,6 +7,7 @@ import {
   listUnreadNotifications,
   removeMember,
 } from './support/test-circles';
+import { TestClient } from './support/test-client';
 import { openEventSocket } from './support/test-events';
 import { createSecondSession, startFamily, startFamilyWithPost } from './support/test-family';
 import { startClaimedServer } from './support/test-server';
@@ -30,12 +31,12 @@ describe('the upgrade', () => {
     expect(await readEvents()).toEqual([]);
   });
 
-  it('rejects a Host header that is not local', async () => {
-    const { owner } = await startClaimedServer();
+  it('rejects a Host header that is not local on the local listener', async () => {
+    const { server, owner } = await startClaimedServer();
+    const localClient = new TestClient({ url: server.localUrl }, owner.session);
+    const headers = { Host: 'drive.example' };
 
-    await expect(openEventSocket(owner, { headers: { Host: 'drive.example' } })).rejects.toThrow(
-      '403',
-    );
+    await expect(openEventSocket(localClient, { headers })).rejects.toThrow('403');
   });
 
   it('rejects every other path', async () => {

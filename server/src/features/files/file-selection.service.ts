@@ -65,12 +65,12 @@ export class FileSelectionService {
          SELECT child.id FROM directories CROSS JOIN file_items AS child
          WHERE ownerId = $ownerId AND parentId = directories.id AND isFolder = 1
          AND trashedAt IS NULL
-       )
-       SELECT id FROM (
+       ), files AS MATERIALIZED (
          SELECT child.id, sortKey FROM directories CROSS JOIN file_items AS child
          WHERE ownerId = $ownerId AND parentId = directories.id AND isFolder = 0
          AND trashedAt IS NULL LIMIT $rowCount
-       ) ORDER BY sortKey`,
+       )
+       SELECT id FROM files ORDER BY sortKey`,
       { ownerId, directoryIds, rowCount },
       transaction,
     );

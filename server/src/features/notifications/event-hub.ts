@@ -5,6 +5,7 @@ import {
   HEARTBEAT_INTERVAL_MS,
   HEARTBEAT_REQUEST,
   HEARTBEAT_RESPONSE,
+  MEGABYTE,
   SECOND_MS,
   type LiveEvent,
 } from '@homestow/contract';
@@ -20,6 +21,7 @@ export const CHANGE_EVENT_INTERVAL_MS = SECOND_MS;
 
 const MAX_SOCKETS_PER_SESSION = 8;
 const MAX_CLIENT_MESSAGE_BYTES = 128;
+const MAX_BUFFERED_BYTES = MEGABYTE;
 const POLICY_VIOLATION_CLOSE_CODE = 1008;
 
 interface Subscriber {
@@ -27,6 +29,15 @@ interface Subscriber {
   userId: string;
   sessionId: string;
   isAwaitingPong: boolean;
+}
+
+/** Disconnects a client that has stopped reading. It refetches what it missed when it reconnects. */
+function sendText(socket: WebSocket, text: string): void {
+  if (socket.bufferedAmount > MAX_BUFFERED_BYTES) {
+    socket.terminate();
+  } else {
+    socket.send(text);
+  }
 }
 
 /** Holds the open /events sockets and sends events to them. */
@@ -79,7 +90,7 @@ export class EventHub {
   sendEvent(userId: string, event: LiveEvent): void {
     for (const subscriber of this.subscribers) {
       if (subscriber.userId === userId) {
-        subscriber.socket.send(JSON.stringify(event));
+        sendText(subscriber.socket, JSON.stringify(event));
       }
     }
   }
@@ -135,8 +146,8 @@ export class EventHub {
       subscriber.isAwaitingPong = false;
     });
     socket.on('message', (message: Buffer) => {
-      if (message.toString() === HEARTBEAT_REQUEST && socket.bufferedAmount === 0) {
-        socket.send(HEARTBEAT_RESPONSE);
+      if (message.toString() === HEARTBEAT_REQUEST) {
+        sendText(socket, HEARTBEAT_RESPONSE);
       }
     });
 
