@@ -22,6 +22,15 @@ it('acceptance check 12: an unplugged drive leaves the cached list read-only', a
   expect(screen.getByRole('button', { name: 'New folder' })).toBeDisabled();
 });
 
+it('shows the banner when the drive is unplugged while Files is open', async () => {
+  const { device } = await launchWithFiles();
+  await waitForFileNames(['Tax', 'notes.txt']);
+
+  await device.sendCommand('setConnected', false);
+
+  expect(await screen.findByText('Drive unreachable')).toBeOnTheScreen();
+});
+
 it('recovers with Retry once the drive is back', async () => {
   const device = await relaunchWithDeviceOffline();
   await device.sendCommand('setConnected', true);

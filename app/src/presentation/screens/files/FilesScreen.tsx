@@ -93,7 +93,7 @@ export function FilesScreen({
         onOpen={item => (item.isFolder ? openDirectory(item) : openViewer(item, filesQuery))}
         emptyContent={<FilesEmptyState filter={filter} />}
       />
-      {filesQuery.data?.length !== 0 && !selection.isActive && search.text === null && (
+      {Boolean(filesQuery.data?.length) && !selection.isActive && search.text === null && (
         <UploadButton parentId={directory?.id ?? null} />
       )}
       <SelectionBar selection={selection} />
