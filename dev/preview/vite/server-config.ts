@@ -31,6 +31,8 @@ function createProxyOptions(server: DevServer): ProxyOptions {
     target: server.loopbackUrl,
     ws: true,
     configure: proxy => {
+      // Vite would answer with an error status, whereas an unplugged drive does not answer.
+      proxy.on('error', (_error, request) => request.socket.destroy());
       // A browser cannot set the headers of a WebSocket. See HeaderWebSocket.
       proxy.on('proxyReqWs', (proxyRequest, request) => {
         const { searchParams } = new URL(request.url ?? '', server.loopbackUrl);
