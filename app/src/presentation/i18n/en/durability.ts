@@ -50,7 +50,7 @@ export const corruptedFiles = {
   banner_other: 'Some of your files are damaged',
   show: 'Show',
   notice: 'Do you still have the original?',
-  noticeText: 'Upload it again, and the file is repaired where it is.',
+  noticeText: 'Upload it again to repair the file.',
   repair: 'Upload the original',
   trash: 'Move to Trash',
   emptyTitle: 'None of your files is damaged',
