@@ -1,6 +1,10 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { DISK_RESERVE_BYTES } from '../src/storage/disk-reserve';
+import { statIfExists } from '../src/storage/file-system';
+import { listFilePaths } from './support/temporary-directory';
 import { CONTENT, purgeFile, startServerWithFile } from './support/test-durability';
+import { createJpeg, waitForMetadata } from './support/test-images';
+import { createSignedInClient } from './support/test-sign-in';
 
 /** Sets the free space that remains above the reserve. */
 function setUsableBytes(server, usableBytes) {
@@ -36,6 +40,20 @@ describe('an upload', () => {
     expect((await owner.createUpload('b.bin', Buffer.alloc(10))).status).toBe(201);
   });
 
+  it('evicts cached renditions before it is rejected', async () => {
+    const { server, owner, paths } = await startServerWithFile();
+    const photo = await owner.uploadFile('photo.jpg', await createJpeg());
+    await owner.get(`/files/${photo.id}/image`);
+    expect(await listFilePaths(paths.renditionsDirectory)).toHaveLength(1);
+    const { diskSpaceReader } = server.adapters;
+    vi.spyOn(diskSpaceReader, 'readDiskSpace').mockImplementation(async () => {
+      const isCacheEmpty = (await listFilePaths(paths.renditionsDirectory)).length === 0;
+      return { ...diskSpaceReader, freeBytes: DISK_RESERVE_BYTES + (isCacheEmpty ? 100 : 0) };
+    });
+
+    expect((await owner.createUpload('a.bin', Buffer.alloc(100))).status).toBe(201);
+  });
+
   it('gets 507 and keeps its offset if the disk fills after its reservation', async () => {
     const { server, owner } = await startServerWithFile();
     const { body: upload } = await owner.createUpload('a.bin', Buffer.alloc(100));
@@ -47,13 +65,26 @@ describe('an upload', () => {
   });
 });
 
-describe('a full disk', () => {
-  it('still lists and deletes files', async () => {
-    const { server, owner } = await startServerWithFile();
+describe('on a full disk', () => {
+  it('a user still signs in, lists and deletes', async () => {
+    const { server } = await startServerWithFile();
     setUsableBytes(server, 0);
 
+    const owner = await createSignedInClient(server);
     await purgeFile(owner, (await owner.listFiles())[0].id);
 
     expect((await owner.get('/me')).body.usedBytes).toBe(0);
+  });
+
+  it('the cache stores no rendition', async () => {
+    const { server, owner, paths } = await startServerWithFile();
+    const photo = await owner.uploadFile('photo.jpg', await createJpeg());
+    await waitForMetadata(owner, photo.id);
+    setUsableBytes(server, 0);
+
+    const response = await owner.get(`/files/${photo.id}/image`);
+
+    expect(response.status).toBe(507);
+    expect(await statIfExists(paths.getRenditionDirectory(photo.id))).toBeNull();
   });
 });
