@@ -21,7 +21,7 @@ async function startRenderer(respond = () => '') {
       .end(isError ? `<errorCode>${result}</errorCode>` : result);
   });
   await once(listener.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => void listener.close());
+  onTestFinished(() => listener.close());
   const url = `http://127.0.0.1:${listener.address().port}`;
   const showImage = () => new DlnaClient().showImage({ id: 'tv', controlUrl: url }, IMAGE_URL);
   const listActionNames = () => requests.map(request => request.actionName);

@@ -135,7 +135,7 @@ describe('links in a document', () => {
     const handleRequest = vi.fn((_request, response) => response.end());
     const listener = http.createServer(handleRequest).listen(0, '127.0.0.1');
     await once(listener, 'listening');
-    onTestFinished(() => void listener.close());
+    onTestFinished(() => listener.close());
     const styleSheetUrl = `http://127.0.0.1:${listener.address().port}/style.css`;
 
     const text = await readPreviewText(

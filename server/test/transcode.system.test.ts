@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { expect, it, vi } from 'vitest';
+import { startTestRelay } from '../../relay/test/support/test-relay';
 import { getSuccessBody } from './support/test-client';
 import { createJpeg } from './support/test-images';
 import { getColorDistance, isolatePrograms, readPixel } from './support/test-media';
@@ -113,6 +114,16 @@ it('queues the rendition when the video is posted to a circle', async () => {
   await owner.post('/posts', { circleId: circle.id, fileItemIds: [file.id], text: '' });
 
   expect((await waitForTranscode(owner, file.id, 'original')).transcodeStatus).toBe('ready');
+});
+
+it('queues the rendition when the original is played through the relay', async () => {
+  const { owner } = await startClaimedServer({ relay: await startTestRelay() });
+  const file = await owner.uploadFile('clip.avi', await createVideo({ name: 'clip.avi' }));
+
+  expect(await waitForTranscode(owner, file.id, 'original')).toMatchObject({
+    quality: 'original',
+    transcodeStatus: 'ready',
+  });
 });
 
 it('offers the original while the rendition is pending', async () => {

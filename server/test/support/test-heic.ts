@@ -28,7 +28,7 @@ function encodeIntegers(byteLength, ...values) {
   return bytes;
 }
 
-function encodeBox(type, ...parts) {
+export function encodeBox(type, ...parts) {
   const content = Buffer.concat([type, ...parts].map(part => Buffer.from(part)));
   return Buffer.concat([encodeIntegers(4, content.length + 4), content]);
 }

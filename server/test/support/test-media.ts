@@ -1,6 +1,5 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import { execa } from 'execa';
 import sharp from 'sharp';
 import { expect, onTestFinished, vi } from 'vitest';
 import { createTemporaryDirectory } from './temporary-directory';
@@ -51,8 +50,11 @@ export async function isolatePrograms() {
 
 /** A zombie, which only waits for its parent to collect it, counts as ended. */
 export async function isProcessRunning(processId) {
-  const { stdout } = await execa('/bin/ps', ['-o', 'stat=', '-p', String(processId)], {
-    reject: false,
-  });
-  return /^\s*[^Z\s]/.test(stdout);
+  try {
+    process.kill(processId, 0);
+  } catch {
+    return false;
+  }
+  const status = await fs.readFile(`/proc/${processId}/status`, 'utf8').catch(() => '');
+  return !status.includes('zombie');
 }

@@ -77,7 +77,7 @@ async function forwardPortToDevice(host) {
   const { port } = listener.address();
   const command = [...host.namespaceArguments, 'node', '-e', PORT_FORWARDER_SCRIPT];
   const forwarder = spawn('nsenter', command, { stdio: ['ignore', 'ignore', 'inherit', 'ipc'] });
-  onTestFinished(() => void forwarder.kill());
+  onTestFinished(() => forwarder.kill());
   forwarder.send('listener', listener);
   await once(forwarder, 'message');
   listener.close();

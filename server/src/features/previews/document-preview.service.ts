@@ -17,7 +17,7 @@ export class DocumentPreviewService {
   private readonly converter: DocumentConverter;
   private readonly pageQueue = new MediaQueue(1);
   /** A job can fail between two polls. Without its error, the next poll would start it again. */
-  private readonly unreportedFailures = new LRUCache<string, ApiError>({
+  private readonly unreportedFailures = new LRUCache<string, Error>({
     max: 100,
     ttl: 30 * SECOND_MS,
   });
@@ -34,30 +34,15 @@ export class DocumentPreviewService {
    * caller polls. The URL of a page is `<pagesPath>/<pageNumber>`.
    */
   async pollPreview(file: FileItemRow, pagesPath: string): Promise<DocumentPreview | undefined> {
-    try {
-      const failure = this.unreportedFailures.get(file.id);
-      if (failure) {
-        throw failure;
-      }
-      const pageSizes = await this.context.tasks.waitUntilDeadline(
-        'convert document',
-        this.getPageSizes(file).catch((error: ApiError) => {
-          this.unreportedFailures.set(file.id, error);
-          return error;
-        }),
-      );
-      if (pageSizes instanceof ApiError) {
-        throw pageSizes;
-      }
-      const pages = pageSizes?.map((size, index) => ({
-        url: `${pagesPath}/${index + 1}`,
-        ...size,
-      }));
-      return pages && { pageCount: pages.length, pages };
-    } catch (error) {
+    const result =
+      this.unreportedFailures.get(file.id) ??
+      (await this.context.tasks.waitUntilDeadline('convert document', this.settlePageSizes(file)));
+    if (result instanceof Error) {
       this.unreportedFailures.delete(file.id);
-      throw error;
+      throw result;
     }
+    const pages = result?.map((size, index) => ({ url: `${pagesPath}/${index + 1}`, ...size }));
+    return pages && { pageCount: pages.length, pages };
   }
 
   /** Returns the path of a page's JPEG. The first `pageNumber` is 1. */
@@ -76,6 +61,13 @@ export class DocumentPreviewService {
         ...pageSize,
       }),
     );
+  }
+
+  private settlePageSizes(file: FileItemRow): Promise<PageSize[] | Error> {
+    return this.getPageSizes(file).catch((error: Error) => {
+      this.unreportedFailures.set(file.id, error);
+      return error;
+    });
   }
 
   private async getPageSizes(file: FileItemRow): Promise<PageSize[]> {

@@ -1,13 +1,11 @@
+import fs from 'node:fs/promises';
 import path from 'node:path';
-import { getTagName } from '../../media/exiftool';
+import { findEmbeddedFiles } from '../../media/embedded-media';
 import type { MediaTools } from '../../media/media-tools';
 import type { ServerContext } from '../../server-context';
 import type { FileItemRow } from '../files/file-item.model';
 import type { FileRepository } from '../files/file.repository';
 import { getIntactOriginalPath } from '../files/intact-original';
-
-/** The clip of a motion photo has its own metadata, which exiftool does not descend into. */
-const EMBEDDED_VIDEO_TAGS = ['EmbeddedVideoFile', 'MotionPhotoVideo'];
 
 /** Cameras write these also with location turned off. MCCData is the mobile network's country. */
 const IGNORED_TAGS = ['GPSVersionID', 'MCCData'];
@@ -19,7 +17,6 @@ const READ_ARGUMENTS = [
   '-G1:3:4',
   // A file that exiftool cannot parse yields the tag Error, and so counts as having a location.
   '-Error',
-  ...EMBEDDED_VIDEO_TAGS.map(tagName => `-${tagName}`),
   ...IGNORED_TAGS.map(tagName => `--${tagName}`),
 ];
 
@@ -52,27 +49,30 @@ export class LocationService {
     }
   }
 
-  /** Reads all metadata of any file: EXIF, XMP, IPTC, QuickTime and maker notes. */
+  /** Reads the EXIF, XMP, IPTC, QuickTime and maker tags of any file, and of the files within it. */
   async scanForLocation(filePath: string): Promise<boolean> {
-    const { cache, exiftool } = this.mediaTools;
-    const tagKeys = await this.listLocationTagKeys(filePath);
-    if (tagKeys.some(tagKey => !EMBEDDED_VIDEO_TAGS.includes(getTagName(tagKey)))) {
+    if (await this.hasLocationTag(filePath)) {
       return true;
     }
-    const [videoKey] = tagKeys;
-    if (videoKey === undefined) {
-      return false;
+    const embeddedFiles = await findEmbeddedFiles(filePath);
+    if (!embeddedFiles) {
+      return true;
     }
-    return cache.runInTemporaryDirectory(async directory => {
-      const videoPath = path.join(directory, 'embedded.mp4');
-      await exiftool.extractBinaryTag(filePath, getTagName(videoKey), videoPath);
-      return (await this.listLocationTagKeys(videoPath)).length > 0;
+    return this.mediaTools.cache.runInTemporaryDirectory(async directory => {
+      const embeddedPath = path.join(directory, 'embedded');
+      for (const content of embeddedFiles) {
+        await fs.writeFile(embeddedPath, content);
+        if (await this.hasLocationTag(embeddedPath)) {
+          return true;
+        }
+      }
+      return false;
     });
   }
 
-  /** A phone without a GPS fix writes zeros. */
-  private async listLocationTagKeys(filePath: string): Promise<string[]> {
+  /** The zeros that a phone without a GPS fix writes do not count. */
+  private async hasLocationTag(filePath: string): Promise<boolean> {
     const tags = await this.mediaTools.exiftool.readTags(filePath, READ_ARGUMENTS);
-    return Object.keys(tags).filter(tagKey => /[^0\s]/.test(String(tags[tagKey])));
+    return Object.values(tags).some(value => /[^0\s]/.test(String(value)));
   }
 }
