@@ -11,7 +11,7 @@ export class MediaWorkerPool {
 
   /** `shutdownSignal` aborts running tasks and rejects new ones. */
   constructor(private readonly shutdownSignal: AbortSignal) {
-    shutdownSignal.addEventListener('abort', () => void this.stop());
+    shutdownSignal.addEventListener('abort', () => this.stop());
   }
 
   /**

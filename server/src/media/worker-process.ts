@@ -61,7 +61,8 @@ export class WorkerProcess {
   }
 
   async stop(): Promise<void> {
-    const exit = this.child && once(this.child, 'exit');
+    // A message that was still being sent fails with EPIPE, which rejects once().
+    const exit = this.child && once(this.child, 'exit').catch(() => undefined);
     this.killChild();
     await exit;
   }
