@@ -13,6 +13,10 @@ export class AcmeCertificateIssuer implements CertificateIssuer {
     acme.axios.defaults.timeout = REQUEST_TIMEOUT_MS;
 
     const client = new acme.Client({ directoryUrl, accountKey, backoffMin: MIN_POLL_INTERVAL_MS });
+    // auto() would send a known account an empty update, which an authority may reject. If this
+    // lookup fails, auto() registers the account and reports any other cause.
+    await client.createAccount({ onlyReturnExisting: true }).catch(() => undefined);
+
     const privateKey = await acme.crypto.createPrivateEcdsaKey();
     // The request has no common name, which would limit the hostname to 64 characters.
     const [, csr] = await acme.crypto.createCsr({ altNames: [hostname] }, privateKey);
