@@ -58,6 +58,8 @@ function ImageLoader({
   return (
     request && (
       <RemoteImage
+        // A late failure of an earlier request must not count against this one.
+        key={JSON.stringify(request)}
         {...request}
         resizeMode={resizeMode}
         onLoad={() => {

@@ -23,7 +23,7 @@ export function useFileUpdates(fileItemId: string | undefined, holder: FileHolde
   useEffect(() => {
     if (fileItemId && isApiError(error, 'not_found')) {
       holder.removeFile(fileItemId);
-    } else if (file) {
+    } else if (file && !error) {
       holder.replaceFile(file);
     }
   }, [holder, fileItemId, file, error]);
