@@ -32,7 +32,7 @@ function TrackControls({
   return (
     <>
       <View style={styles.artwork}>
-        <TrackArtwork file={file} size={Math.min(width - 2 * SPACE.xl, height / 3)} />
+        <TrackArtwork file={file} size={Math.min(width - 2 * SPACE.xl, 0.3 * height)} />
       </View>
       <View>
         <ThemedText role="heading" variant="headline" align="center" numberOfLines={3}>
