@@ -19,6 +19,7 @@ export const ERROR_STATUSES = {
   member_limit_exceeded: 409,
   offset_mismatch: 409,
   username_taken: 409,
+  link_unavailable: 410,
   quota_exceeded: 413,
   precondition_failed: 412,
   range_not_satisfiable: 416,

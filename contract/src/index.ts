@@ -1,5 +1,6 @@
 export * from './accounts';
 export * from './backup';
+export * from './byte-format';
 export * from './cast';
 export * from './circles';
 export * from './common';
@@ -15,5 +16,6 @@ export * from './photos';
 export * from './playback';
 export * from './previews';
 export * from './remote-access';
+export * from './share-links';
 export * from './trash';
 export * from './uploads';

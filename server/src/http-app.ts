@@ -22,6 +22,8 @@ import { createPreviewRouter } from './features/previews/preview.routes';
 import { requireSession } from './features/sessions/authentication';
 import { createPublicSessionRouter, createSessionRouter } from './features/sessions/session.routes';
 import { createPasswordRouter, createPublicSignInRouter } from './features/sign-in/sign-in.routes';
+import { createPublicLinkRouter } from './features/share-links/public-link.routes';
+import { createShareLinkRouter } from './features/share-links/share-link.routes';
 import { createTrashRouter } from './features/trash/trash.routes';
 import { createFileCopyRouter } from './features/uploads/file-copy.routes';
 import { createUploadRouter } from './features/uploads/upload.routes';
@@ -62,6 +64,9 @@ export function createHttpApp(context: ServerContext, services: Services): Expre
   app.use(createPublicSessionRouter(services.session));
   app.use(createPublicPlaybackRouter(media.playback));
   app.use(createPublicCastRouter(media.cast));
+  app.use(
+    createPublicLinkRouter(services.shareLinks, media, services.remoteAccess, context.logger),
+  );
 
   app.use(requireSession(services.session));
 
@@ -78,6 +83,7 @@ export function createHttpApp(context: ServerContext, services: Services): Expre
   app.use(createBackupRouter(services.backup));
   app.use(createCircleRouter(services.circles.list, services.circles.circle));
   app.use(createPostRouter(services.circles.feed, services.circles.post, services.circles.comment));
+  app.use(createShareLinkRouter(services.shareLinks.link, services.remoteAccess));
   app.use(createNotificationRouter(services.notification, services.push));
   app.use(createSessionRouter(services.session));
   app.use(createUserRouter(services.user));

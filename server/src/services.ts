@@ -27,6 +27,7 @@ import { QuotaService } from './features/quota/quota.service';
 import { RemoteAccessService } from './features/remote-access/remote-access.service';
 import { ReplicaService } from './features/replica/replica.service';
 import { SessionService } from './features/sessions/session.service';
+import { ShareLinkServices } from './features/share-links/share-link-services';
 import { CaptchaService } from './features/sign-in/captcha.service';
 import { LockoutService } from './features/sign-in/lockout.service';
 import { PasswordService } from './features/sign-in/password.service';
@@ -76,6 +77,7 @@ export class Services {
   readonly mediaTools: MediaTools;
   readonly media: MediaServices;
   readonly circles: CircleServices;
+  readonly shareLinks: ShareLinkServices;
   readonly replica: ReplicaService;
   readonly verification: VerificationService;
   readonly fileImport: ImportService;
@@ -143,6 +145,7 @@ export class Services {
     });
 
     this.circles = new CircleServices(context, this);
+    this.shareLinks = new ShareLinkServices(context, this);
 
     this.replica = new ReplicaService(context, deviceKey.deviceCode, this.corruption);
     this.verification = new VerificationService(

@@ -19,10 +19,10 @@ const SERVER_FEATURE_ORDER = [
   'photos',
   'cast',
   'circles',
-  'share-links',
   'replica',
   'integrity',
   'archive',
+  'share-links',
   'admin',
 ];
 

@@ -1,6 +1,6 @@
 import { ERROR_STATUSES, MAX_JSON_BYTES, type ErrorResponse } from '@homestow/contract';
 import type { Logger } from '@homestow/runtime';
-import type { ErrorRequestHandler } from 'express';
+import type { ErrorRequestHandler, Response } from 'express';
 import { ZodError } from 'zod';
 import { isDiskFullError } from '../storage/disk-space';
 import { ApiError } from './api-error';
@@ -37,7 +37,12 @@ function convertToApiError(error: unknown): ApiError {
   }
 }
 
-export function createErrorHandler(logger: Logger): ErrorRequestHandler {
+function sendJsonBody(response: Response, body: ErrorResponse): void {
+  response.json(body);
+}
+
+/** Routes that a browser opens pass a `sendBody` that renders a page. */
+export function createErrorHandler(logger: Logger, sendBody = sendJsonBody): ErrorRequestHandler {
   // Express recognizes an error handler by its four parameters.
   return (error: unknown, request, response, _next) => {
     if (response.destroyed) {
@@ -53,6 +58,7 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     }
     FILE_RESPONSE_HEADERS.forEach(name => response.removeHeader(name));
     const body: ErrorResponse = { error: { code, message }, ...details };
-    response.status(ERROR_STATUSES[code]).set('Cache-Control', 'no-store').json(body);
+    response.status(ERROR_STATUSES[code]).set('Cache-Control', 'no-store');
+    sendBody(response, body);
   };
 }

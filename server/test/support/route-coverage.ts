@@ -3,12 +3,21 @@ import { CIRCLE_REQUESTS_WITH_IDS } from './circle-route-coverage';
 import { getSuccessBody } from './test-client';
 import { createPdf } from './test-documents';
 import { createJpeg } from './test-images';
+import { shareNewFile } from './test-links';
 
 /** The routes that answer without an access token. */
 export const PUBLIC_ROUTES = [
   'GET /device/identity',
   'POST /devices/claim',
   'GET /captcha',
+  'GET /s/:token',
+  'GET /s/:token/zip',
+  'GET /s/:token/files/:id',
+  'GET /s/:token/files/:id/download',
+  'GET /s/:token/files/:id/image',
+  'GET /s/:token/files/:id/pages/:pageNumber',
+  'GET /s/:token/files/:id/thumbnail',
+  'GET /s/:token/files/:id/transcoded',
   'POST /auth/sign-in',
   'POST /auth/refresh',
   'GET /playback/:token',
@@ -23,6 +32,7 @@ export const ROUTES_WITHOUT_IDS = [
   'GET /cast/targets',
   'GET /corrupted-files',
   'GET /device',
+  'GET /share-links',
   'GET /trash',
   'DELETE /trash',
   'GET /me',
@@ -81,6 +91,15 @@ async function getSessionId(client) {
  */
 export const REQUESTS_WITH_IDS = {
   ...CIRCLE_REQUESTS_WITH_IDS,
+
+  'POST /share-links': async (caller, holder) =>
+    caller.post('/share-links', { fileItemIds: [(await holder.uploadFile('data.bin')).id] }),
+  'PATCH /share-links/:id': async (caller, holder) =>
+    caller.patch(`/share-links/${(await shareNewFile(holder, 'data.bin')).link.id}`, {
+      includeLocation: true,
+    }),
+  'DELETE /share-links/:id': async (caller, holder) =>
+    caller.delete(`/share-links/${(await shareNewFile(holder, 'data.bin')).link.id}`),
 
   'DELETE /me/sessions/:id': async (caller, holder) =>
     caller.delete(`/me/sessions/${await getSessionId(holder)}`),

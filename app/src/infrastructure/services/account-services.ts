@@ -21,6 +21,7 @@ import { PhotoService } from './photo.service';
 import { AudioPlayer } from './playback/audio-player';
 import { PreviewService } from './preview.service';
 import { ProfileService } from './profile.service';
+import { ShareLinkService } from './share-link.service';
 import { UploadEngine } from './upload-engine';
 import { UploadQueue } from './upload-queue';
 
@@ -41,6 +42,7 @@ export class AccountServices {
   readonly admin: AdminService;
   readonly integrity: IntegrityService;
   readonly files: FileService;
+  readonly shareLinks: ShareLinkService;
   readonly photos: PhotoService;
   readonly previews: PreviewService;
   readonly castTarget: CastTarget;
@@ -81,6 +83,7 @@ export class AccountServices {
     this.admin = new AdminService(apiClient, queryCache);
     this.integrity = new IntegrityService(apiClient);
     this.files = new FileService(apiClient, queryCache);
+    this.shareLinks = new ShareLinkService(apiClient, queryCache);
     this.photos = new PhotoService(apiClient, queryCache);
     this.previews = new PreviewService(apiClient);
     this.castTarget = new CastService(apiClient);

@@ -5,6 +5,7 @@ import { useAccount } from '../providers/AccountProvider';
 import { SendToCircleSheet } from '../screens/circles/posts/SendToCircleSheet';
 import { MoveSheet } from '../screens/files/MoveSheet';
 import { RenameSheet } from '../screens/files/NameSheets';
+import { useShareAsLink } from '../screens/share-links/useShareAsLink';
 import { useIsReadOnly } from './useConnection';
 import { useDownloadFiles } from './useDownloadFiles';
 import { useOverlay } from './useOverlay';
@@ -23,6 +24,7 @@ export function useFileActions(): FileActionsFactory {
   const isReadOnly = useIsReadOnly();
   const { openSheet, showMessage, showError } = useOverlay();
   const downloadFiles = useDownloadFiles();
+  const shareAsLink = useShareAsLink();
   const trashFiles = useTrashFiles();
 
   const createDownloadActions: FileActionsFactory = (files, onDone) => [
@@ -45,6 +47,11 @@ export function useFileActions(): FileActionsFactory {
   ];
 
   const createOwnerActions: FileActionsFactory = (files, onDone) => [
+    {
+      icon: 'link-variant',
+      label: t('shareLinks.action'),
+      onPress: () => shareAsLink(files, onDone),
+    },
     {
       icon: 'account-group-outline',
       label: t('posts.sendToCircle'),

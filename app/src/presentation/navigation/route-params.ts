@@ -38,6 +38,7 @@ export type AccountStackParams = {
   PostDetail: { circleId: string; postId: string };
   PostFiles: { postId: string };
   Sessions: undefined;
+  ShareLinks: undefined;
   Trash: undefined;
   Uploads: undefined;
   /** Open it with `useOpenViewer`. */

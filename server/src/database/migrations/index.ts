@@ -7,6 +7,7 @@ import { BACKUP_STATEMENTS } from './006-backup';
 import { MEDIA_STATEMENTS } from './007-media';
 import { PHOTOS_STATEMENTS } from './008-photos';
 import { CIRCLES_STATEMENTS } from './009-circles';
+import { SHARE_LINKS_STATEMENTS } from './010-share-links';
 import { INTEGRITY_STATEMENTS } from './011-integrity';
 
 /** The SQL statements of each migration, in order. A released migration never changes. */
@@ -20,5 +21,6 @@ export const MIGRATIONS: Record<string, string[]> = {
   '007-media': MEDIA_STATEMENTS,
   '008-photos': PHOTOS_STATEMENTS,
   '009-circles': CIRCLES_STATEMENTS,
+  '010-share-links': SHARE_LINKS_STATEMENTS,
   '011-integrity': INTEGRITY_STATEMENTS,
 };

@@ -21,6 +21,7 @@ export const errors = {
   quota_exceeded: 'Not enough space',
   rate_limited: 'Too many tries. Wait a minute and try again.',
   rendering_interrupted: 'The drive couldn’t finish the preview. Try again.',
+  selection_empty: 'The selected folders have no files in them.',
   unauthenticated: 'Please sign in again.',
   unexpected: 'Something went wrong. Try again.',
   unreachable: 'Can’t reach your drive. Check that it’s switched on and connected.',

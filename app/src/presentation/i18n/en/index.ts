@@ -13,5 +13,6 @@ export { remoteAccess } from './remote-access';
 export { discovery, ownerSetup, welcome } from './setup';
 export { credentials, signIn } from './sign-in';
 export { downloads, transfers, uploads } from './transfers';
+export { shareLinks } from './share-links';
 export { validation } from './validation';
 export { cast, playback, viewer } from './viewer';

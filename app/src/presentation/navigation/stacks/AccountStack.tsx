@@ -13,6 +13,7 @@ import { UploadsScreen } from '../../screens/files/UploadsScreen';
 import { CorruptedFilesScreen } from '../../screens/integrity/CorruptedFilesScreen';
 import { ChangePasswordScreen } from '../../screens/me/ChangePasswordScreen';
 import { SessionsScreen } from '../../screens/me/SessionsScreen';
+import { ShareLinksScreen } from '../../screens/share-links/ShareLinksScreen';
 import { AudioPlayerScreen } from '../../screens/viewer/audio/AudioPlayerScreen';
 import { ViewerScreen } from '../../screens/viewer/ViewerScreen';
 import { HomeTabs } from '../HomeTabs';
@@ -39,6 +40,7 @@ export function AccountStack(): React.JSX.Element {
       <Stack.Screen name="AddUser" component={AddUserScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <Stack.Screen name="Sessions" component={SessionsScreen} />
+      <Stack.Screen name="ShareLinks" component={ShareLinksScreen} />
       <Stack.Screen
         name="Viewer"
         component={ViewerScreen}

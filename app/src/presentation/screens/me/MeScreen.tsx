@@ -40,6 +40,11 @@ export function MeScreen(): React.JSX.Element {
         {user && <ProfileHeader user={user} />}
         <StorageCard usageQuery={usageQuery} device={deviceQuery.data} />
         <RowGroup>
+          <SettingsRow
+            icon="link-variant"
+            title={t('shareLinks.title')}
+            onPress={() => navigation.navigate('ShareLinks')}
+          />
           {user?.role === 'owner' && (
             <SettingsRow
               icon="shield-crown-outline"

@@ -1,0 +1,80 @@
+import readExif from 'exif-reader';
+import sharp from 'sharp';
+import { expect, it, vi } from 'vitest';
+import { createJpeg } from './support/test-images';
+import { shareNewFile } from './support/test-links';
+import { startClaimedServer } from './support/test-server';
+
+const GPS_TAGS = {
+  GPSLatitudeRef: 'N',
+  GPSLatitude: '48/1 51/1 30/1',
+  GPSLongitudeRef: 'E',
+  GPSLongitude: '2/1 17/1 40/1',
+};
+
+async function shareGeotaggedPhoto(fields) {
+  const { server, owner } = await startClaimedServer();
+  const content = await createJpeg({ orientation: 6, exif: { IFD3: GPS_TAGS } });
+  const { file, link, filePath } = await shareNewFile(owner, 'photo.jpeg', content, fields);
+  const downloadPhoto = () => server.anonymous.get(`${filePath}/download`);
+  return { server, owner, content, file, link, downloadPhoto };
+}
+
+it("removes the location from the recipient's copy", async () => {
+  const { downloadPhoto } = await shareGeotaggedPhoto();
+
+  const { exif } = await sharp((await downloadPhoto()).body).metadata();
+
+  expect(readExif(exif).GPSInfo).toBeUndefined();
+});
+
+it("keeps the pixels and the orientation in the recipient's copy", async () => {
+  const { content, downloadPhoto } = await shareGeotaggedPhoto();
+
+  const { body } = await downloadPhoto();
+
+  expect(await sharp(body).autoOrient().raw().toBuffer()).toEqual(
+    await sharp(content).autoOrient().raw().toBuffer(),
+  );
+});
+
+it('leaves the stored original unchanged', async () => {
+  const { owner, content, file, downloadPhoto } = await shareGeotaggedPhoto();
+
+  await downloadPhoto();
+
+  expect(await owner.downloadFile(file.id)).toEqual(content);
+});
+
+it('serves the original when the creator includes the location', async () => {
+  const { content, downloadPhoto } = await shareGeotaggedPhoto({ includeLocation: true });
+
+  expect((await downloadPhoto()).body).toEqual(content);
+});
+
+it('serves the original once the creator changes the link to include the location', async () => {
+  const { owner, content, link, downloadPhoto } = await shareGeotaggedPhoto();
+
+  await owner.patch(`/share-links/${link.id}`, { includeLocation: true });
+
+  expect((await downloadPhoto()).body).toEqual(content);
+});
+
+it('serves a photo without a location unchanged', async () => {
+  const { server, owner } = await startClaimedServer();
+  const content = await createJpeg();
+  const { filePath } = await shareNewFile(owner, 'photo.jpg', content);
+
+  expect((await server.anonymous.get(`${filePath}/download`)).body).toEqual(content);
+});
+
+it('serves a rendition without metadata when the location survives its removal', async () => {
+  const { server, downloadPhoto } = await shareGeotaggedPhoto();
+  const exiftool = await server.running.services.mediaTools.exiftool.getInstance();
+  vi.spyOn(exiftool, 'write').mockResolvedValue({});
+
+  const { body, headers } = await downloadPhoto();
+
+  expect(headers.get('Content-Disposition')).toMatch(/photo\.jpg"?$/);
+  expect((await sharp(body).metadata()).exif).toBeUndefined();
+});
