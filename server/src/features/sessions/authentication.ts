@@ -1,7 +1,7 @@
 import type { IncomingMessage } from 'node:http';
 import querystring from 'node:querystring';
 import { CLIENT_MODEL_HEADER, createNameSchema } from '@homestow/contract';
-import type { NextFunction, Request, RequestHandler } from 'express';
+import type { NextFunction, RequestHandler } from 'express';
 import { ApiError } from '../../http/api-error';
 import type { AuthenticatedUser, SessionService } from './session.service';
 
@@ -37,7 +37,7 @@ export function requireSession(sessionService: SessionService): RequestHandler {
 
 /** Route middleware that admits only the drive's owner. */
 export function requireOwner(
-  { user }: Pick<Request, 'user'>,
+  { user }: { user: AuthenticatedUser },
   _response: unknown,
   next: NextFunction,
 ): void {
