@@ -29,6 +29,7 @@ async function createValidRequest(client, memberId) {
   const upload = getSuccessBody(await client.createUpload('draft.bin', 'draft'));
   const circle = await create('/circles', { name: 'Family' });
   const post = await create('/posts', { circleId: circle.id, fileItemIds });
+  const shareLink = await create('/share-links', { fileItemIds });
   return {
     /** By the path segment that precedes the parameter. */
     parameters: {
@@ -36,6 +37,8 @@ async function createValidRequest(client, memberId) {
       uploads: upload.id,
       circles: circle.id,
       posts: post.id,
+      'share-links': shareLink.id,
+      s: shareLink.token,
       users: memberId,
       members: memberId,
     },

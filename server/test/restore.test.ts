@@ -57,6 +57,21 @@ describe('restore-replica', () => {
 
     expect((await runRestoreCommand(fixture)).stdout).toContain('former_member (member)');
   });
+
+  it('lists only the links that were active at the snapshot', async () => {
+    const fixture = await startReplicatedServer();
+    const { owner, file } = fixture;
+    const { body: activeLink } = await owner.post('/share-links', { fileItemIds: [file.id] });
+    const { body: revokedLink } = await owner.post('/share-links', { fileItemIds: [file.id] });
+    await owner.delete(`/share-links/${revokedLink.id}`);
+    await fixture.services.replica.syncReplica();
+    await owner.delete(`/share-links/${activeLink.id}`);
+    await deleteDataDirectory(fixture);
+
+    const { stdout } = await runRestoreCommand(fixture);
+
+    expect(stdout).toContain(`active again: 1\n  ${activeLink.id}, created by owner`);
+  });
 });
 
 describe('a restore', () => {

@@ -21,8 +21,19 @@ async function printActiveAccess(terminal: Terminal, database: Database): Promis
   const users = await database.selectRows<{ username: string; role: string }>(
     'SELECT username, role FROM users WHERE removedAt IS NULL ORDER BY createdAt',
   );
-  terminal.printLine(`Users that are active again, with their passwords of then: ${users.length}`);
+  terminal.printLine(`Users that are active again, with the snapshot's passwords: ${users.length}`);
   users.forEach(({ username, role }) => terminal.printLine(`  ${username} (${role})`));
+
+  const links = await database.selectRows<Record<'id' | 'username' | 'createdAt', string>>(
+    `SELECT share_links.id, username, share_links.createdAt
+     FROM share_links JOIN users ON users.id = ownerId
+     WHERE revokedAt IS NULL AND itemCount > 0 AND removedAt IS NULL ORDER BY username, sequence`,
+  );
+  terminal.printLine(`Links that are active again: ${links.length}`);
+  // Without the tokens, which would open the users' files to any reader of this output.
+  for (const { id, username, createdAt } of links) {
+    terminal.printLine(`  ${id}, created by ${username} at ${createdAt}`);
+  }
 }
 
 export async function restoreFromReplica(options: { snapshot?: string }): Promise<void> {
