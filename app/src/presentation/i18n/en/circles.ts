@@ -18,7 +18,7 @@ export const circles = {
   create: 'Create a circle',
   createSubmit: 'Create circle',
   name: 'Circle name',
-  namePlaceholder: 'Family',
+  namePlaceholder: 'For example, Family',
 
   join: 'Join a circle',
   joinSubmit: 'Join circle',

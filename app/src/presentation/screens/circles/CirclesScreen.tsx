@@ -45,10 +45,10 @@ export function CirclesScreen(): React.JSX.Element {
       title={t('tabs.Circles')}
       trailingActions={hasCircles ? [joinAction, createAction] : []}
     >
-      {hasCircles && <NotificationPermissionBanner />}
       <PagedList
         query={circlesQuery}
         contentContainerStyle={listStyles.content}
+        ListHeaderComponent={NotificationPermissionBanner}
         renderItem={({ item }) => <CircleRow circle={item} onPress={() => openCircle(item)} />}
         emptyContent={
           <ListEmptyState

@@ -1,9 +1,10 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
+import { Linking, View } from 'react-native';
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { useIsForeground } from '../../hooks/useIsForeground';
 import { useServices } from '../../providers/AppContext';
+import { listStyles } from './list-styles';
 
 export function NotificationPermissionBanner(): React.ReactNode {
   const { t } = useTranslation();
@@ -26,17 +27,18 @@ export function NotificationPermissionBanner(): React.ReactNode {
     return null;
   }
   return (
-    <NoticeBanner
-      isFullWidth
-      tone="brand"
-      icon="bell-off-outline"
-      title={t('notifications.offTitle')}
-      message={t('notifications.offText')}
-      action={
-        wasRequested
-          ? { label: t('common.openSettings'), onPress: () => Linking.openSettings() }
-          : { label: t('notifications.turnOn'), onPress: requestPermission }
-      }
-    />
+    <View style={listStyles.item}>
+      <NoticeBanner
+        tone="warning"
+        icon="bell-off-outline"
+        title={t('notifications.offTitle')}
+        message={t('notifications.offText')}
+        action={
+          wasRequested
+            ? { label: t('common.openSettings'), onPress: () => Linking.openSettings() }
+            : { label: t('notifications.turnOn'), onPress: requestPermission }
+        }
+      />
+    </View>
   );
 }
