@@ -18,7 +18,7 @@ export default defineConfig({
       }),
       // Repeats the API tests with every request passing through a relay process.
       createProject('through-relay', 60_000, {
-        include: ['server/test/**/{file,upload,event,share-link}*.test.ts'],
+        include: ['server/test/**/{file,upload,event,link,share-link}*.test.ts'],
         exclude: ['**/*.system.test.ts'],
         globalSetup: 'relay/test/support/shared-relay.ts',
         setupFiles: 'relay/test/support/trust-shared-relay.ts',

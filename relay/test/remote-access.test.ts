@@ -3,6 +3,7 @@ import https from 'node:https';
 import { describe, expect, it, vi } from 'vitest';
 import { FakeCertificateIssuer } from '../../dev/fakes/server/fake-certificate-issuer';
 import { runCli } from '../../server/test/support/run-cli';
+import { TestClient } from '../../server/test/support/test-client';
 import {
   OWNER_CLAIM,
   startClaimedServer,
@@ -126,4 +127,15 @@ it('prints the remote URL on the label', async () => {
   });
 
   expect(stdout).toContain(server.url);
+});
+
+it('gives a link that was made on the local listener a URL that works through the relay', async () => {
+  const { server, owner } = await startClaimedServer({ relay: await startTestRelay() });
+  const localOwner = new TestClient({ url: server.localUrl }, owner.session);
+  const file = await localOwner.uploadFile('recipe.bin');
+
+  const { body: link } = await localOwner.post('/share-links', { fileItemIds: [file.id] });
+
+  expect(link.url).toBe(`${server.url}/s/${link.token}`);
+  expect(await (await fetch(link.url)).text()).toContain('recipe.bin');
 });
