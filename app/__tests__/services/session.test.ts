@@ -1,6 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 import { REQUEST_TIMEOUT_MS } from '../../src/data/http';
-import { useAdvancingFakeTimers } from '../support/test-backup';
+import { installFakeTimers } from '../support/test-backup';
 import { startClaimedDevice } from '../support/test-device';
 import { createSignedInPhone, startServices } from '../support/test-phone';
 import { signInToDevice } from '../support/test-sign-in';
@@ -61,7 +61,7 @@ it('refreshes once when ten calls receive 401 together', async () => {
 });
 
 it('stays signed in when the refresh call times out', async () => {
-  useAdvancingFakeTimers();
+  installFakeTimers();
   const { device, services, account } = await startSignedInServices();
   const refreshMock = interceptRefresh(exceedTimeout);
   await device.sendCommand('expireAccessTokens');

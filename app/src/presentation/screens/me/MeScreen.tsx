@@ -13,6 +13,7 @@ import { useDevice } from '../../hooks/useDevice';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useAccount } from '../../providers/AccountProvider';
 import { useServices } from '../../providers/AppContext';
+import { CorruptedFilesBanner } from '../integrity/CorruptedFilesBanner';
 import { ProfileHeader } from './ProfileHeader';
 import { SignOutRow } from './SignOutRow';
 import { StorageCard } from './StorageCard';
@@ -38,6 +39,7 @@ export function MeScreen(): React.JSX.Element {
     <ScreenLayout isTab title={t('tabs.Me')}>
       <ScrollContent refreshControl={<RefreshControl {...refreshProps} />}>
         {user && <ProfileHeader user={user} />}
+        <CorruptedFilesBanner />
         <StorageCard usageQuery={usageQuery} device={deviceQuery.data} />
         <RowGroup>
           <SettingsRow
