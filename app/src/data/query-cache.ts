@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@homestow/contract';
-import { QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryCache as QueryStore, QueryClient } from '@tanstack/react-query';
 import {
   experimental_createQueryPersister,
   type PersistedQuery,
@@ -36,6 +36,7 @@ export class QueryCache {
   constructor(
     private readonly accountKey: string,
     private readonly storage: CacheStorage,
+    onError: (error: unknown) => void,
   ) {
     const persister = experimental_createQueryPersister({
       prefix: accountKey,
@@ -52,6 +53,8 @@ export class QueryCache {
     });
     // DeviceConnection detects an unreachable drive, and its recovery refetches every query.
     this.queryClient = new QueryClient({
+      queryCache: new QueryStore({ onError }),
+      mutationCache: new MutationCache({ onError }),
       defaultOptions: {
         queries: { persister: persister.persisterFn, networkMode: 'always', retry: false },
         mutations: { networkMode: 'always', gcTime: 0 },

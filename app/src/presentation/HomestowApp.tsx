@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import type { AppViews } from '../domain/adapters/app-views';
 import type { AppServices } from '../infrastructure/services/app-services';
+import { ErrorBoundary } from './components/ErrorBoundary';
 import { createI18n } from './i18n/create-i18n';
 import { AppNavigation } from './navigation/AppNavigation';
 import { ServicesContext, ViewsContext } from './providers/AppContext';
@@ -23,7 +24,9 @@ export function HomestowApp({ services, views }: HomestowAppProps): React.JSX.El
         <I18nextProvider i18n={i18n}>
           <ServicesContext value={services}>
             <ViewsContext value={views}>
-              <AppNavigation />
+              <ErrorBoundary crashReporter={services.adapters.crashReporter}>
+                <AppNavigation />
+              </ErrorBoundary>
             </ViewsContext>
           </ServicesContext>
         </I18nextProvider>

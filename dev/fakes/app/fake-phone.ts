@@ -4,6 +4,7 @@ import { FakeAppLifecycle } from './fake-app-lifecycle';
 import { FakeBackgroundScheduler } from './fake-background-scheduler';
 import { FakeBackupRecordStore } from './fake-backup-record-store';
 import { FakeClipboard } from './fake-clipboard';
+import { FakeCrashReporter } from './fake-crash-reporter';
 import { FakeGalleryWriter, FakeShareSheet } from './fake-export-targets';
 import { FakeFileDownloader } from './fake-file-downloader';
 import { FakeFilePicker } from './fake-file-picker';
@@ -29,6 +30,7 @@ export class FakePhone implements AppAdapters {
   readonly backupRecordStore = new FakeBackupRecordStore();
   readonly cacheStorage = new FakeStorage();
   readonly clipboard = new FakeClipboard();
+  readonly crashReporter = new FakeCrashReporter();
   readonly fileDownloader = new FakeFileDownloader(this.fileSystem);
   readonly filePicker = new FakeFilePicker(this.fileSystem);
   readonly fileTransfer = new FakeFileTransfer(this.fileSystem);

@@ -2,6 +2,7 @@ import type { Translate } from '../translate';
 import type { AppLifecycle } from './app-lifecycle';
 import type { BackgroundScheduler } from './background-scheduler';
 import type { BackupRecordStore } from './backup-record-store';
+import type { CrashReporter } from './crash-reporter';
 import type { FileDownloader } from './file-downloader';
 import type { FilePicker } from './file-picker';
 import type { FileTransfer } from './file-transfer';
@@ -28,6 +29,7 @@ export interface AppAdapters {
   backupRecordStore: BackupRecordStore;
   cacheStorage: CacheStorage;
   clipboard: TextClipboard;
+  crashReporter: CrashReporter;
   fileDownloader: FileDownloader;
   filePicker: FilePicker;
   fileTransfer: FileTransfer;

@@ -1,5 +1,6 @@
 import type Realm from 'realm';
 import type { AppAdapters } from '../../domain/adapters/app-adapters';
+import type { CrashReporter } from '../../domain/adapters/crash-reporter';
 import type { Translate } from '../../domain/translate';
 import { AppStateLifecycle } from './app-state-lifecycle';
 import { createSettingsStorage } from './async-storage';
@@ -26,7 +27,11 @@ import { RealmBackupRecordStore } from './realm/realm-backup-record-store';
 import { RealmCacheStorage } from './realm/realm-cache-storage';
 import { ZeroconfServiceBrowser } from './zeroconf-service-browser';
 
-export function createNativeAdapters(realm: Realm, translate: Translate): AppAdapters {
+export function createNativeAdapters(
+  crashReporter: CrashReporter,
+  realm: Realm,
+  translate: Translate,
+): AppAdapters {
   const iosAssetExporter = new IosAssetExporter();
   return {
     appLifecycle: new AppStateLifecycle(),
@@ -34,6 +39,7 @@ export function createNativeAdapters(realm: Realm, translate: Translate): AppAda
     backupRecordStore: new RealmBackupRecordStore(realm),
     cacheStorage: new RealmCacheStorage(realm),
     clipboard: new NativeClipboard(),
+    crashReporter,
     fileDownloader: new FsFileDownloader(),
     filePicker: new DocumentsFilePicker(),
     fileTransfer: new BlobUtilFileTransfer(() => iosAssetExporter.isExportingVideo()),

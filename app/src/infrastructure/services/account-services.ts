@@ -4,6 +4,7 @@ import { DeviceConnection } from '../../data/device-connection';
 import { QueryCache } from '../../data/query-cache';
 import type { AppAdapters } from '../../domain/adapters/app-adapters';
 import type { CastTarget } from '../../domain/adapters/cast-target';
+import { reportUnexpectedError } from '../../domain/crash-report';
 import type { DeviceProfile } from '../../domain/device-profile';
 import { AdminService } from './admin.service';
 import { BackupEngine } from './backup/backup-engine';
@@ -62,7 +63,9 @@ export class AccountServices {
     this.accountKey = `${session.deviceId}/${session.userId}`;
     this.connection = new DeviceConnection(device, adapters);
     this.apiClient = new ApiClient(this.connection, session, sessionListener);
-    this.queryCache = new QueryCache(this.accountKey, adapters.cacheStorage);
+    this.queryCache = new QueryCache(this.accountKey, adapters.cacheStorage, error =>
+      reportUnexpectedError(adapters.crashReporter, error),
+    );
     this.deviceAddresses = new DeviceAddressService(this.connection, this.apiClient);
     const { accountKey, apiClient, queryCache } = this;
 

@@ -1,5 +1,6 @@
 import type { AppAdapters } from '../../domain/adapters/app-adapters';
 import type { PushMessage } from '../../domain/adapters/push-messaging';
+import { reportUnexpectedError } from '../../domain/crash-report';
 import { runBackgroundTask } from './background-task';
 import { DiscoveryService } from './discovery.service';
 import { SessionService } from './session.service';
@@ -20,7 +21,11 @@ export class AppServices {
     this.session = new SessionService(adapters);
     this.signIn = new SignInService(adapters, this.discovery, this.session);
     adapters.pushMessaging.setBackgroundHandler(message => this.handlePushMessage(message));
-    adapters.backgroundScheduler.registerTask(signal => runBackgroundTask(this.session, signal));
+    adapters.backgroundScheduler.registerTask(signal =>
+      runBackgroundTask(this.session, signal).catch(error =>
+        reportUnexpectedError(adapters.crashReporter, error),
+      ),
+    );
   }
 
   private async handlePushMessage(message: PushMessage): Promise<void> {

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ApiClient } from '../../data/api-client';
 import { readPages } from '../../data/read-pages';
 import type { AppAdapters } from '../../domain/adapters/app-adapters';
+import { reportUnexpectedError } from '../../domain/crash-report';
 import { getDownloadName, isGalleryFile } from '../../domain/download-name';
 import { ConnectionError, throwIfCancelled } from '../../domain/errors';
 import type { FileService } from './file.service';
@@ -129,6 +130,7 @@ export class DownloadService {
       } catch (error) {
         await fileDownloader.removeDownload(downloadId);
         throwIfCancelled(job.controller.signal);
+        reportUnexpectedError(this.adapters.crashReporter, error);
         result.error = error;
         if (error instanceof ConnectionError) {
           result.failedFiles = result.failedFiles.concat(files.slice(index));

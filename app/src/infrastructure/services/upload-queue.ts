@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { DeviceConnection } from '../../data/device-connection';
 import { StoredValue } from '../../data/stored-value';
 import type { AppAdapters } from '../../domain/adapters/app-adapters';
+import { reportUnexpectedError } from '../../domain/crash-report';
 import type { PickedFile } from '../../domain/adapters/file-picker';
 import { ConnectionError, isApiError } from '../../domain/errors';
 import {
@@ -112,7 +113,8 @@ export class UploadQueue {
       await file.keepCopy(entryId);
       const sizeBytes = await fileTransfer.getFileSize(filePicker.getCopyUri(entryId));
       await this.updateEntries([entryId], { status: 'queued', sizeBytes });
-    } catch {
+    } catch (error) {
+      reportUnexpectedError(this.adapters.crashReporter, error);
       await this.updateEntries([entryId], { status: 'failed', failure: UNREADABLE_FAILURE });
     }
     const wasCancelled = !this.findEntry(entryId);
@@ -153,6 +155,7 @@ export class UploadQueue {
           error instanceof ConnectionError &&
           (stalledAttemptCount < MAX_STALLED_ATTEMPTS || !this.isConnected());
         if (!isTransient && !signal.aborted) {
+          reportUnexpectedError(this.adapters.crashReporter, error);
           const failure = createUploadFailure(error);
           return this.updateEntries([entryId], { status: 'failed', failure });
         }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { describeError } from '../i18n/error-text';
 import { useOverlayStore } from '../providers/OverlayContext';
 import type { SnackbarMessage } from '../store/overlay.store';
+import { useReportError } from './useReportError';
 
 export interface OverlayActions {
   /** `sheet` renders a `BottomSheet`. It replaces the sheet that is open. */
@@ -15,13 +16,17 @@ export interface OverlayActions {
 export function useOverlay(): OverlayActions {
   const { t } = useTranslation();
   const store = useOverlayStore();
+  const reportError = useReportError();
   return useMemo(
     () => ({
       openSheet: sheet => store.setState({ sheet }),
       closeSheet: () => store.setState({ sheet: null }),
       showMessage: (text, action) => store.setState({ message: { text, action } }),
-      showError: error => store.setState({ message: { text: describeError(t, error) } }),
+      showError: error => {
+        reportError(error);
+        store.setState({ message: { text: describeError(t, error) } });
+      },
     }),
-    [store, t],
+    [reportError, store, t],
   );
 }

@@ -5,6 +5,7 @@ import type { TextInput } from 'react-native';
 import type { z } from 'zod';
 import { getFailureReason, type FailureReason } from '../../domain/errors';
 import { describeError, describeIssue } from '../i18n/error-text';
+import { useReportError } from './useReportError';
 
 interface SchemaFormOptions<Values, Output> {
   /** In the order in which the Return key moves through the fields. */
@@ -30,6 +31,7 @@ export function useSchemaForm<Values extends Record<string, string>, Output>({
   onSubmit,
 }: SchemaFormOptions<Values, Output>): SchemaForm<Values> {
   const { t } = useTranslation();
+  const reportError = useReportError();
   const [inputs] = useState(() => new Map<string, TextInput | null>());
 
   const formik = useFormik<Values>({
@@ -46,6 +48,7 @@ export function useSchemaForm<Values extends Record<string, string>, Output>({
       try {
         await onSubmit(schema.parse(values));
       } catch (error) {
+        reportError(error);
         setStatus(errorTexts?.[getFailureReason(error)] ?? describeError(t, error));
       }
     },

@@ -1,4 +1,5 @@
 import { countPending, isBackupActive } from '../../../domain/backup-state';
+import { reportUnexpectedError } from '../../../domain/crash-report';
 import type { BackupContext } from './backup-context';
 import { CoalescingTask } from './coalescing-task';
 import { LibraryScanner } from './library-scanner';
@@ -17,7 +18,10 @@ export class BackupRunner {
     this.scanner = new LibraryScanner(context, () => this.requestTransfer());
     this.transferTask = new CoalescingTask(
       signal =>
-        this.runTransfer(signal).catch(() => context.store.setState({ pauseReason: 'unexpected' })),
+        this.runTransfer(signal).catch(error => {
+          reportUnexpectedError(context.adapters.crashReporter, error);
+          context.store.setState({ pauseReason: 'unexpected' });
+        }),
       isTransferring => context.store.setState({ isTransferring }),
     );
   }

@@ -8,6 +8,7 @@ import {
   type BackupRecord,
   type HashedRecord,
 } from '../../../domain/backup-record';
+import { reportUnexpectedError } from '../../../domain/crash-report';
 import { rejectOnAbort } from '../../../domain/reject-on-abort';
 import type { AssetReader } from './asset-reader';
 import type { BackupContext } from './backup-context';
@@ -75,6 +76,7 @@ export class HashChecker {
       queue.updateRecords([hashedRecord]);
       return hashedRecord;
     } catch (error) {
+      reportUnexpectedError(this.context.adapters.crashReporter, error);
       const reason = error instanceof AssetError ? error.reason : 'asset_unreadable';
       await this.guard.handleRecordError(record, reason);
       return record;

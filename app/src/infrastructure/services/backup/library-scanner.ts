@@ -1,5 +1,6 @@
 import type { Page } from '@homestow/contract';
 import { StaleCursorError, type PhotoAsset } from '../../../domain/adapters/photo-library';
+import { reportUnexpectedError } from '../../../domain/crash-report';
 import { rejectOnAbort } from '../../../domain/reject-on-abort';
 import type { BackupContext } from './backup-context';
 import { CoalescingTask } from './coalescing-task';
@@ -43,7 +44,10 @@ export class LibraryScanner {
 
   private async runScan(signal: AbortSignal): Promise<void> {
     const initialInvalidationCount = this.invalidationCount;
-    const isComplete = await this.scanAllAssets(signal).catch(() => false);
+    const isComplete = await this.scanAllAssets(signal).catch(error => {
+      reportUnexpectedError(this.context.adapters.crashReporter, error);
+      return false;
+    });
     if (signal.aborted) {
       return;
     }

@@ -1,5 +1,6 @@
 import type { FileItem } from '@homestow/contract';
 import { finishRecord, type HashedRecord } from '../../../domain/backup-record';
+import { reportUnexpectedError } from '../../../domain/crash-report';
 import { ConnectionError, isApiError } from '../../../domain/errors';
 import { formatTimeWithOffset } from '../../../domain/local-time';
 import type { AssetReader } from './asset-reader';
@@ -50,9 +51,12 @@ export class RecordUploader {
       if (isApiError(error, 'quota_exceeded', 'disk_full')) {
         this.rejectedSizeBytes = record.sizeBytes;
       }
-      await (error instanceof StalledUploadError
-        ? this.guard.countFailure(record, getErrorReason(error.cause))
-        : this.guard.handleRecordError(record, getErrorReason(error)));
+      if (error instanceof StalledUploadError) {
+        await this.guard.countFailure(record, getErrorReason(error.cause));
+      } else {
+        reportUnexpectedError(this.context.adapters.crashReporter, error);
+        await this.guard.handleRecordError(record, getErrorReason(error));
+      }
     }
   }
 

@@ -6,6 +6,7 @@ import {
   type BackupRecord,
 } from '../../../domain/backup-record';
 import type { PauseReason } from '../../../domain/backup-state';
+import { reportUnexpectedError } from '../../../domain/crash-report';
 import { getFailureReason, throwIfCancelled } from '../../../domain/errors';
 import { rejectOnAbort } from '../../../domain/reject-on-abort';
 import type { BackupContext } from './backup-context';
@@ -51,6 +52,11 @@ export class TransferGuard {
       this.pauseReason = reason;
       this.abortController.abort();
     }
+  }
+
+  pauseForError(error: unknown): void {
+    reportUnexpectedError(this.context.adapters.crashReporter, error);
+    this.pause(getErrorReason(error));
   }
 
   /** Call this before each step that can use the network, which includes opening an asset. */

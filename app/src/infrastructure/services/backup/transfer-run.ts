@@ -4,7 +4,7 @@ import { AssetReader } from './asset-reader';
 import type { BackupContext } from './backup-context';
 import { HashChecker } from './hash-checker';
 import { RecordUploader } from './record-uploader';
-import { getErrorReason, TransferGuard } from './transfer-guard';
+import { TransferGuard } from './transfer-guard';
 
 /**
  * Each phase also takes the records of those before it. A long video cannot use up a background
@@ -35,7 +35,7 @@ export class TransferRun {
   async execute(): Promise<PauseReason | null> {
     const hasDueRecord = !this.iterateDueRecords('retries').next().done;
     if (hasDueRecord || this.hashChecker.isVerificationDue()) {
-      await this.verifyAndUpload().catch(error => this.guard.pause(getErrorReason(error)));
+      await this.verifyAndUpload().catch(error => this.guard.pauseForError(error));
     }
     // The daily verification waits for Wi-Fi silently, since no photo is waiting with it.
     const { pauseReason } = this.guard;
@@ -61,7 +61,7 @@ export class TransferRun {
   private async runPhase(phase: Phase): Promise<void> {
     const prepareBatch = (): Promise<HashedRecord[] | null> =>
       this.hashChecker.prepareBatch(this.takeDueRecords(phase)).catch(error => {
-        this.guard.pause(getErrorReason(error));
+        this.guard.pauseForError(error);
         return null;
       });
 

@@ -2,6 +2,7 @@ export { admin, users } from './admin';
 export { backup } from './backup';
 export { circleInvitation, circleMembers, circles, comments, posts } from './circles';
 export { common, connection, scanner, tabs } from './common';
+export { crash } from './crash';
 export { corruptedFiles, durability } from './durability';
 export { errors } from './errors';
 export { files, selection, trash } from './files';

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { StatusBar, useColorScheme } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { createThemedStyles } from '../hooks/useTheme';
+import { ListEmptyState } from './ListEmptyState';
+import { ScrollContent } from './ScrollContent';
+
+export function CrashFallback({ onRestart }: { onRestart(): void }): React.JSX.Element {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isDark = useColorScheme() === 'dark';
+  return (
+    <SafeAreaView style={styles.screen}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      <ScrollContent>
+        <ListEmptyState
+          icon="alert-circle-outline"
+          tone="danger"
+          title={t('crash.title')}
+          message={t('crash.message')}
+          action={{ label: t('crash.restart'), onPress: onRestart }}
+        />
+      </ScrollContent>
+    </SafeAreaView>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+}));
