@@ -103,6 +103,17 @@ it('deletes a day that is selected as a whole', async () => {
   expect(await owner.listFileNames()).toEqual(['old.jpg']);
 });
 
+it('offers every way to share from the selection bar', async () => {
+  await openPhotos(THREE_PHOTOS);
+  fireEvent(await screen.findByLabelText('evening.jpg'), 'longPress');
+
+  await pressButton('Share');
+
+  for (const name of ['Share link', 'Send to a circle', 'Send to another app']) {
+    expect(await screen.findByRole('button', { name })).toBeEnabled();
+  }
+});
+
 it('opens the cached roll after a restart without a network', async () => {
   const { phone, terminate } = await openPhotos(THREE_PHOTOS);
   await waitFor(() => expect([...phone.cacheStorage.items.keys()].join()).toContain('2019-05-04'));

@@ -12,7 +12,7 @@ interface ActionBarProps {
   isOnMedia?: boolean;
 }
 
-/** A row of up to four actions at the bottom of a screen. */
+/** A row of up to five actions at the bottom of a screen. */
 export function ActionBar({ actions, isOnMedia }: ActionBarProps): React.JSX.Element {
   const styles = useStyles();
   return (
@@ -28,7 +28,13 @@ export function ActionBar({ actions, isOnMedia }: ActionBarProps): React.JSX.Ele
             style={styles.action}
           >
             <Icon name={icon} color={color} />
-            <ThemedText variant="tiny" color={color} align="center" maxFontSizeMultiplier={1.4}>
+            <ThemedText
+              variant="tiny"
+              color={color}
+              align="center"
+              maxFontSizeMultiplier={1.4}
+              style={styles.label}
+            >
               {label}
             </ThemedText>
           </Touchable>
@@ -45,5 +51,7 @@ const useStyles = createThemedStyles(colors => ({
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
-  action: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: SPACE.sm },
+  action: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: SPACE.sm },
+  // The actions have equal widths until large text makes a label exceed `minWidth`.
+  label: { minWidth: 56 },
 }));

@@ -1,23 +1,26 @@
 import type { FileItem } from '@homestow/contract';
 import { useTranslation } from 'react-i18next';
-import { useFileActions } from '../hooks/useFileActions';
+import { useFileActions, type FileAction } from '../hooks/useFileActions';
 import { useOverlay } from '../hooks/useOverlay';
 import type { Selection } from '../hooks/useSelection';
+import { useShareAction } from '../hooks/useShareAction';
 import { describeFiles } from '../i18n/file-text';
 import { ActionBar } from './ActionBar';
 import { ActionSheet, type SheetAction } from './ActionSheet';
+
+const BAR_ACTION_KINDS: FileAction['kind'][] = ['download', 'move', 'trash'];
 
 /** The actions on the selected files. Place it last in the screen; it shows in selection mode. */
 export function SelectionBar({ selection }: { selection: Selection<FileItem> }): React.ReactNode {
   const { t } = useTranslation();
   const { openSheet } = useOverlay();
-  const createActions = useFileActions();
+  const { selectedItems, endSelection } = selection;
+  const actions = useFileActions()(selectedItems, endSelection);
+  const shareAction = useShareAction(actions);
   if (!selection.isActive) {
     return null;
   }
-  const { selectedItems, endSelection } = selection;
-  const actions = createActions(selectedItems, endSelection);
-  const primaryLabels: string[] = [t('downloads.download'), t('files.move'), t('files.delete')];
+  const barActions = actions.filter(action => BAR_ACTION_KINDS.includes(action.kind));
   const moreAction: SheetAction = {
     icon: 'dots-horizontal',
     label: t('selection.more'),
@@ -25,9 +28,5 @@ export function SelectionBar({ selection }: { selection: Selection<FileItem> }):
     onPress: () =>
       openSheet(<ActionSheet title={describeFiles(t, selectedItems)} actions={actions} />),
   };
-  return (
-    <ActionBar
-      actions={[...actions.filter(action => primaryLabels.includes(action.label)), moreAction]}
-    />
-  );
+  return <ActionBar actions={[shareAction, ...barActions, moreAction]} />;
 }

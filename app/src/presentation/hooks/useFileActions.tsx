@@ -11,11 +11,12 @@ import { useDownloadFiles } from './useDownloadFiles';
 import { useOverlay } from './useOverlay';
 import { useTrashFiles } from './useTrashFiles';
 
+export interface FileAction extends SheetAction {
+  kind: 'share' | 'download' | 'rename' | 'move' | 'trash' | 'copy';
+}
+
 /** `onDone` runs once a change has succeeded or a download has started. */
-export type FileActionsFactory<Item = FileItem> = (
-  files: Item[],
-  onDone?: () => void,
-) => SheetAction[];
+type FileActionsFactory = (files: FileItem[], onDone?: () => void) => FileAction[];
 
 /** The menu of one or several files, wherever they are shown. */
 export function useFileActions(): FileActionsFactory {
@@ -29,14 +30,7 @@ export function useFileActions(): FileActionsFactory {
 
   const createDownloadActions: FileActionsFactory = (files, onDone) => [
     {
-      icon: 'download-outline',
-      label: t('downloads.download'),
-      onPress: () => {
-        downloadFiles(files);
-        onDone?.();
-      },
-    },
-    {
+      kind: 'share',
       icon: 'export-variant',
       label: t('downloads.share'),
       onPress: () => {
@@ -44,30 +38,47 @@ export function useFileActions(): FileActionsFactory {
         onDone?.();
       },
     },
+    {
+      kind: 'download',
+      icon: 'download-outline',
+      label: t('downloads.download'),
+      onPress: () => {
+        downloadFiles(files);
+        onDone?.();
+      },
+    },
   ];
 
-  const createOwnerActions: FileActionsFactory = (files, onDone) => [
+  const createSharingActions: FileActionsFactory = (files, onDone) => [
     {
+      kind: 'share',
       icon: 'link-variant',
       label: t('shareLinks.action'),
       onPress: () => shareAsLink(files, onDone),
     },
     {
+      kind: 'share',
       icon: 'account-group-outline',
       label: t('posts.sendToCircle'),
       onPress: () => openSheet(<SendToCircleSheet files={files} onDone={onDone} />),
     },
-    ...(files.length === 1 ? files : []).map((file): SheetAction => ({
+  ];
+
+  const createEditingActions: FileActionsFactory = (files, onDone) => [
+    ...(files.length === 1 ? files : []).map((file): FileAction => ({
+      kind: 'rename',
       icon: 'pencil-outline',
       label: t('files.rename'),
       onPress: () => openSheet(<RenameSheet file={file} onDone={onDone} />),
     })),
     {
+      kind: 'move',
       icon: 'folder-move-outline',
       label: t('files.move'),
       onPress: () => openSheet(<MoveSheet files={files} onDone={onDone} />),
     },
     {
+      kind: 'trash',
       icon: 'trash-can-outline',
       label: t('files.delete'),
       isDestructive: true,
@@ -77,6 +88,7 @@ export function useFileActions(): FileActionsFactory {
 
   const createReaderActions: FileActionsFactory = (files, onDone) => [
     {
+      kind: 'copy',
       icon: 'content-copy',
       label: t('files.saveCopy'),
       onPress: () => {
@@ -92,9 +104,11 @@ export function useFileActions(): FileActionsFactory {
   return (files, onDone) => {
     const isOwner = files.every(file => file.ownerId === account.userId);
     const isDisabled = isReadOnly || files.length === 0;
-    return [
-      ...createDownloadActions(files, onDone),
-      ...(isOwner ? createOwnerActions : createReaderActions)(files, onDone),
-    ].map(action => ({ ...action, isDisabled }));
+    const factories = isOwner
+      ? [createSharingActions, createDownloadActions, createEditingActions]
+      : [createDownloadActions, createReaderActions];
+    return factories
+      .flatMap(createActions => createActions(files, onDone))
+      .map(action => ({ ...action, isDisabled }));
   };
 }

@@ -56,6 +56,7 @@ export const files = {
   moveHere: 'Move here',
   moved: 'Moved to {{name}}',
   moveEmptyText: 'You can move your items here, or make a new folder.',
+  share: 'Share',
   delete: 'Delete',
   saveCopy: 'Save a copy',
   savingCopy: 'Saving to your files…',

@@ -1,5 +1,4 @@
 export const viewer = {
-  share: 'Share',
   details: 'Details',
   next: 'Next',
   previous: 'Previous',

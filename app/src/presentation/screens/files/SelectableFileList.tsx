@@ -1,11 +1,10 @@
 import type { FileItem } from '@homestow/contract';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { ActionSheet } from '../../components/ActionSheet';
+import { ActionSheet, type SheetAction } from '../../components/ActionSheet';
 import { FileRow } from '../../components/FileRow';
 import { PagedList } from '../../components/PagedList';
 import { SPACE } from '../../constants/theme';
-import type { FileActionsFactory } from '../../hooks/useFileActions';
 import { useOverlay } from '../../hooks/useOverlay';
 import type { PagedQuery } from '../../hooks/usePagedQuery';
 import type { Selection } from '../../hooks/useSelection';
@@ -17,7 +16,7 @@ const FLOATING_BUTTON_CLEARANCE = 2 * SPACE.xxl;
 interface SelectableFileListProps<Item> {
   query: PagedQuery<Item>;
   selection: Selection<Item>;
-  createActions: FileActionsFactory<Item>;
+  createActions(items: Item[]): SheetAction[];
   emptyContent: ReactNode;
   isGrid?: boolean;
   /** Without it, a tap opens the item's menu. */

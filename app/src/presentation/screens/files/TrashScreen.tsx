@@ -1,12 +1,12 @@
 import { DAY_MS, TRASH_RETENTION_DAYS, type TrashItem } from '@homestow/contract';
 import { useTranslation } from 'react-i18next';
 import { ActionBar } from '../../components/ActionBar';
+import type { SheetAction } from '../../components/ActionSheet';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ListEmptyState } from '../../components/ListEmptyState';
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { useIsReadOnly } from '../../hooks/useConnection';
-import type { FileActionsFactory } from '../../hooks/useFileActions';
 import { useOverlay } from '../../hooks/useOverlay';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useSelection } from '../../hooks/useSelection';
@@ -22,7 +22,7 @@ function countDaysLeft({ expiresAt }: TrashItem): number {
   return Math.min(Math.max(dayCount, 1), TRASH_RETENTION_DAYS);
 }
 
-function useTrashActions(): FileActionsFactory<TrashItem> {
+function useTrashActions(): (items: TrashItem[], onDone?: () => void) => SheetAction[] {
   const { t } = useTranslation();
   const { files } = useAccount();
   const { openSheet } = useOverlay();
