@@ -39,7 +39,13 @@ export function BottomSheet({
         style={[styles.sheet, { paddingBottom: insets.bottom }]}
       >
         <View style={styles.header}>
-          <ThemedText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+          <ThemedText
+            role="heading"
+            variant="heading"
+            numberOfLines={3}
+            maxFontSizeMultiplier={1.8}
+            style={styles.title}
+          >
             {title}
           </ThemedText>
           <IconButton
@@ -78,6 +84,6 @@ const useStyles = createThemedStyles(colors => ({
     paddingRight: SPACE.sm,
     paddingTop: SPACE.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, marginVertical: SPACE.sm },
   content: { paddingTop: SPACE.sm },
 }));

@@ -2,6 +2,7 @@ import type { FileItem } from '@homestow/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CARD_SHADOW, MIN_TOUCH_SIZE, RADII, SPACE } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { createThemedStyles } from '../hooks/useTheme';
 import { describeFile } from '../i18n/file-text';
 import { FileThumbnail } from './FileThumbnail';
@@ -39,6 +40,7 @@ export function FileRow({
   const rowStyles = useRowStyles();
   const tileStyles = useTileStyles();
   const styles = isTile ? tileStyles : rowStyles;
+  const isLargeText = useIsLargeText();
   const isSelecting = isSelected !== undefined;
   const description = describeFile(t, file, detail);
   // The menu button is a sibling: a screen reader cannot reach a button inside another one.
@@ -58,8 +60,9 @@ export function FileRow({
         <View style={styles.text}>
           <ThemedText
             variant="bodyStrong"
-            numberOfLines={1}
-            ellipsizeMode="middle"
+            numberOfLines={isLargeText ? 2 : 1}
+            // Android truncates a text of several lines only at its end.
+            ellipsizeMode={isLargeText ? 'tail' : 'middle'}
             style={isTile && tileStyles.name}
           >
             {file.name}
@@ -101,7 +104,7 @@ const ACCESSORY_STYLE = {
 } as const;
 
 const useRowStyles = createThemedStyles(colors => ({
-  container: { justifyContent: 'center' },
+  container: { justifyContent: 'center', backgroundColor: colors.surface },
   selected: { backgroundColor: colors.brandTint },
   content: {
     flexDirection: 'row',

@@ -29,7 +29,7 @@ export function FilterChip({ label, isSelected, onPress }: FilterChipProps): Rea
 }
 
 const useStyles = createThemedStyles(colors => ({
-  target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingVertical: SPACE.xs },
   pill: {
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { LocalNotification } from '../../domain/adapters/local-notifier';
 import { RADII, SPACE } from '../constants/theme';
 import { createThemedStyles } from '../hooks/useTheme';
+import { FontScaleLimit } from './FontScaleLimit';
 import { IconButton } from './IconButton';
 import { IconTile } from './IconTile';
 import { ThemedText } from './ThemedText';
@@ -46,12 +47,14 @@ export function LiveNotificationBanner({
       <Touchable onPress={() => onPress()} style={styles.content}>
         <IconTile isRound {...TARGET_ICONS[target.screen]} />
         <View style={styles.text}>
-          <ThemedText variant="bodyStrong" color="surface" numberOfLines={1}>
-            {title}
-          </ThemedText>
-          <ThemedText variant="caption" color="surface" numberOfLines={2}>
-            {body}
-          </ThemedText>
+          <FontScaleLimit>
+            <ThemedText variant="bodyStrong" color="surface" numberOfLines={1}>
+              {title}
+            </ThemedText>
+            <ThemedText variant="caption" color="surface" numberOfLines={2}>
+              {body}
+            </ThemedText>
+          </FontScaleLimit>
         </View>
       </Touchable>
       <IconButton

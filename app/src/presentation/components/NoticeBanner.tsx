@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { MIN_TOUCH_SIZE, RADII, SPACE, type Tone } from '../constants/theme';
+import { RADII, SPACE, type Tone } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useColors } from '../hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { TextButton, type TextButtonProps } from './TextButton';
@@ -24,33 +25,27 @@ export function NoticeBanner({
   isFullWidth,
 }: NoticeBannerProps): React.JSX.Element {
   const backgroundColor = useColors()[`${tone}Tint`];
-  // A banner under the header does not scroll, so large text must leave room for the screen.
-  const maxFontSizeMultiplier = isFullWidth ? 1.4 : undefined;
+  const isActionBelow = useIsLargeText() && !isFullWidth;
+  const actionButton = action && <TextButton {...action} color={tone} />;
   return (
     <View style={[styles.banner, !isFullWidth && styles.rounded, { backgroundColor }]}>
       <Icon name={icon} size={20} color={tone} />
-      <View accessible role="alert" aria-live="polite" style={styles.text}>
-        <ThemedText variant="label" color={tone} maxFontSizeMultiplier={maxFontSizeMultiplier}>
-          {title}
-        </ThemedText>
-        {message !== undefined && (
-          <ThemedText variant="caption" maxFontSizeMultiplier={maxFontSizeMultiplier}>
-            {message}
+      <View style={styles.text}>
+        <View accessible role="alert" aria-live="polite">
+          <ThemedText variant="label" color={tone}>
+            {title}
           </ThemedText>
-        )}
-      </View>
-      {action && (
-        <View style={styles.action}>
-          <TextButton {...action} color={tone} />
+          {message !== undefined && <ThemedText variant="caption">{message}</ThemedText>}
         </View>
-      )}
+        {isActionBelow && <View style={styles.actionBelow}>{actionButton}</View>}
+      </View>
+      {actionButton && !isActionBelow && <View style={styles.actionBeside}>{actionButton}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   banner: {
-    minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
@@ -59,5 +54,6 @@ const styles = StyleSheet.create({
   },
   rounded: { borderRadius: RADII.md },
   text: { flex: 1 },
-  action: { maxWidth: '40%' },
+  actionBelow: { alignSelf: 'flex-start', marginLeft: -SPACE.sm },
+  actionBeside: { maxWidth: '40%', margin: -SPACE.sm },
 });

@@ -1,22 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView } from 'react-native';
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../hooks/useTheme';
 import { AccountBanners } from './AccountBanners';
 import { ConnectionBanner } from './ConnectionBanner';
+import { FontScaleLimit } from './FontScaleLimit';
 import type { IconButtonProps } from './IconButton';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 interface ScreenLayoutProps extends PropsWithChildren<ScreenHeaderProps> {
   /** A tab has no back button, and the tab bar covers its bottom inset. */
   isTab?: boolean;
+  /** The screen's own full-width banners. */
+  banners?: ReactNode;
 }
 
 /** The frame of a signed-in screen: header, connection banner, safe areas, keyboard avoidance. */
 export function ScreenLayout({
   isTab,
+  banners,
   leadingAction,
   children,
   ...headerProps
@@ -39,8 +43,19 @@ export function ScreenLayout({
           {...headerProps}
           leadingAction={leadingAction ?? (isTab ? undefined : backAction)}
         />
-        <ConnectionBanner />
-        {isTab && <AccountBanners />}
+        <ScrollView
+          alwaysBounceVertical={false}
+          scrollsToTop={false}
+          persistentScrollbar
+          keyboardShouldPersistTaps="handled"
+          style={styles.banners}
+        >
+          <FontScaleLimit>
+            <ConnectionBanner />
+            {banners}
+            {isTab && <AccountBanners />}
+          </FontScaleLimit>
+        </ScrollView>
         {children}
       </SafeAreaView>
     </KeyboardAvoidingView>
@@ -49,4 +64,6 @@ export function ScreenLayout({
 
 const useStyles = createThemedStyles(colors => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  // Banners that exceed `maxHeight` scroll, so that they leave room for the content.
+  banners: { flexGrow: 0, flexShrink: 0, maxHeight: '25%' },
 }));

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE, type Tone } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { ThemedText } from './ThemedText';
@@ -30,9 +31,11 @@ export function SettingsRow({
   isDisabled,
   children,
 }: SettingsRowProps): React.JSX.Element {
+  const isLargeText = useIsLargeText();
+  const iconView = typeof icon === 'string' ? <IconTile icon={icon} tone={tone} /> : icon;
   const content = (
     <>
-      {typeof icon === 'string' ? <IconTile icon={icon} tone={tone} /> : icon}
+      {!isLargeText && iconView}
       <View style={styles.text}>
         <ThemedText variant="bodyStrong" color={tone === 'danger' ? 'danger' : 'text'}>
           {title}

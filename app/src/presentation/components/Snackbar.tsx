@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SPACE } from '../constants/theme';
 import { createThemedStyles } from '../hooks/useTheme';
 import type { SnackbarMessage } from '../store/overlay.store';
+import { FontScaleLimit } from './FontScaleLimit';
 import { TextButton } from './TextButton';
 import { ThemedText } from './ThemedText';
 
@@ -29,21 +30,23 @@ export function Snackbar({ message, onDismiss }: SnackbarProps): React.JSX.Eleme
   }, [message, onDismiss]);
 
   return (
-    <View style={[styles.snackbar, { bottom }]}>
-      <ThemedText color="surface" style={styles.text}>
-        {text}
-      </ThemedText>
-      {action && (
-        <TextButton
-          label={action.label}
-          color="brandTint"
-          onPress={() => {
-            onDismiss();
-            action.onPress();
-          }}
-        />
-      )}
-    </View>
+    <FontScaleLimit>
+      <View style={[styles.snackbar, { bottom }]}>
+        <ThemedText color="surface" style={styles.text}>
+          {text}
+        </ThemedText>
+        {action && (
+          <TextButton
+            label={action.label}
+            color="brandTint"
+            onPress={() => {
+              onDismiss();
+              action.onPress();
+            }}
+          />
+        )}
+      </View>
+    </FontScaleLimit>
   );
 }
 

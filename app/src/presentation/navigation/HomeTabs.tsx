@@ -5,14 +5,14 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CountBadge } from '../components/CountBadge';
 import { Icon, type IconName } from '../components/Icon';
-import { TEXT_VARIANTS } from '../constants/theme';
+import { ThemedText } from '../components/ThemedText';
 import { useTotalUnreadCount } from '../hooks/useCircles';
-import { useColors } from '../hooks/useTheme';
 import { BackupScreen } from '../screens/backup/BackupScreen';
 import { CirclesScreen } from '../screens/circles/CirclesScreen';
-import { formatBadgeCount } from '../screens/circles/format';
 import { MeScreen } from '../screens/me/MeScreen';
 import { PhotosScreen } from '../screens/photos/PhotosScreen';
 import { MiniPlayer } from '../screens/viewer/audio/MiniPlayer';
@@ -20,6 +20,8 @@ import type { HomeTabParams } from './route-params';
 import { FilesStack } from './stacks/FilesStack';
 
 const TAB_BAR_HEIGHT = 56;
+/** Five labels still fit a 320-point screen. */
+const MAX_LABEL_FONT_SCALE = 1.2;
 
 const Tabs = createBottomTabNavigator<HomeTabParams>();
 
@@ -27,12 +29,30 @@ function createTabOptions(
   title: string,
   focusedIcon: IconName,
   icon: IconName,
+  badgeCount = 0,
 ): BottomTabNavigationOptions {
   return {
     title,
     tabBarAccessibilityLabel: title,
     tabBarIcon: ({ focused }) => (
-      <Icon name={focused ? focusedIcon : icon} color={focused ? 'brand' : 'textSecondary'} />
+      <>
+        <Icon name={focused ? focusedIcon : icon} color={focused ? 'brand' : 'textSecondary'} />
+        {badgeCount > 0 && (
+          <View style={styles.badge}>
+            <CountBadge isSmall count={badgeCount} />
+          </View>
+        )}
+      </>
+    ),
+    tabBarLabel: ({ focused }) => (
+      <ThemedText
+        variant="tiny"
+        color={focused ? 'brand' : 'textSecondary'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+      >
+        {title}
+      </ThemedText>
     ),
   };
 }
@@ -48,13 +68,10 @@ function renderTabBar(props: BottomTabBarProps): React.JSX.Element {
 
 export function HomeTabs(): React.JSX.Element {
   const { t } = useTranslation();
-  const colors = useColors();
   const insets = useSafeAreaInsets();
   const unreadCount = useTotalUnreadCount();
-  const unreadBadgeOptions = unreadCount > 0 && {
+  const unreadLabelOptions = unreadCount > 0 && {
     tabBarAccessibilityLabel: t('circles.tabLabel', { count: unreadCount }),
-    tabBarBadge: formatBadgeCount(unreadCount),
-    tabBarBadgeStyle: { color: colors.onBrand },
   };
   return (
     <Tabs.Navigator
@@ -62,8 +79,7 @@ export function HomeTabs(): React.JSX.Element {
       screenOptions={({ route }) => ({
         headerShown: false,
         tabBarButtonTestID: `tab-${route.name}`,
-        tabBarInactiveTintColor: colors.textSecondary,
-        tabBarLabelStyle: TEXT_VARIANTS.tiny,
+        tabBarLabelPosition: 'below-icon',
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       })}
     >
@@ -81,8 +97,13 @@ export function HomeTabs(): React.JSX.Element {
         name="Circles"
         component={CirclesScreen}
         options={{
-          ...createTabOptions(t('tabs.Circles'), 'account-group', 'account-group-outline'),
-          ...unreadBadgeOptions,
+          ...createTabOptions(
+            t('tabs.Circles'),
+            'account-group',
+            'account-group-outline',
+            unreadCount,
+          ),
+          ...unreadLabelOptions,
         }}
       />
       <Tabs.Screen
@@ -98,3 +119,7 @@ export function HomeTabs(): React.JSX.Element {
     </Tabs.Navigator>
   );
 }
+
+const styles = StyleSheet.create({
+  badge: { position: 'absolute', top: -3, left: '60%', width: 40, alignItems: 'flex-start' },
+});

@@ -1,14 +1,14 @@
 import type { Circle } from '@homestow/contract';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { CountBadge } from '../../components/CountBadge';
 import { IconTile } from '../../components/IconTile';
 import { SurfaceCard } from '../../components/SurfaceCard';
 import { ThemedText } from '../../components/ThemedText';
 import { Touchable } from '../../components/Touchable';
-import { RADII, SPACE } from '../../constants/theme';
-import { createThemedStyles } from '../../hooks/useTheme';
-import { formatActivityTime, formatBadgeCount } from './format';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { formatActivityTime } from './format';
 import { listStyles } from './list-styles';
 
 function describeLatestPost(t: TFunction, { latestPost }: Circle): string {
@@ -28,12 +28,12 @@ interface CircleRowProps {
 
 export function CircleRow({ circle, onPress }: CircleRowProps): React.JSX.Element {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { name, members, unreadCount, lastActivityAt } = circle;
   return (
     <Touchable onPress={() => onPress()} style={listStyles.item}>
       <SurfaceCard style={styles.card}>
-        <IconTile isRound icon="account-group" size={52} />
+        {!isLargeText && <IconTile isRound icon="account-group" size={52} />}
         <View style={styles.text}>
           <ThemedText variant="heading" numberOfLines={2}>
             {name}
@@ -47,10 +47,8 @@ export function CircleRow({ circle, onPress }: CircleRowProps): React.JSX.Elemen
           </ThemedText>
         </View>
         {unreadCount > 0 && (
-          <View aria-label={t('circles.unreadCount', { count: unreadCount })} style={styles.badge}>
-            <ThemedText variant="label" color="onBrand">
-              {formatBadgeCount(unreadCount)}
-            </ThemedText>
+          <View aria-label={t('circles.unreadCount', { count: unreadCount })}>
+            <CountBadge count={unreadCount} />
           </View>
         )}
       </SurfaceCard>
@@ -58,15 +56,7 @@ export function CircleRow({ circle, onPress }: CircleRowProps): React.JSX.Elemen
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   text: { flex: 1, gap: 2 },
-  badge: {
-    minWidth: 26,
-    alignItems: 'center',
-    paddingHorizontal: SPACE.sm,
-    paddingVertical: SPACE.xs,
-    borderRadius: RADII.pill,
-    backgroundColor: colors.brand,
-  },
-}));
+});

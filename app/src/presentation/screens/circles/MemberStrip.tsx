@@ -2,6 +2,7 @@ import type { Circle } from '@homestow/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { FontScaleLimit } from '../../components/FontScaleLimit';
 import { TextButton } from '../../components/TextButton';
 import { ThemedText } from '../../components/ThemedText';
 import { Touchable } from '../../components/Touchable';
@@ -19,24 +20,26 @@ export function MemberStrip({ circle }: { circle: Circle }): React.JSX.Element {
   const memberCountText = t('circles.memberCount', { count: members.length });
   return (
     <View style={styles.strip}>
-      <Touchable
-        aria-label={memberCountText}
-        onPress={() => navigation.navigate('CircleMembers', { circleId })}
-        style={styles.members}
-      >
-        {members.slice(0, MAX_AVATAR_COUNT).map(({ id, username }) => (
-          <View key={id} style={styles.avatar}>
-            <UserAvatar username={username} size={30} />
-          </View>
-        ))}
-        <ThemedText variant="label" color="textSecondary" style={styles.count}>
-          {memberCountText}
-        </ThemedText>
-      </Touchable>
-      <TextButton
-        label={t('circleInvitation.title')}
-        onPress={() => navigation.navigate('CircleInvitation', { circleId })}
-      />
+      <FontScaleLimit>
+        <Touchable
+          aria-label={memberCountText}
+          onPress={() => navigation.navigate('CircleMembers', { circleId })}
+          style={styles.members}
+        >
+          {members.slice(0, MAX_AVATAR_COUNT).map(({ id, username }) => (
+            <View key={id} style={styles.avatar}>
+              <UserAvatar username={username} size={30} />
+            </View>
+          ))}
+          <ThemedText variant="label" color="textSecondary" style={styles.count}>
+            {memberCountText}
+          </ThemedText>
+        </Touchable>
+        <TextButton
+          label={t('circleInvitation.title')}
+          onPress={() => navigation.navigate('CircleInvitation', { circleId })}
+        />
+      </FontScaleLimit>
     </View>
   );
 }

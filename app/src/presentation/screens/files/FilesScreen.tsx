@@ -72,9 +72,9 @@ export function FilesScreen({
         directory && { icon: 'arrow-left', label: t('common.back'), onPress: navigation.goBack }
       }
       trailingActions={headerActions}
+      banners={<TransferStatus />}
       {...selectionHeader}
     >
-      <TransferStatus />
       <SearchField search={search} />
       <CategoryChips selectedCategory={category} onSelect={setCategory} />
       <FilesToolbar filter={filter}>

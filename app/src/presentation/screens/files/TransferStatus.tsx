@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { isPendingUpload } from '../../../domain/upload-entry';
 import { IconButton } from '../../components/IconButton';
@@ -68,7 +67,7 @@ export function TransferStatus(): React.JSX.Element {
     onPress: (): void => navigation.navigate('Uploads'),
   };
   return (
-    <ScrollView alwaysBounceVertical={false} style={styles.container}>
+    <>
       <UploadFailureBanner defaultAction={detailsAction} />
       <UploadSummary detailsAction={detailsAction} />
       {jobs.map(job => (
@@ -87,9 +86,6 @@ export function TransferStatus(): React.JSX.Element {
           <DownloadProgress job={job} />
         </TransferRow>
       ))}
-    </ScrollView>
+    </>
   );
 }
-
-// With large text, several banners would leave no room for the list.
-const styles = StyleSheet.create({ container: { flexGrow: 0, flexShrink: 0, maxHeight: '30%' } });

@@ -81,22 +81,24 @@ export function TrashScreen(): React.JSX.Element {
           onPress: () => selection.selectItems([]),
         },
       ]}
+      banners={
+        hasItems && (
+          <NoticeBanner
+            isFullWidth
+            tone="brand"
+            icon="clock-outline"
+            title={t('trash.notice')}
+            message={t('trash.noticeText')}
+            action={{
+              label: t('trash.empty'),
+              isDisabled: isReadOnly,
+              onPress: () => openSheet(<EmptyTrashSheet />),
+            }}
+          />
+        )
+      }
       {...selectionHeader}
     >
-      {hasItems && (
-        <NoticeBanner
-          isFullWidth
-          tone="brand"
-          icon="clock-outline"
-          title={t('trash.notice')}
-          message={t('trash.noticeText')}
-          action={{
-            label: t('trash.empty'),
-            isDisabled: isReadOnly,
-            onPress: () => openSheet(<EmptyTrashSheet />),
-          }}
-        />
-      )}
       <SelectableFileList
         query={trashQuery}
         selection={selection}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { ActionButton, type ActionButtonProps } from '../../components/ActionButton';
+import { FontScaleLimit } from '../../components/FontScaleLimit';
 import { RADII, SPACE } from '../../constants/theme';
 import { useIsReadOnly } from '../../hooks/useConnection';
 import { useOverlay } from '../../hooks/useOverlay';
@@ -30,7 +31,9 @@ export function UploadButton({ parentId }: { parentId: string | null }): React.J
   const hasSnackbar = useStore(useOverlayStore(), state => state.message !== null);
   return (
     <View style={[styles.frame, { bottom: hasSnackbar ? SNACKBAR_CLEARANCE : SPACE.md }]}>
-      <ActionButton {...useUploadAction(parentId)} />
+      <FontScaleLimit>
+        <ActionButton {...useUploadAction(parentId)} />
+      </FontScaleLimit>
     </View>
   );
 }

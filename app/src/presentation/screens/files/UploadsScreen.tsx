@@ -52,7 +52,12 @@ export function UploadsScreen(): React.JSX.Element {
   ];
 
   return (
-    <ScreenLayout title={t('uploads.title')}>
+    <ScreenLayout
+      title={t('uploads.title')}
+      banners={
+        entries.some(entry => entry.failure?.fitsAfterEmptyingTrash) && <UploadFailureBanner />
+      }
+    >
       {entries.length === 0 ? (
         <ScrollContent>
           <ListEmptyState
@@ -63,7 +68,6 @@ export function UploadsScreen(): React.JSX.Element {
         </ScrollContent>
       ) : (
         <>
-          {entries.some(entry => entry.failure?.fitsAfterEmptyingTrash) && <UploadFailureBanner />}
           <FlashList
             data={entries}
             keyExtractor={entry => entry.id}

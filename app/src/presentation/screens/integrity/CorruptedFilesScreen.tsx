@@ -50,17 +50,23 @@ export function CorruptedFilesScreen(): React.JSX.Element {
   }, [fileCount, queryCache]);
 
   return (
-    <ScreenLayout title={t('corruptedFiles.title')}>
-      {fileCount > 0 && (
-        <NoticeBanner
-          isFullWidth
-          tone="brand"
-          icon="information-outline"
-          title={t('corruptedFiles.notice')}
-          message={t('corruptedFiles.noticeText')}
-        />
-      )}
-      <TransferStatus />
+    <ScreenLayout
+      title={t('corruptedFiles.title')}
+      banners={
+        <>
+          {fileCount > 0 && (
+            <NoticeBanner
+              isFullWidth
+              tone="brand"
+              icon="information-outline"
+              title={t('corruptedFiles.notice')}
+              message={t('corruptedFiles.noticeText')}
+            />
+          )}
+          <TransferStatus />
+        </>
+      }
+    >
       <PagedList
         query={filesQuery}
         renderItem={({ item }) => {

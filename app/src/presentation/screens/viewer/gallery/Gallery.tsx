@@ -6,6 +6,7 @@ import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import type { FileSequence } from '../../../../infrastructure/services/file-sequence';
 import { ConnectionBanner } from '../../../components/ConnectionBanner';
+import { FontScaleLimit } from '../../../components/FontScaleLimit';
 import { useIsReadOnly } from '../../../hooks/useConnection';
 import { createThemedStyles } from '../../../hooks/useTheme';
 import { CastBanner } from '../cast/CastBanner';
@@ -80,7 +81,9 @@ export function Gallery({ sequence, file }: GalleryProps): React.JSX.Element {
           <Animated.View {...FADE_ANIMATIONS} style={[styles.bar, styles.topBar]}>
             <SafeAreaView edges={['top', 'left', 'right']}>
               <GalleryHeader sequence={sequence} file={file} casting={casting} />
-              {isReadOnly ? <ConnectionBanner /> : <CastBanner casting={casting} />}
+              <FontScaleLimit>
+                {isReadOnly ? <ConnectionBanner /> : <CastBanner casting={casting} />}
+              </FontScaleLimit>
             </SafeAreaView>
           </Animated.View>
           <Animated.View {...FADE_ANIMATIONS} style={[styles.bar, styles.bottomBar]}>
