@@ -80,6 +80,17 @@ it('names a damaged file in a note and still delivers the others', async () => {
   expect(content).toMatch(/^content 1;These files could not be included.*damaged\.bin$/s);
 });
 
+it('includes a photo that was taken before 1970', async () => {
+  const { owner } = await startClaimedServer();
+  const photo = await owner.uploadFile('wedding.jpg', 'scan', { takenAt: '1965-06-12T14:00:00Z' });
+
+  const archivePath = await downloadArchive(
+    await createLink(owner, [photo], { includeLocation: true }),
+  );
+
+  expect(await runUnzip('-p', archivePath, 'wedding.jpg')).toBe('scan');
+});
+
 it('is a valid ZIP64 over 4 GiB', async () => {
   const { link } = await shareLargeFile(2 ** 32 + MEGABYTE);
 

@@ -76,7 +76,8 @@ export class LinkArchiveService {
       });
       archive.addReadStream(source, getEntryName(download.downloadName), {
         compress: false,
-        mtime: new Date(file.takenAt ?? file.modifiedAt),
+        // For a time before 1970, yazl throws from a stream callback, which ends the process.
+        mtime: new Date(Math.max(0, Date.parse(file.takenAt ?? file.modifiedAt))),
       });
       await finished(source);
     }
