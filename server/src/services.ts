@@ -113,7 +113,7 @@ export class Services {
     this.corruption = new CorruptionService(context);
     const fileCommit = new FileCommitService(context, fileRepository, this.corruption);
     const treeRepository = new FileTreeRepository(database);
-    this.fileAccess = new FileAccessService(database, fileRepository, treeRepository);
+    this.fileAccess = new FileAccessService(database, fileRepository);
     this.fileList = new FileListService(database, this.fileAccess);
     this.photo = new PhotoService(database);
     this.fileSelection = new FileSelectionService(database, treeRepository);

@@ -2,6 +2,7 @@ import { describe, expect, it, vi } from 'vitest';
 import { BATCH_ROW_COUNT } from '../src/features/trash/run-batches';
 import { insertFileRows } from './support/bulk-files';
 import { listFilePaths } from './support/temporary-directory';
+import { createCircle, createPost, listPosts } from './support/test-circles';
 import {
   createDirectory,
   createTaxTree,
@@ -13,6 +14,7 @@ import {
   restoreItems,
   trashItems,
 } from './support/test-files';
+import { createLink } from './support/test-links';
 import { startClaimedServer } from './support/test-server';
 
 const SCAN_COUNT = 3 * BATCH_ROW_COUNT;
@@ -104,6 +106,37 @@ describe('between two batches', () => {
     await interruptAfterBatches(server, 0, () => trashItems(owner, tax));
 
     expect((await moveItems(owner, [note], year.id)).status).toBe(404);
+  });
+
+  it('a link to a file in the deleted subtree has ended', async () => {
+    const { server, owner, tax, file } = await startWithLargeTree();
+    const link = await createLink(owner, [file]);
+
+    await interruptAfterBatches(server, 0, () => trashItems(owner, tax));
+
+    expect((await server.anonymous.get(`${link.path}/files/${file.id}/download`)).status).toBe(410);
+  });
+
+  it('a posted file in the deleted subtree is no longer shared', async () => {
+    const { server, owner, tax, file } = await startWithLargeTree();
+    const member = await server.createMember('member');
+    const circle = await createCircle(owner, [member]);
+    await createPost(owner, circle, [file]);
+
+    await interruptAfterBatches(server, 0, () => trashItems(owner, tax));
+
+    expect(await listPosts(member, circle)).toMatchObject([{ items: [{ fileItem: null }] }]);
+    expect((await member.get(`/files/${file.id}/stream`)).status).toBe(404);
+  });
+
+  it('a restore does not share a file again that no batch had reached', async () => {
+    const { server, owner, tax, file } = await startWithLargeTree();
+    const link = await createLink(owner, [file]);
+    await interruptAfterBatches(server, 0, () => trashItems(owner, tax));
+
+    await restoreItems(owner, tax);
+
+    expect((await server.anonymous.get(link.path)).status).toBe(410);
   });
 
   it('a restore undoes a partial delete', async () => {

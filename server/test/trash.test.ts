@@ -205,3 +205,32 @@ it('purges an item after 30 days, and not before', async () => {
     .poll(() => listFilePaths(paths.originalsDirectory))
     .toEqual([expect.stringContaining(note.id)]);
 });
+
+describe('after the clock jumps years ahead', () => {
+  async function trashAndAdvanceClock() {
+    const { server, owner, tax } = await startWithTaxTree();
+    const { trash } = server.running.services;
+    await trashItems(owner, tax);
+    advanceClock(5 * 365 * DAY_MS);
+    await trash.maintainTrash();
+    const listTrash = async () => (await trash.listTrash(owner.userId, { limit: 10 })).items;
+    return { trash, listTrash };
+  }
+
+  it('an item has its 30 days in Trash again', async () => {
+    const { listTrash } = await trashAndAdvanceClock();
+
+    const [{ expiresAt }] = await listTrash();
+
+    expect(Math.round((Date.parse(expiresAt) - Date.now()) / DAY_MS)).toBe(30);
+  });
+
+  it('an item is purged 30 days later', async () => {
+    const { trash, listTrash } = await trashAndAdvanceClock();
+
+    advanceClock(30 * DAY_MS + MINUTE_MS);
+    await trash.maintainTrash();
+
+    expect(await listTrash()).toEqual([]);
+  });
+});

@@ -32,6 +32,21 @@ const SEARCH_STATEMENTS = [
   END`,
 ];
 
+/** The event of a trigger that runs when the user deletes a directory, before any batch. */
+export const DIRECTORY_TRASHED_EVENT = `AFTER UPDATE OF trashRootId ON file_items
+  WHEN NEW.isFolder AND NEW.trashRootId = NEW.id`;
+
+/** In such a trigger: the ids of the files that the batches will move to Trash. */
+export const SELECT_DESCENDANT_FILE_IDS = `
+  WITH RECURSIVE directories (id) AS (
+    SELECT NEW.id
+    UNION ALL
+    SELECT child.id FROM directories CROSS JOIN file_items AS child
+    WHERE ownerId = NEW.ownerId AND parentId = directories.id AND isFolder = 1 AND trashedAt IS NULL
+  )
+  SELECT child.id FROM directories CROSS JOIN file_items AS child
+  WHERE ownerId = NEW.ownerId AND parentId = directories.id AND isFolder = 0 AND trashedAt IS NULL`;
+
 export const TRASH_STATEMENTS = [
   'ALTER TABLE file_items ADD COLUMN trashRootId TEXT',
   `CREATE INDEX file_items_trash_roots
@@ -59,6 +74,13 @@ export const TRASH_STATEMENTS = [
     ownerId TEXT PRIMARY KEY REFERENCES users (id) ON DELETE CASCADE,
     cutoff TEXT NOT NULL
   ) STRICT`,
+
+  // One row: the last check for expired items, and the last one that found a jump of the clock.
+  `CREATE TABLE trash_clock (
+    checkedAt TEXT,
+    jumpedAt TEXT NOT NULL DEFAULT ''
+  ) STRICT`,
+  'INSERT INTO trash_clock DEFAULT VALUES',
 
   // Purged directories whose descendants still have rows.
   `CREATE TABLE pending_purges (

@@ -1,3 +1,5 @@
+import { DIRECTORY_TRASHED_EVENT, SELECT_DESCENDANT_FILE_IDS } from './004-trash';
+
 const REMOVE_POST_ITEMS = `UPDATE post_items SET removedAt = strftime('%Y-%m-%dT%H:%M:%fZ', 'now')
   WHERE removedAt IS NULL`;
 
@@ -58,6 +60,9 @@ export const CIRCLES_STATEMENTS = [
   `CREATE TRIGGER post_items_remove_trashed AFTER UPDATE OF trashedAt ON file_items
     WHEN NEW.trashedAt IS NOT NULL BEGIN
     ${REMOVE_POST_ITEMS} AND fileItemId = NEW.id;
+  END`,
+  `CREATE TRIGGER post_items_remove_descendants ${DIRECTORY_TRASHED_EVENT} BEGIN
+    ${REMOVE_POST_ITEMS} AND fileItemId IN (${SELECT_DESCENDANT_FILE_IDS});
   END`,
   `CREATE TRIGGER post_items_remove_deleted AFTER DELETE ON file_items BEGIN
     ${REMOVE_POST_ITEMS} AND fileItemId = OLD.id;

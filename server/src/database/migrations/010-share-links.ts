@@ -1,3 +1,5 @@
+import { DIRECTORY_TRASHED_EVENT, SELECT_DESCENDANT_FILE_IDS } from './004-trash';
+
 export const SHARE_LINKS_STATEMENTS = [
   `CREATE TABLE share_links (
     sequence INTEGER PRIMARY KEY,
@@ -24,6 +26,9 @@ export const SHARE_LINKS_STATEMENTS = [
   `CREATE TRIGGER share_link_items_remove_trashed AFTER UPDATE OF trashedAt ON file_items
   WHEN NEW.trashedAt IS NOT NULL BEGIN
     DELETE FROM share_link_items WHERE fileItemId = NEW.id;
+  END`,
+  `CREATE TRIGGER share_link_items_remove_descendants ${DIRECTORY_TRASHED_EVENT} BEGIN
+    DELETE FROM share_link_items WHERE fileItemId IN (${SELECT_DESCENDANT_FILE_IDS});
   END`,
   `CREATE TRIGGER share_links_decrement_item_count AFTER DELETE ON share_link_items BEGIN
     UPDATE share_links SET itemCount = itemCount - 1 WHERE id = OLD.shareLinkId;

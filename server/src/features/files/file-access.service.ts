@@ -2,7 +2,6 @@ import type { Transaction } from 'sequelize';
 import type { Database } from '../../database/database';
 import { ApiError } from '../../http/api-error';
 import type { FileItemRow } from './file-item.model';
-import type { FileTreeRepository } from './file-tree.repository';
 import type { FileRepository } from './file.repository';
 
 /**
@@ -13,7 +12,6 @@ export class FileAccessService {
   constructor(
     private readonly database: Database,
     private readonly fileRepository: FileRepository,
-    private readonly treeRepository: FileTreeRepository,
   ) {}
 
   /** Grants changing, posting and linking a file or a directory. */
@@ -67,7 +65,6 @@ export class FileAccessService {
        WHERE fileItemId = $fileItemId AND removedAt IS NULL AND userId = $userId LIMIT 1`,
       { userId, fileItemId: row.id },
     );
-    // A large directory moves to Trash in batches, but its files stop being shared with the first.
-    return share !== undefined && (await this.treeRepository.findPath(row.parentId)) !== undefined;
+    return share !== undefined;
   }
 }

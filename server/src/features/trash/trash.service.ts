@@ -1,11 +1,4 @@
-import {
-  DAY_MS,
-  MAX_DIRECTORY_DEPTH,
-  TRASH_RETENTION_DAYS,
-  type Page,
-  type PageQuery,
-  type TrashItem,
-} from '@homestow/contract';
+import { MAX_DIRECTORY_DEPTH, type Page, type PageQuery, type TrashItem } from '@homestow/contract';
 import type { Transaction } from 'sequelize';
 import { z } from 'zod';
 import { createPage, decodeCursor } from '../../database/keyset-page';
@@ -16,15 +9,14 @@ import type { FileTreeRepository, TreeItem } from '../files/file-tree.repository
 import type { FilePurgeService } from './file-purge.service';
 import { runBatches } from './run-batches';
 import type { TrashQueue } from './trash-queue';
-
-const RETENTION_MS = TRASH_RETENTION_DAYS * DAY_MS;
+import { getExpiryTime, TrashRetention } from './trash-retention';
 
 const cursorSchema = z.object({ trashedAt: z.string(), id: z.string() });
 
 type TrashRootRow = FileItemRow & { trashedAt: string };
 
-function serializeTrashItem(row: TrashRootRow): TrashItem {
-  const expiresAt = new Date(Date.parse(row.trashedAt) + RETENTION_MS).toISOString();
+function serializeTrashItem(row: TrashRootRow, clockJumpedAt: string): TrashItem {
+  const expiresAt = getExpiryTime(row.trashedAt, clockJumpedAt);
   return { ...serializeFileItem(row), trashedAt: row.trashedAt, expiresAt };
 }
 
@@ -40,16 +32,28 @@ function groupByParentId(items: TreeItem[]): Map<string | null, TreeItem[]> {
 
 /** Each request is all or none for the items that it names. `TrashQueue` does their subtrees. */
 export class TrashService {
+  private readonly retention: TrashRetention;
+
   constructor(
     private readonly context: ServerContext,
     private readonly treeRepository: FileTreeRepository,
     private readonly trashQueue: TrashQueue,
     private readonly filePurgeService: FilePurgeService,
-  ) {}
+  ) {
+    this.retention = new TrashRetention(context.database);
+  }
 
   start(): void {
     this.context.tasks.startTask('maintain trash', () => this.maintainTrash());
     this.context.tasks.scheduleTask('maintain trash', '@hourly', () => this.maintainTrash());
+  }
+
+  /** Purges the expired items, and completes the work that a crash or an error interrupted. */
+  async maintainTrash(): Promise<void> {
+    await this.retention.queueExpirations();
+    for (const ownerId of await this.trashQueue.listOwnersWithPendingWork()) {
+      await this.completePendingWork(ownerId);
+    }
   }
 
   async listTrash(ownerId: string, query: PageQuery): Promise<Page<TrashItem>> {
@@ -61,7 +65,8 @@ export class TrashService {
       { ownerId, rowCount: query.limit + 1, ...cursor },
     );
     const page = createPage(rows, query.limit, ({ trashedAt, id }) => ({ trashedAt, id }));
-    return { ...page, items: page.items.map(serializeTrashItem) };
+    const clockJumpedAt = await this.retention.getClockJumpTime();
+    return { ...page, items: page.items.map(row => serializeTrashItem(row, clockJumpedAt)) };
   }
 
   trashItems(ownerId: string, fileItemIds: string[]): Promise<void> {
@@ -146,23 +151,5 @@ export class TrashService {
     await runBatches(this.context, transaction => this.trashQueue.runStep(ownerId, transaction));
     await this.context.events.emit('filesChanged', { userId: ownerId });
     await this.filePurgeService.deletePendingData(ownerId);
-  }
-
-  /** Purges the expired items, and completes the work that a crash or an error interrupted. */
-  private async maintainTrash(): Promise<void> {
-    const { database } = this.context;
-    await database.runTransaction(transaction =>
-      database.executeStatement(
-        `INSERT OR IGNORE INTO pending_expirations SELECT id, $cutoff FROM users WHERE EXISTS (
-           SELECT 1 FROM file_items AS item
-           WHERE ownerId = users.id AND trashRootId = item.id AND trashedAt <= $cutoff
-         )`,
-        { cutoff: getTimestamp(-RETENTION_MS) },
-        transaction,
-      ),
-    );
-    for (const ownerId of await this.trashQueue.listOwnersWithPendingWork()) {
-      await this.completePendingWork(ownerId);
-    }
   }
 }
