@@ -99,6 +99,17 @@ describe('tombstones', () => {
     expect(await checkHash()).toEqual(UNKNOWN);
   });
 
+  it('discards the tombstone of an undone delete when the file is deleted as corrupted', async () => {
+    const { server, owner, file, checkHash } = await uploadPhoto();
+    await owner.delete(`/files/${file.id}`);
+    await owner.post('/trash/restore', { fileItemIds: [file.id] });
+    await markCorrupted(server, file);
+
+    await owner.delete(`/files/${file.id}`);
+
+    expect(await checkHash()).toEqual(UNKNOWN);
+  });
+
   it('leaves no tombstone for a corrupted file', async () => {
     const { server, owner, file, checkHash } = await uploadPhoto();
     await markCorrupted(server, file);

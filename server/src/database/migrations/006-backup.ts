@@ -12,4 +12,8 @@ export const BACKUP_STATEMENTS = [
     INSERT INTO backup_tombstones (ownerId, contentHash) VALUES (NEW.ownerId, NEW.contentHash)
     ON CONFLICT DO NOTHING;
   END`,
+  `CREATE TRIGGER file_items_delete_tombstone AFTER UPDATE OF trashedAt ON file_items
+    WHEN NEW.trashedAt IS NOT NULL AND NEW.corruptedAt IS NOT NULL BEGIN
+    DELETE FROM backup_tombstones WHERE ownerId = NEW.ownerId AND contentHash = NEW.contentHash;
+  END`,
 ];
