@@ -78,3 +78,38 @@ it('serves a rendition without metadata when the location survives its removal',
   expect(headers.get('Content-Disposition')).toMatch(/photo\.jpg"?$/);
   expect((await sharp(body).metadata()).exif).toBeUndefined();
 });
+
+it('tries the removal again after exiftool was killed', async () => {
+  const { server, downloadPhoto } = await shareGeotaggedPhoto();
+  const exiftool = await server.running.services.mediaTools.exiftool.getInstance();
+  vi.spyOn(exiftool, 'write').mockRejectedValueOnce(new Error('Process terminated'));
+  await downloadPhoto();
+
+  const { headers } = await downloadPhoto();
+
+  expect(headers.get('Content-Disposition')).toMatch(/photo\.jpeg"?$/);
+});
+
+it('tries the removal only once for a format that exiftool rejects', async () => {
+  const { server, owner } = await startClaimedServer();
+  const { filePath } = await shareNewFile(owner, 'photo.jpg', Buffer.from('00ff01fe02fd', 'hex'));
+  const write = vi.spyOn(await server.running.services.mediaTools.exiftool.getInstance(), 'write');
+
+  await server.anonymous.get(`${filePath}/download`);
+  await server.anonymous.get(`${filePath}/download`);
+
+  expect(write).toHaveBeenCalledOnce();
+});
+
+it('scans a photo once for concurrent callers', async () => {
+  const { server, owner } = await startClaimedServer();
+  const { context, services } = server.running;
+  const { id } = await owner.uploadFile('photo.jpg', await createJpeg());
+  const scanPhoto = () =>
+    services.media.location.scanForLocation(context.dataDirectory.getOriginalPath(id));
+  const readTags = vi.spyOn(services.mediaTools.exiftool, 'readTags');
+
+  await Promise.all([scanPhoto(), scanPhoto(), scanPhoto()]);
+
+  expect(readTags).toHaveBeenCalledOnce();
+});

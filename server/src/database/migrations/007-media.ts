@@ -16,6 +16,7 @@ export const MEDIA_STATEMENTS = [
     fileItemId TEXT NOT NULL UNIQUE REFERENCES file_items (id) ON DELETE CASCADE,
     status TEXT NOT NULL,
     priority INTEGER NOT NULL,
+    isRequired INTEGER NOT NULL DEFAULT 0,
     failureCount INTEGER NOT NULL DEFAULT 0,
     retryAt TEXT
   ) STRICT`,

@@ -9,6 +9,8 @@ export interface TranscodeJobRow {
   status: 'pending' | 'skipped';
   /** Higher values run first. */
   priority: number;
+  /** 1: the rendition is made even if the original plays everywhere. */
+  isRequired: 0 | 1;
   failureCount: number;
 }
 
@@ -48,16 +50,26 @@ export class TranscodeJobRepository {
     );
   }
 
+  /** Also repeats a job that was skipped. */
+  requireJob({ fileItemId }: TranscodeJobRow): Promise<void> {
+    return this.commitStatement(
+      `UPDATE transcode_jobs SET isRequired = 1, status = 'pending' WHERE fileItemId = $fileItemId`,
+      { fileItemId },
+    );
+  }
+
   deleteJob({ fileItemId }: TranscodeJobRow): Promise<void> {
     return this.commitStatement('DELETE FROM transcode_jobs WHERE fileItemId = $fileItemId', {
       fileItemId,
     });
   }
 
-  skipJob({ fileItemId }: TranscodeJobRow): Promise<void> {
+  /** A job that became required while it ran stays pending. */
+  skipJob({ fileItemId, isRequired }: TranscodeJobRow): Promise<void> {
     return this.commitStatement(
-      `UPDATE transcode_jobs SET status = 'skipped' WHERE fileItemId = $fileItemId`,
-      { fileItemId },
+      `UPDATE transcode_jobs SET status = 'skipped'
+       WHERE fileItemId = $fileItemId AND isRequired = $isRequired`,
+      { fileItemId, isRequired },
     );
   }
 

@@ -65,6 +65,16 @@ export class TranscodeService {
     }
   }
 
+  /** Queues a video whose original must not be served, whatever its codec and bitrate. */
+  async queueRequiredVideo(file: FileItemRow): Promise<void> {
+    await this.queueWatchedVideo(file);
+    const job = await this.jobRepository.findJob(file.id);
+    if (job && !job.isRequired) {
+      await this.jobRepository.requireJob(job);
+      this.loop.requestRun();
+    }
+  }
+
   /** The rendition has no metadata, and so no location. */
   findTranscodedPath(file: FileItemRow): Promise<string | undefined> {
     return this.cache.findRendition(file.id, RENDITION_NAME);
@@ -103,7 +113,7 @@ export class TranscodeService {
     const { shutdownSignal } = this.context.tasks;
     const inputPath = this.context.dataDirectory.getOriginalPath(job.fileItemId);
     const probe = await probeVideo(inputPath, shutdownSignal);
-    if (!needsTranscode(probe)) {
+    if (!job.isRequired && !needsTranscode(probe)) {
       return this.jobRepository.skipJob(job);
     }
     await this.cache.ensureRendition({

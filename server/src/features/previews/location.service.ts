@@ -1,6 +1,7 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { findEmbeddedFiles } from '../../media/embedded-media';
+import { MediaQueue } from '../../media/media-queue';
 import type { MediaTools } from '../../media/media-tools';
 import type { ServerContext } from '../../server-context';
 import type { FileItemRow } from '../files/file-item.model';
@@ -22,6 +23,9 @@ const READ_ARGUMENTS = [
 
 /** Tells whether a file records where it was taken. In doubt, the answer is true. */
 export class LocationService {
+  /** A scan holds a whole image in memory, and any holder of a link can start one. */
+  private readonly scanQueue = new MediaQueue(2);
+
   constructor(
     private readonly context: ServerContext,
     private readonly fileRepository: FileRepository,
@@ -50,7 +54,11 @@ export class LocationService {
   }
 
   /** Reads the EXIF, XMP, IPTC, QuickTime and maker tags of any file, and of the files within it. */
-  async scanForLocation(filePath: string): Promise<boolean> {
+  scanForLocation(filePath: string): Promise<boolean> {
+    return this.scanQueue.runJob(filePath, 'interactive', () => this.runScan(filePath));
+  }
+
+  private async runScan(filePath: string): Promise<boolean> {
     if (await this.hasLocationTag(filePath)) {
       return true;
     }

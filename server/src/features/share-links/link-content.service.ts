@@ -50,7 +50,7 @@ export class LinkContentService {
       const filePath = await this.media.thumbnail.getImagePath(file, 'screen');
       return { filePath, mimeType: 'image/jpeg', downloadName: `${stem}.jpg` };
     }
-    await this.media.transcode.queueWatchedVideo(file);
+    await this.media.transcode.queueRequiredVideo(file);
     const status = await this.media.transcode.getStatus(file);
     if (status === 'ready') {
       return { ...(await this.getTranscodedVideo(file)), downloadName: `${stem}.mp4` };

@@ -16,6 +16,16 @@ const REMOVAL_PASSES = [
   ['-trailer:all=', '-makernotes:all=', '-xmp:all='],
 ];
 
+/** Another attempt on the same file would fail too. */
+class PermanentRemovalError extends Error {
+  override readonly name = 'PermanentRemovalError';
+}
+
+/** exiftool ends an error about a file with its path, and a timeout follows from the file's size. */
+function isCausedByFile(error: unknown, filePath: string): boolean {
+  return String(error).endsWith(filePath) || /timeout: waited/.test(String(error));
+}
+
 /** Makes copies of photos and videos that record no location. The picture is not re-encoded. */
 export class LocationRemover {
   private readonly queue = new MediaQueue(2);
@@ -45,7 +55,9 @@ export class LocationRemover {
       });
     } catch (error) {
       this.context.logger.warn({ error, fileItemId: file.id }, 'location cannot be removed');
-      this.failedFileIds.set(file.id, true);
+      if (error instanceof PermanentRemovalError) {
+        this.failedFileIds.set(file.id, true);
+      }
       return undefined;
     }
   }
@@ -56,11 +68,13 @@ export class LocationRemover {
     const exiftool = await this.mediaTools.exiftool.getInstance();
     for (const removalArguments of REMOVAL_PASSES) {
       const writeArgs = ['-overwrite_original', '-api', 'LargeFileSupport=1', ...removalArguments];
-      await exiftool.write(outputPath, {}, { writeArgs });
+      await exiftool.write(outputPath, {}, { writeArgs }).catch((error: unknown) => {
+        throw isCausedByFile(error, outputPath) ? new PermanentRemovalError(String(error)) : error;
+      });
       if (!(await this.locationService.scanForLocation(outputPath))) {
         return;
       }
     }
-    throw new Error('the copy still records a location after every removal pass');
+    throw new PermanentRemovalError('the copy still records a location after every removal pass');
   }
 }
