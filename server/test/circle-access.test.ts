@@ -57,6 +57,14 @@ describe('a posted item', () => {
     expect(responses.map(response => response.status)).toEqual([404, 404, 404, 404]);
   });
 
+  it('cannot be linked by a member', async () => {
+    const { member, file } = await startFamilyWithPost();
+
+    const response = await member.post('/share-links', { fileItemIds: [file.id] });
+
+    expect(response.status).toBe(404);
+  });
+
   it('can be saved as a copy that outlives the source', async () => {
     const { creator, member, file } = await startFamilyWithPost();
 

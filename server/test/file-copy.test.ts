@@ -1,3 +1,4 @@
+import { EventEmitter, once } from 'node:events';
 import fs from 'node:fs/promises';
 import { expect, it } from 'vitest';
 import { createDirectory, getUsedBytes, purgeItems, trashItems } from './support/test-files';
@@ -50,6 +51,19 @@ it('makes two copies for two concurrent requests', async () => {
   await Promise.all([copyFile(owner, source), copyFile(owner, source)]);
 
   expect(await getUsedBytes(owner)).toBe(15);
+});
+
+it('answers 202 for a slow copy, which finishes after the response', async () => {
+  const { server, owner } = await startClaimedServer();
+  const source = await owner.uploadFile('note.txt');
+  const lock = new EventEmitter();
+  server.running.context.database.runTransaction(() => once(lock, 'release'));
+
+  const response = await copyFile(owner, source);
+  lock.emit('release');
+
+  expect(response).toMatchObject({ status: 202, body: null });
+  await expect.poll(() => owner.listFileNames()).toContain('note (1).txt');
 });
 
 it('answers 413 if the copy exceeds the quota', async () => {
