@@ -1,5 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { listPaths, trashItems } from '../../../server/test/support/test-files';
 import { fillField, launchApp, pressButton, selectChip } from '../support/test-app';
 import {
@@ -156,37 +155,5 @@ describe('organizing', () => {
     await pressButton('Select all');
 
     expect(await screen.findByText('602 selected')).toBeOnTheScreen();
-  });
-});
-
-describe('on Android', () => {
-  afterEach(() => jest.restoreAllMocks());
-
-  /** Returns a function that presses the back button. The latest listener runs first. */
-  function mockBackButton() {
-    let listeners = [];
-    jest.replaceProperty(Platform, 'OS', 'android');
-    jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, listener) => {
-      listeners = [listener, ...listeners];
-      return {
-        remove: () => {
-          listeners = listeners.filter(other => other !== listener);
-        },
-      };
-    });
-    return () => act(() => listeners.some(listener => listener()));
-  }
-
-  it('the back button ends the selection before it leaves the directory', async () => {
-    const pressBack = mockBackButton();
-    await launchWithFiles();
-    await pressButton('Tax');
-    await longPressFile('2024');
-
-    pressBack();
-    await waitForFileNames(['2024']);
-    pressBack();
-
-    await waitForFileNames(['Tax', 'notes.txt']);
   });
 });

@@ -1,7 +1,6 @@
 import { fork } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { on } from 'node:events';
-import path from 'node:path';
 import { getSuccessBody, TestClient } from '../../../server/test/support/test-client';
 import { addCleanup } from './cleanup';
 
@@ -10,9 +9,7 @@ export const TEST_PASSWORD = 'correct horse';
 let deviceProcess;
 
 beforeAll(() => {
-  deviceProcess = fork(path.join(__dirname, 'device-process.mts'), {
-    execArgv: ['--import', 'tsx'],
-  });
+  deviceProcess = fork(process.env.DEVICE_PROCESS_PATH);
 });
 
 afterAll(() => deviceProcess.disconnect());

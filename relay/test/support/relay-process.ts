@@ -4,13 +4,14 @@ import fs from 'node:fs/promises';
 import net from 'node:net';
 import os from 'node:os';
 import path from 'node:path';
+import { fileURLToPath } from 'node:url';
 import { execa } from 'execa';
 import { FakeCertificateIssuer } from '../../../dev/fakes/server/fake-certificate-issuer';
 import { CertificateStore } from '../../../runtime/src/tls/certificate-store';
 
 export const RELAY_TOKEN = 'token-of-the-test-relay';
 
-const MAIN_PATH = path.join(import.meta.dirname, '../../src/main.ts');
+const MAIN_PATH = fileURLToPath(new URL('../../src/main.ts', import.meta.url));
 
 /** The port is below the ephemeral range, so no outgoing connection takes it during a restart. */
 export async function findFreePort() {

@@ -2,59 +2,21 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import { pathToFileURL } from 'node:url';
-import { build } from 'esbuild';
 import { onTestFinished } from 'vitest';
+import { bundleEntry } from './bundle-entry';
 import { createTemporaryDirectory } from './temporary-directory';
 import { getSuccessBody, TestClient } from './test-client';
 import { OWNER_CLAIM } from './test-server';
 
 const ENTRY_PATH = 'server/test/support/server-process-entry.ts';
 
-/** Native code, a worker entry point, and an optional dependency of Sequelize. */
-const EXTERNAL_PACKAGES = [
-  '@node-rs/argon2',
-  'bufferutil',
-  'sharp',
-  'sqlite3',
-  'tinypool',
-  'pg-hstore',
-];
-
 export const SERVER_COMMAND = ['node', '--import', 'tsx', ENTRY_PATH];
 
-/** The server finds its workers and assets relative to its source files. */
-const sourceUrlPlugin = {
-  name: 'source-url',
-  setup({ onLoad }) {
-    onLoad({ filter: /\.ts$/ }, async ({ path: filePath }) => {
-      const source = await fs.readFile(filePath, 'utf8');
-      const url = JSON.stringify(pathToFileURL(filePath));
-      return { contents: source.replaceAll('import.meta.url', url), loader: 'ts' };
-    });
-  },
-};
-
-/** Returns the command of a bundled server, which starts in a fraction of the time. */
+/** Returns the command of a bundled server. */
 export async function bundleServer() {
   const directory = await createTemporaryDirectory();
   await fs.symlink(path.resolve('node_modules'), path.join(directory, 'node_modules'));
-  await build({
-    entryPoints: { server: `./${ENTRY_PATH}` },
-    outdir: directory,
-    outExtension: { '.js': '.mjs' },
-    splitting: true,
-    minifyWhitespace: true,
-    bundle: true,
-    platform: 'node',
-    format: 'esm',
-    external: EXTERNAL_PACKAGES,
-    banner: {
-      js: `const require = process.getBuiltinModule('module').createRequire(import.meta.url);`,
-    },
-    plugins: [sourceUrlPlugin],
-  });
-  return ['node', path.join(directory, 'server.mjs')];
+  return ['node', await bundleEntry(path.resolve(ENTRY_PATH), directory)];
 }
 
 /** Runs `command`, which starts server-process-entry.ts, until the current test ends. */
