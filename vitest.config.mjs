@@ -1,5 +1,8 @@
 import { defineConfig } from 'vitest/config';
 
+// The assertions use US English formats. Workers and their child processes inherit this locale.
+process.env.LC_ALL = 'C';
+
 function createProject(name, timeoutMs, options) {
   const timeouts = {
     testTimeout: timeoutMs,
