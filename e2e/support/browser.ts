@@ -20,11 +20,13 @@ export async function launchBrowser() {
 export async function startPreview() {
   const server = await startDevServer({
     HOMESTOW_PORT: '0',
+    HOMESTOW_LOG_LEVEL: 'error',
     HOMESTOW_DATA_DIRECTORY: await createTemporaryDirectory(),
   });
   onTestFinished(() => server.stop());
+  // Vite logs an error for each WebSocket that the closing browser resets.
   const previewServer = await preview(
-    mergeConfig(createPreviewServerConfig(server), { preview: { port: 0 } }),
+    mergeConfig(createPreviewServerConfig(server), { logLevel: 'silent', preview: { port: 0 } }),
   );
   onTestFinished(() => previewServer.close());
   return { server, previewUrl: previewServer.resolvedUrls.local[0] };
