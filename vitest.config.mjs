@@ -14,6 +14,9 @@ function createProject(name, timeoutMs, options) {
 
 export default defineConfig({
   test: {
+    maxWorkers: '100%',
+    silent: 'passed-only',
+    slowTestThreshold: 10_000,
     projects: [
       createProject('unit', 60_000, {
         include: ['{contract,runtime,server,relay}/test/**/*.test.ts'],

@@ -24,5 +24,6 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
   transform: { '^.+\\.(js|ts|tsx)$': '<rootDir>/__tests__/support/babel-transformer.js' },
   transformIgnorePatterns: [`node_modules/(?!${ESM_PACKAGES.join('|')})`],
+  maxWorkers: '100%',
   testTimeout: 90_000,
 };

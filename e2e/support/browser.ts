@@ -24,9 +24,8 @@ export async function startPreview() {
     HOMESTOW_DATA_DIRECTORY: await createTemporaryDirectory(),
   });
   onTestFinished(() => server.stop());
-  // Vite logs an error for each WebSocket that the closing browser resets.
   const previewServer = await preview(
-    mergeConfig(createPreviewServerConfig(server), { logLevel: 'silent', preview: { port: 0 } }),
+    mergeConfig(createPreviewServerConfig(server), { preview: { port: 0 } }),
   );
   onTestFinished(() => previewServer.close());
   return { server, previewUrl: previewServer.resolvedUrls.local[0] };
