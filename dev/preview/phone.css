@@ -25,3 +25,13 @@ body,
 div:has(+ input[role='switch']) {
   background-color: white !important;
 }
+
+/* On a phone, text has no minimum width and an input has no focus ring of its own. */
+:where([dir='auto']) {
+  min-width: 0;
+}
+
+input:not([role='switch']),
+textarea {
+  outline: none;
+}

@@ -1,27 +1,23 @@
 import { MAX_FILE_NAME_LENGTH } from '@homestow/contract';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
-import { Icon } from '../../components/Icon';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
-import { MIN_TOUCH_SIZE, RADII, SPACE, TEXT_VARIANTS } from '../../constants/theme';
-import { createThemedStyles, useColors } from '../../hooks/useTheme';
+import { InputBox } from '../../components/InputBox';
+import { SPACE } from '../../constants/theme';
 import type { Search } from './useSearch';
 
 export function SearchField({ search }: { search: Search }): React.ReactNode {
   const { t } = useTranslation();
-  const colors = useColors();
-  const styles = useStyles();
   if (search.text === null) {
     return null;
   }
   return (
-    <View style={styles.box}>
-      <Icon name="magnify" size={20} color="textSecondary" />
-      <TextInput
+    <View style={styles.field}>
+      <InputBox
+        icon="magnify"
         role="searchbox"
         aria-label={t('files.searchField')}
         placeholder={t('files.searchField')}
-        placeholderTextColor={colors.textSecondary}
         value={search.text}
         onChangeText={search.setText}
         maxLength={MAX_FILE_NAME_LENGTH}
@@ -29,38 +25,17 @@ export function SearchField({ search }: { search: Search }): React.ReactNode {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        style={styles.input}
-      />
-      <IconButton
-        icon="close"
-        color="textSecondary"
-        label={t('files.closeSearch')}
-        onPress={() => search.setText(null)}
+        trailingButton={
+          <IconButton
+            icon="close"
+            color="textSecondary"
+            label={t('files.closeSearch')}
+            onPress={() => search.setText(null)}
+          />
+        }
       />
     </View>
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginHorizontal: SPACE.md,
-    marginTop: 12,
-    paddingLeft: 12,
-    borderRadius: RADII.md,
-    borderWidth: 1,
-    borderColor: colors.controlBorder,
-    backgroundColor: colors.surface,
-  },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: SPACE.sm,
-    fontSize: TEXT_VARIANTS.heading.fontSize,
-    color: colors.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
-}));
+const styles = StyleSheet.create({ field: { marginHorizontal: SPACE.md, marginTop: 12 } });
