@@ -114,6 +114,16 @@ it('offers every way to share from the selection bar', async () => {
   }
 });
 
+it('hides the tab bar until the selection ends', async () => {
+  await openPhotos(THREE_PHOTOS);
+
+  await pressButton('Select photos');
+  await waitFor(() => expect(screen.queryAllByTestId('tab-Files').length).toBe(0));
+  await pressButton('Cancel selection');
+
+  expect(await screen.findByTestId('tab-Files')).toBeOnTheScreen();
+});
+
 it('opens the cached roll after a restart without a network', async () => {
   const { phone, terminate } = await openPhotos(THREE_PHOTOS);
   await waitFor(() => expect([...phone.cacheStorage.items.keys()].join()).toContain('2019-05-04'));

@@ -51,7 +51,7 @@ const useStyles = createThemedStyles(colors => ({
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
-  action: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: SPACE.sm },
+  action: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2, paddingVertical: SPACE.sm },
   // The actions have equal widths until large text makes a label exceed `minWidth`.
   label: { minWidth: 56 },
 }));

@@ -4,6 +4,7 @@ import {
   type BottomTabBarProps,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +12,7 @@ import { CountBadge } from '../components/CountBadge';
 import { Icon, type IconName } from '../components/Icon';
 import { ThemedText } from '../components/ThemedText';
 import { useTotalUnreadCount } from '../hooks/useCircles';
+import { TabBarContext } from '../hooks/useHiddenTabBar';
 import { BackupScreen } from '../screens/backup/BackupScreen';
 import { CirclesScreen } from '../screens/circles/CirclesScreen';
 import { MeScreen } from '../screens/me/MeScreen';
@@ -69,54 +71,57 @@ function renderTabBar(props: BottomTabBarProps): React.JSX.Element {
 export function HomeTabs(): React.JSX.Element {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const [isTabBarHidden, setIsTabBarHidden] = useState(false);
   const unreadCount = useTotalUnreadCount();
   const unreadLabelOptions = unreadCount > 0 && {
     tabBarAccessibilityLabel: t('circles.tabLabel', { count: unreadCount }),
   };
   return (
-    <Tabs.Navigator
-      tabBar={renderTabBar}
-      screenOptions={({ route }) => ({
-        headerShown: false,
-        tabBarButtonTestID: `tab-${route.name}`,
-        tabBarLabelPosition: 'below-icon',
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
-      })}
-    >
-      <Tabs.Screen
-        name="Files"
-        component={FilesStack}
-        options={createTabOptions(t('tabs.Files'), 'folder', 'folder-outline')}
-      />
-      <Tabs.Screen
-        name="Photos"
-        component={PhotosScreen}
-        options={createTabOptions(t('tabs.Photos'), 'image-multiple', 'image-multiple-outline')}
-      />
-      <Tabs.Screen
-        name="Circles"
-        component={CirclesScreen}
-        options={{
-          ...createTabOptions(
-            t('tabs.Circles'),
-            'account-group',
-            'account-group-outline',
-            unreadCount,
-          ),
-          ...unreadLabelOptions,
-        }}
-      />
-      <Tabs.Screen
-        name="Backup"
-        component={BackupScreen}
-        options={createTabOptions(t('tabs.Backup'), 'shield-sync', 'shield-sync-outline')}
-      />
-      <Tabs.Screen
-        name="Me"
-        component={MeScreen}
-        options={createTabOptions(t('tabs.Me'), 'account-circle', 'account-circle-outline')}
-      />
-    </Tabs.Navigator>
+    <TabBarContext value={setIsTabBarHidden}>
+      <Tabs.Navigator
+        tabBar={props => !isTabBarHidden && renderTabBar(props)}
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          tabBarButtonTestID: `tab-${route.name}`,
+          tabBarLabelPosition: 'below-icon',
+          tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+        })}
+      >
+        <Tabs.Screen
+          name="Files"
+          component={FilesStack}
+          options={createTabOptions(t('tabs.Files'), 'folder', 'folder-outline')}
+        />
+        <Tabs.Screen
+          name="Photos"
+          component={PhotosScreen}
+          options={createTabOptions(t('tabs.Photos'), 'image-multiple', 'image-multiple-outline')}
+        />
+        <Tabs.Screen
+          name="Circles"
+          component={CirclesScreen}
+          options={{
+            ...createTabOptions(
+              t('tabs.Circles'),
+              'account-group',
+              'account-group-outline',
+              unreadCount,
+            ),
+            ...unreadLabelOptions,
+          }}
+        />
+        <Tabs.Screen
+          name="Backup"
+          component={BackupScreen}
+          options={createTabOptions(t('tabs.Backup'), 'shield-sync', 'shield-sync-outline')}
+        />
+        <Tabs.Screen
+          name="Me"
+          component={MeScreen}
+          options={createTabOptions(t('tabs.Me'), 'account-circle', 'account-circle-outline')}
+        />
+      </Tabs.Navigator>
+    </TabBarContext>
   );
 }
 

@@ -57,7 +57,7 @@ export function PhotosScreen(): React.JSX.Element {
       onPress: () => openSheet(<MonthSheet months={months} onSelect={jumpToMonth} />),
     },
     {
-      icon: 'check-circle-outline',
+      icon: 'checkbox-marked-circle-outline',
       label: t('photos.select'),
       onPress: () => selection.selectItems([]),
     },
