@@ -4,22 +4,24 @@ import { useOverlay } from '../hooks/useOverlay';
 import { describeError } from '../i18n/error-text';
 import { ActionButton } from './ActionButton';
 import { BottomSheet } from './BottomSheet';
-import { NoticeBanner } from './NoticeBanner';
+import { ErrorBanner } from './ErrorBanner';
 import { ThemedText } from './ThemedText';
 
 interface ConfirmSheetProps {
   title: string;
   message: string;
   confirmLabel: string;
+  variant?: 'danger' | 'primary';
   /** The sheet closes when this resolves, and shows the error when it rejects. */
   onConfirm(): Promise<unknown>;
 }
 
-/** Asks before a destructive action. */
+/** Asks before an action, which is destructive unless `variant` is `primary`. */
 export function ConfirmSheet({
   title,
   message,
   confirmLabel,
+  variant = 'danger',
   onConfirm,
 }: ConfirmSheetProps): React.JSX.Element {
   const { t } = useTranslation();
@@ -28,15 +30,9 @@ export function ConfirmSheet({
   return (
     <BottomSheet title={title}>
       <ThemedText color="textSecondary">{message}</ThemedText>
-      {confirmation.isError && (
-        <NoticeBanner
-          tone="danger"
-          icon="alert-circle-outline"
-          title={describeError(t, confirmation.error)}
-        />
-      )}
+      {confirmation.isError && <ErrorBanner text={describeError(t, confirmation.error)} />}
       <ActionButton
-        variant="danger"
+        variant={variant}
         label={confirmLabel}
         isBusy={confirmation.isPending}
         onPress={() => confirmation.mutate(undefined, { onSuccess: closeSheet })}

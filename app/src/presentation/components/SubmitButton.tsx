@@ -1,6 +1,6 @@
 import type { SchemaForm } from '../hooks/useSchemaForm';
 import { ActionButton } from './ActionButton';
-import { NoticeBanner } from './NoticeBanner';
+import { ErrorBanner } from './ErrorBanner';
 
 interface SubmitButtonProps<Values> {
   form: SchemaForm<Values>;
@@ -16,9 +16,7 @@ export function SubmitButton<Values>({
 }: SubmitButtonProps<Values>): React.JSX.Element {
   return (
     <>
-      {form.submitError !== undefined && (
-        <NoticeBanner tone="danger" icon="alert-circle-outline" title={form.submitError} />
-      )}
+      {form.submitError !== undefined && <ErrorBanner text={form.submitError} />}
       <ActionButton
         label={label}
         isBusy={form.isSubmitting}

@@ -19,7 +19,8 @@ export function useOverlay(): OverlayActions {
   const reportError = useReportError();
   return useMemo(
     () => ({
-      openSheet: sheet => store.setState({ sheet }),
+      // The snackbar of an earlier action would cover the sheet's buttons.
+      openSheet: sheet => store.setState({ sheet, message: null }),
       closeSheet: () => store.setState({ sheet: null }),
       showMessage: (text, action) => store.setState({ message: { text, action } }),
       showError: error => {

@@ -1,13 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import type { BackupRecord } from '../../../domain/backup-record';
 import { ActionButton } from '../../components/ActionButton';
+import { FooterBar } from '../../components/FooterBar';
 import { ListEmptyState } from '../../components/ListEmptyState';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { ScrollContent } from '../../components/ScrollContent';
-import { SPACE } from '../../constants/theme';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useAccount } from '../../providers/AccountProvider';
 import { FailedRecordRow } from './FailedRecordRow';
@@ -45,17 +44,15 @@ export function BackupFailuresScreen(): React.JSX.Element {
               <FailedRecordRow record={item} onRetry={() => retryRecords([item])} />
             )}
           />
-          <View style={styles.footer}>
+          <FooterBar>
             <ActionButton
               icon="refresh"
               label={t('backup.failures.retryAll')}
               onPress={() => retryRecords(records)}
             />
-          </View>
+          </FooterBar>
         </>
       )}
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({ footer: { padding: SPACE.md } });

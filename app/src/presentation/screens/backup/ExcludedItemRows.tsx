@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../components/ActionButton';
-import { BottomSheet } from '../../components/BottomSheet';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { RowGroup } from '../../components/RowGroup';
 import { SettingsRow } from '../../components/SettingsRow';
-import { ThemedText } from '../../components/ThemedText';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useAccount } from '../../providers/AccountProvider';
 import { useBackupState } from './useBackupState';
@@ -12,17 +10,15 @@ import { useBackupState } from './useBackupState';
 function DeletedItemsSheet({ count }: { count: number }): React.JSX.Element {
   const { t } = useTranslation();
   const { backup } = useAccount();
-  const { closeSheet } = useOverlay();
-  const handleConfirm = (): void => {
-    backup.backUpDeletedAssets();
-    closeSheet();
-  };
+
   return (
-    <BottomSheet title={t('backup.deleted.title', { count })}>
-      <ThemedText color="textSecondary">{t('backup.deleted.message')}</ThemedText>
-      <ActionButton label={t('backup.deleted.action')} onPress={handleConfirm} />
-      <ActionButton variant="secondary" label={t('common.cancel')} onPress={closeSheet} />
-    </BottomSheet>
+    <ConfirmSheet
+      variant="primary"
+      title={t('backup.deleted.title', { count })}
+      message={t('backup.deleted.message')}
+      confirmLabel={t('backup.deleted.action')}
+      onConfirm={async () => backup.backUpDeletedAssets()}
+    />
   );
 }
 

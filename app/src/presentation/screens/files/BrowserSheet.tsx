@@ -3,8 +3,8 @@ import { useCallback, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
+import { FooterBar } from '../../components/FooterBar';
 import { ScreenLayout } from '../../components/ScreenLayout';
-import { SPACE } from '../../constants/theme';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useOverlay } from '../../hooks/useOverlay';
 import { createThemedStyles } from '../../hooks/useTheme';
@@ -56,7 +56,7 @@ export function BrowserSheet({
             <Breadcrumb path={path} onNavigate={onNavigate} />
           </View>
           <View style={styles.list}>{children}</View>
-          <View style={styles.buttons}>{buttons}</View>
+          <FooterBar>{buttons}</FooterBar>
         </ScreenLayout>
       </OverlayProvider>
     </Animated.View>
@@ -65,11 +65,4 @@ export function BrowserSheet({
 
 const useStyles = createThemedStyles(colors => ({
   list: { flex: 1, backgroundColor: colors.surface },
-  buttons: {
-    gap: SPACE.sm,
-    padding: SPACE.md,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderTopColor: colors.border,
-    backgroundColor: colors.surface,
-  },
 }));

@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../../components/BottomSheet';
+import { SheetRows } from '../../components/SheetRows';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useAccount } from '../../providers/AccountProvider';
@@ -23,13 +24,15 @@ export function LinkLocationSheet({ link }: { link: ShareLink }): React.JSX.Elem
 
   return (
     <BottomSheet title={t('shareLinks.locationTitle')}>
-      <SwitchRow
-        icon="map-marker-outline"
-        title={t('shareLinks.location')}
-        subtitle={t(includeLocation ? 'shareLinks.locationOn' : 'shareLinks.locationOff')}
-        value={includeLocation}
-        onValueChange={value => update.mutate(value)}
-      />
+      <SheetRows>
+        <SwitchRow
+          icon="map-marker-outline"
+          title={t('shareLinks.location')}
+          subtitle={t(includeLocation ? 'shareLinks.locationOn' : 'shareLinks.locationOff')}
+          value={includeLocation}
+          onValueChange={value => update.mutate(value)}
+        />
+      </SheetRows>
     </BottomSheet>
   );
 }

@@ -1,10 +1,10 @@
 import { MAX_FILES_PER_LINK, type FileItem } from '@homestow/contract';
 import { useTranslation } from 'react-i18next';
 import { isApiError } from '../../../domain/errors';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useAccount } from '../../providers/AccountProvider';
 import { useServices } from '../../providers/AppContext';
-import { HomeOnlySheet } from './HomeOnlySheet';
 
 /** Returns the function that creates a link and opens the system's share sheet with it. */
 export function useShareAsLink(): (files: FileItem[], onDone?: () => void) => void {
@@ -31,7 +31,18 @@ export function useShareAsLink(): (files: FileItem[], onDone?: () => void) => vo
     if (connection.store.getState().device.remoteUrl) {
       void createAndShareLink(files, onDone);
     } else {
-      openSheet(<HomeOnlySheet onConfirm={() => createAndShareLink(files, onDone)} />);
+      openSheet(
+        <ConfirmSheet
+          variant="primary"
+          title={t('shareLinks.homeOnlyTitle')}
+          message={t('shareLinks.homeOnlyText')}
+          confirmLabel={t('shareLinks.shareAnyway')}
+          // This sheet closes at once, and does not wait for the system's share sheet.
+          onConfirm={async () => {
+            void createAndShareLink(files, onDone);
+          }}
+        />,
+      );
     }
   };
 }

@@ -1,10 +1,9 @@
 import type { FileItem } from '@homestow/contract';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { BottomSheet } from '../../components/BottomSheet';
 import { FILE_ICONS } from '../../components/FileThumbnail';
 import { SettingsRow } from '../../components/SettingsRow';
-import { SPACE } from '../../constants/theme';
+import { SheetRows } from '../../components/SheetRows';
 import { formatBytes, formatDateTime } from '../../i18n/format';
 import { formatCaptureDate, formatCaptureTime, formatDuration } from '../../i18n/format-media';
 
@@ -28,7 +27,7 @@ export function FileDetailsSheet({ file }: { file: FileItem }): React.JSX.Elemen
 
   return (
     <BottomSheet title={t('viewer.details')}>
-      <View style={styles.rows}>
+      <SheetRows>
         {fields.map(({ name, icon, text }) =>
           text ? (
             <SettingsRow
@@ -39,9 +38,7 @@ export function FileDetailsSheet({ file }: { file: FileItem }): React.JSX.Elemen
             />
           ) : null,
         )}
-      </View>
+      </SheetRows>
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({ rows: { marginHorizontal: -SPACE.md } });

@@ -1,11 +1,11 @@
 import { commentTextSchema, type PostComment } from '@homestow/contract';
 import { useTranslation } from 'react-i18next';
+import { FooterBar } from '../../../components/FooterBar';
 import { IconButton } from '../../../components/IconButton';
 import { InputBox } from '../../../components/InputBox';
 import { ThemedText } from '../../../components/ThemedText';
 import { useIsReadOnly } from '../../../hooks/useConnection';
 import { useAccount } from '../../../providers/AccountProvider';
-import { FooterBar } from '../FooterBar';
 import { useDraftForm } from './useDraftForm';
 
 interface CommentComposerProps {

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { ListEmptyState } from '../../../components/ListEmptyState';
 import { QueryPlaceholder } from '../../../components/QueryPlaceholder';
-import { RowGroup } from '../../../components/RowGroup';
 import { SettingsRow } from '../../../components/SettingsRow';
+import { SheetRows } from '../../../components/SheetRows';
 import { TextButton } from '../../../components/TextButton';
 import { ThemedText } from '../../../components/ThemedText';
 import { useOverlay } from '../../../hooks/useOverlay';
@@ -48,7 +48,7 @@ function TargetList({ onSelect }: CastSheetProps): React.JSX.Element {
   return (
     <>
       <ThemedText color="textSecondary">{t('cast.hint')}</ThemedText>
-      <RowGroup>
+      <SheetRows>
         {query.data.map(target => (
           <SettingsRow
             key={target.id}
@@ -60,7 +60,7 @@ function TargetList({ onSelect }: CastSheetProps): React.JSX.Element {
             }}
           />
         ))}
-      </RowGroup>
+      </SheetRows>
       <TextButton {...searchAction} />
     </>
   );

@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACE } from '../../constants/theme';
-import { createThemedStyles } from '../../hooks/useTheme';
+import { SPACE } from '../constants/theme';
+import { createThemedStyles } from '../hooks/useTheme';
 
 /** Keeps a screen's main control below its list. */
 export function FooterBar({ children }: PropsWithChildren): React.JSX.Element {
