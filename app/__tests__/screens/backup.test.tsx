@@ -55,6 +55,15 @@ async function openDuringUpload() {
   return { phone, barrier, putRequest };
 }
 
+it('turns automatic backup on from the status card', async () => {
+  const { backup } = await startBackupTest();
+  await openBackupScreen(backup);
+
+  await pressButton('Turn on backup');
+
+  expect(await screen.findByRole('switch', { name: 'Automatic backup' })).toBeChecked();
+});
+
 it('acceptance check 5: opening the app backs up three new photos', async () => {
   const { owner } = await launchWithNewPhotos();
 

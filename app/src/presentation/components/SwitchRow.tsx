@@ -1,4 +1,4 @@
-import { Switch } from 'react-native';
+import { Pressable, Switch } from 'react-native';
 import { useColors } from '../hooks/useTheme';
 import { SettingsRow, type SettingsRowProps } from './SettingsRow';
 
@@ -13,18 +13,21 @@ export function SwitchRow({
   ...rowProps
 }: SwitchRowProps): React.JSX.Element {
   const colors = useColors();
+  // The switch alone is smaller than a touch target, so a tap on its row toggles it too.
   return (
-    <SettingsRow
-      {...rowProps}
-      trailingContent={
-        <Switch
-          accessibilityLabel={rowProps.title}
-          value={value}
-          onValueChange={onValueChange}
-          thumbColor={colors.onMedia}
-          trackColor={{ true: colors.brand, false: colors.controlBorder }}
-        />
-      }
-    />
+    <Pressable accessible={false} focusable={false} onPress={() => onValueChange(!value)}>
+      <SettingsRow
+        {...rowProps}
+        trailingContent={
+          <Switch
+            accessibilityLabel={rowProps.title}
+            value={value}
+            onValueChange={onValueChange}
+            thumbColor={colors.onMedia}
+            trackColor={{ true: colors.brand, false: colors.controlBorder }}
+          />
+        }
+      />
+    </Pressable>
   );
 }

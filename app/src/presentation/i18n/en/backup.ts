@@ -90,6 +90,7 @@ export const backup = {
   preparing: 'Comparing with your drive…',
   progress: '{{sent}} of {{total}}',
   progressLabel: 'Backing up {{name}}',
+  turnOn: 'Turn on backup',
   runNow: 'Back up now',
   stop: 'Stop backing up',
 

@@ -66,18 +66,24 @@ export function BackupStatusCard(): React.JSX.Element {
           <CountTile label={t('backup.queuedCount')} count={countPending(counts)} />
         </View>
       )}
+      {status === 'off' && (
+        <ActionButton
+          label={t('backup.turnOn')}
+          onPress={() => backup.setEnabled(true).catch(showError)}
+        />
+      )}
       {status === 'uploading' ? (
         <CurrentUpload />
       ) : (
         <ActionButton
           label={t('backup.runNow')}
-          variant={isPermissionDenied ? 'secondary' : 'primary'}
+          variant={isPermissionDenied || status === 'off' ? 'secondary' : 'primary'}
           isBusy={isBusy}
           isDisabled={isReadOnly}
           onPress={() => backup.runManualBackup().catch(showError)}
         />
       )}
-      {isManualRun && !settings.enabled && (
+      {isManualRun && !settings.enabled && !isPermissionDenied && (
         <TextButton
           label={t('backup.stop')}
           onPress={() => backup.setEnabled(false).catch(showError)}
