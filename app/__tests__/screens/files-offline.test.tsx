@@ -53,3 +53,13 @@ it('disables the actions of a file while the phone is offline', async () => {
     expect(await screen.findByRole('button', { name })).toBeDisabled();
   }
 });
+
+it('attributes an uncached directory to the phone while the phone is offline', async () => {
+  const { phone } = await launchWithFiles();
+  await waitForFileNames(['Tax', 'notes.txt']);
+  phone.networkMonitor.setNetworkType('none');
+
+  await pressButton('Tax');
+
+  expect(await screen.findByText('This appears when your phone is back online.')).toBeOnTheScreen();
+});

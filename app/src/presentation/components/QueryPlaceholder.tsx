@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { SPACE } from '../constants/theme';
+import { useConnectionStatus } from '../hooks/useConnection';
 import { useColors } from '../hooks/useTheme';
 import { describeError } from '../i18n/error-text';
 import { ListEmptyState } from './ListEmptyState';
@@ -14,6 +15,7 @@ interface QueryPlaceholderProps {
 export function QueryPlaceholder({ query }: QueryPlaceholderProps): React.JSX.Element {
   const { t } = useTranslation();
   const colors = useColors();
+  const status = useConnectionStatus();
   if (!query.error || query.isFetching) {
     return (
       <ActivityIndicator
@@ -21,6 +23,16 @@ export function QueryPlaceholder({ query }: QueryPlaceholderProps): React.JSX.El
         size="large"
         color={colors.brand}
         style={styles.spinner}
+      />
+    );
+  }
+  // The connection banner has the retry, and the query refetches when the connection is back.
+  if (status === 'offline' || status === 'phone_offline') {
+    return (
+      <ListEmptyState
+        icon="lan-disconnect"
+        title={t('connection.notCachedTitle')}
+        message={t(`connection.notCachedText.${status}`)}
       />
     );
   }

@@ -25,6 +25,11 @@ export const connection = {
   offline: 'Drive unreachable',
   phone_offline: 'Your phone is offline',
   readOnly: 'You can browse what you opened before.',
+  notCachedTitle: 'Not available offline',
+  notCachedText: {
+    offline: 'Check that your drive is switched on and connected.',
+    phone_offline: 'This appears when your phone is back online.',
+  },
   remote: 'Connected away from home',
 };
 
