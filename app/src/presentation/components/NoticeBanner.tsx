@@ -25,11 +25,12 @@ export function NoticeBanner({
   isFullWidth,
 }: NoticeBannerProps): React.JSX.Element {
   const backgroundColor = useColors()[`${tone}Tint`];
-  const isActionBelow = useIsLargeText() && !isFullWidth;
+  const isLargeText = useIsLargeText();
+  const isActionBelow = isLargeText && !isFullWidth;
   const actionButton = action && <TextButton {...action} color={tone} />;
   return (
     <View style={[styles.banner, !isFullWidth && styles.rounded, { backgroundColor }]}>
-      <Icon name={icon} size={20} color={tone} />
+      {!isLargeText && <Icon name={icon} size={20} color={tone} />}
       <View style={styles.text}>
         <View accessible role="alert" aria-live="polite">
           <ThemedText variant="label" color={tone}>

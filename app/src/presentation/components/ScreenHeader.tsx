@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MIN_TOUCH_SIZE, SPACE } from '../constants/theme';
 import { createThemedStyles } from '../hooks/useTheme';
+import { FontScaleLimit } from './FontScaleLimit';
 import { IconButton, type IconButtonProps } from './IconButton';
 import { ThemedText } from './ThemedText';
 
@@ -25,16 +26,18 @@ export function ScreenHeader({
       <View style={[styles.side, { width }]}>
         {leadingAction && <IconButton {...leadingAction} />}
       </View>
-      <ThemedText
-        role="heading"
-        variant="heading"
-        align="center"
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.5}
-        style={styles.title}
-      >
-        {title}
-      </ThemedText>
+      <FontScaleLimit>
+        <ThemedText
+          role="heading"
+          variant="heading"
+          align="center"
+          numberOfLines={1}
+
+          style={styles.title}
+        >
+          {title}
+        </ThemedText>
+      </FontScaleLimit>
       <View style={[styles.side, { width }]}>
         {trailingActions.map(action => (
           <IconButton key={action.label} {...action} />

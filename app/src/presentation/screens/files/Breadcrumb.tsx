@@ -2,6 +2,7 @@ import type { FileAncestor } from '@homestow/contract';
 import { Fragment, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { FontScaleLimit } from '../../components/FontScaleLimit';
 import { Icon } from '../../components/Icon';
 import { TextButton } from '../../components/TextButton';
 import { ThemedText } from '../../components/ThemedText';
@@ -17,24 +18,28 @@ interface BreadcrumbProps {
 export function Breadcrumb({ path, rootLabel, onNavigate }: BreadcrumbProps): React.JSX.Element {
   const { t } = useTranslation();
   const scrollView = useRef<ScrollView>(null);
+  const scrollToEnd = (): void => scrollView.current?.scrollToEnd({ animated: false });
   const labels = [rootLabel ?? t('files.root'), ...path.map(directory => directory.name)];
   return (
     <ScrollView
       ref={scrollView}
       horizontal
       showsHorizontalScrollIndicator={false}
-      onContentSizeChange={() => scrollView.current?.scrollToEnd({ animated: false })}
+      onLayout={scrollToEnd}
+      onContentSizeChange={scrollToEnd}
       contentContainerStyle={styles.row}
     >
-      {labels.slice(0, -1).map((label, depth) => (
-        <Fragment key={depth}>
-          <TextButton label={label} onPress={() => onNavigate(path.slice(0, depth))} />
-          <Icon name="chevron-right" size={16} color="textSecondary" />
-        </Fragment>
-      ))}
-      <ThemedText variant="bodyStrong" style={styles.currentLabel}>
-        {labels.at(-1)}
-      </ThemedText>
+      <FontScaleLimit>
+        {labels.slice(0, -1).map((label, depth) => (
+          <Fragment key={depth}>
+            <TextButton label={label} onPress={() => onNavigate(path.slice(0, depth))} />
+            <Icon name="chevron-right" size={16} color="textSecondary" />
+          </Fragment>
+        ))}
+        <ThemedText variant="bodyStrong" style={styles.currentLabel}>
+          {labels.at(-1)}
+        </ThemedText>
+      </FontScaleLimit>
     </ScrollView>
   );
 }

@@ -2,6 +2,7 @@ import { FILE_CATEGORIES, type FileCategory } from '@homestow/contract';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { FilterChip } from '../../components/FilterChip';
+import { FontScaleLimit } from '../../components/FontScaleLimit';
 import { SPACE } from '../../constants/theme';
 
 interface CategoryChipsProps {
@@ -16,20 +17,22 @@ export function CategoryChips({
   const { t } = useTranslation();
   return (
     <View role="radiogroup">
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.row}
-      >
-        {[undefined, ...FILE_CATEGORIES].map(category => (
-          <FilterChip
-            key={category ?? 'all'}
-            label={t(`files.categories.${category ?? 'all'}`)}
-            isSelected={category === selectedCategory}
-            onPress={() => onSelect(category)}
-          />
-        ))}
-      </ScrollView>
+      <FontScaleLimit>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.row}
+        >
+          {[undefined, ...FILE_CATEGORIES].map(category => (
+            <FilterChip
+              key={category ?? 'all'}
+              label={t(`files.categories.${category ?? 'all'}`)}
+              isSelected={category === selectedCategory}
+              onPress={() => onSelect(category)}
+            />
+          ))}
+        </ScrollView>
+      </FontScaleLimit>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { Device, StorageUsage, UsageCategory } from '@homestow/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { getFreeBytes, isQuotaNearlyUsed } from '../../../domain/free-space';
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder';
@@ -21,6 +21,9 @@ const CATEGORY_COLORS: Record<UsageCategory, ColorName> = {
   trash: 'text',
 };
 
+/** Fits the longest entry, so that all entries wrap into the same number of columns. */
+const LEGEND_ITEM_WIDTH = 155;
+
 interface StorageCardProps {
   usageQuery: UseQueryResult<StorageUsage>;
   device?: Device;
@@ -30,6 +33,10 @@ export function StorageCard({ usageQuery, device }: StorageCardProps): React.JSX
   const { t } = useTranslation();
   const colors = useColors();
   const styles = useStyles();
+  const legendItemStyle = [
+    styles.legendItem,
+    { width: LEGEND_ITEM_WIDTH * useWindowDimensions().fontScale },
+  ];
   const usage = usageQuery.data;
   if (!usage) {
     return <QueryPlaceholder query={usageQuery} />;
@@ -55,7 +62,7 @@ export function StorageCard({ usageQuery, device }: StorageCardProps): React.JSX
       {segments.length > 0 && (
         <View style={styles.legend}>
           {segments.map(({ name, size, backgroundColor }) => (
-            <View key={name} accessible aria-label={`${name}, ${size}`} style={styles.legendItem}>
+            <View key={name} accessible aria-label={`${name}, ${size}`} style={legendItemStyle}>
               <View style={[styles.swatch, { backgroundColor }]} />
               <ThemedText variant="label">{name}</ThemedText>
               <ThemedText variant="caption" color="textSecondary">
@@ -94,8 +101,7 @@ const useStyles = createThemedStyles(colors => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: SPACE.sm,
-    paddingRight: SPACE.sm,
+    columnGap: 6,
   },
   swatch: { width: 10, height: 10, borderRadius: RADII.pill },
 }));
