@@ -5,7 +5,12 @@ import { useColors } from '../hooks/useTheme';
 import { DeviceImage } from './DeviceImage';
 import { Icon, type IconName } from './Icon';
 
-export const FILE_ICONS: Record<FileCategory | 'directory', { icon: IconName; tone: Tone }> = {
+interface FileIcon {
+  icon: IconName;
+  tone: Tone;
+}
+
+export const FILE_ICONS: Record<FileCategory | 'directory', FileIcon> = {
   directory: { icon: 'folder', tone: 'warning' },
   photo: { icon: 'image-outline', tone: 'brand' },
   video: { icon: 'movie-open-outline', tone: 'danger' },
@@ -14,6 +19,20 @@ export const FILE_ICONS: Record<FileCategory | 'directory', { icon: IconName; to
   other: { icon: 'file-outline', tone: 'brand' },
 };
 
+const MIME_TYPE_ICONS: [pattern: RegExp, icon: FileIcon][] = [
+  [/\/pdf$/, { icon: 'file-pdf-box', tone: 'danger' }],
+  [/spreadsheet|ms-excel|\/csv$/, { icon: 'file-table-outline', tone: 'success' }],
+  [/presentation|ms-powerpoint/, { icon: 'presentation', tone: 'warning' }],
+  [/\/zip$/, { icon: 'zip-box-outline', tone: 'brand' }],
+];
+
+function getFileIcon({ isFolder, mimeType, category }: FileItem): FileIcon {
+  if (isFolder) {
+    return FILE_ICONS.directory;
+  }
+  return MIME_TYPE_ICONS.find(([pattern]) => pattern.test(mimeType))?.[1] ?? FILE_ICONS[category];
+}
+
 interface FileThumbnailProps {
   file: FileItem;
   /** Sets the size and the corner radius. */
@@ -21,13 +40,13 @@ interface FileThumbnailProps {
   iconSize?: number;
 }
 
-/** The file's thumbnail over the icon of its category, which shows until the image has loaded. */
+/** The file's thumbnail over the icon of its type, which shows until the image has loaded. */
 export function FileThumbnail({
   file,
   style,
   iconSize = 26,
 }: FileThumbnailProps): React.JSX.Element {
-  const { icon, tone } = FILE_ICONS[file.isFolder ? 'directory' : file.category];
+  const { icon, tone } = getFileIcon(file);
   const backgroundColor = useColors()[`${tone}Tint`];
   return (
     <View style={[styles.frame, { backgroundColor }, style]}>
