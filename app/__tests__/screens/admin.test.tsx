@@ -129,7 +129,7 @@ describe('users', () => {
     await screen.findByText(/signs anna out and permanently deletes their 2 kB of files/);
     await pressButton('Remove and delete 2 kB');
 
-    await screen.findByText('anna was removed.');
+    await screen.findByText('anna was removed');
     expect(await listUsers(owner)).toMatchObject([{ username: 'owner' }]);
   });
 

@@ -50,7 +50,7 @@ describe('Admin', () => {
 
     await openAdmin(owner);
 
-    expect(await screen.findByText('The USB disk was not found')).toBeOnTheScreen();
+    expect(await screen.findByText('The USB disk wasn’t found')).toBeOnTheScreen();
   });
 });
 

@@ -54,7 +54,7 @@ it('prompts a member to change the initial password until they have', async () =
   await pressButton('Change');
   await submitPasswordChange();
 
-  await screen.findByText('Your password was changed.');
+  await screen.findByText('Password changed');
   await screen.findByText('No files yet');
   expect(screen.queryByText('Choose your own password')).toBeNull();
 });

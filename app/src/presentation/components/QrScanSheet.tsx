@@ -76,7 +76,7 @@ export function QrScanSheet({ title, hint, onScan }: QrScanSheetProps): React.JS
           tone="danger"
           icon="alert-circle-outline"
           title={rejectionText}
-          action={{ label: t('common.tryAgain'), onPress: resetScan }}
+          action={{ label: t('common.retry'), onPress: resetScan }}
         />
       )}
     </BottomSheet>

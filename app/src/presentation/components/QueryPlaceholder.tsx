@@ -42,7 +42,7 @@ export function QueryPlaceholder({ query }: QueryPlaceholderProps): React.JSX.El
       tone="danger"
       title={t('common.loadFailed')}
       message={describeError(t, query.error)}
-      action={{ label: t('common.tryAgain'), variant: 'secondary', onPress: query.refetch }}
+      action={{ label: t('common.retry'), variant: 'secondary', onPress: query.refetch }}
     />
   );
 }

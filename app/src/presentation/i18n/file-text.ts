@@ -18,7 +18,7 @@ export function describeFiles(t: TFunction, files: FileItem[]): string {
   const [firstFile] = files;
   return firstFile && files.length === 1
     ? firstFile.name
-    : t('files.itemCount', { count: files.length });
+    : t('common.itemCount', { count: files.length });
 }
 
 export function describeUploadFailure(t: TFunction, name: string, failure: UploadFailure): string {

@@ -28,7 +28,7 @@ export const admin = {
 export const users = {
   title: 'Users',
   add: 'Add user',
-  added: '{{username}} can now sign in.',
+  added: '{{username}} can now sign in',
   showLabel: 'QR label',
   you: '{{username}} (you)',
   usageLabel: 'Quota used',
@@ -49,5 +49,5 @@ export const users = {
   removeText:
     'This signs {{username}} out and permanently deletes their {{size}} of files, with their links and posts. It can’t be undone.',
   removeConfirm: 'Remove and delete {{size}}',
-  removed: '{{username}} was removed.',
+  removed: '{{username}} was removed',
 };

@@ -83,8 +83,6 @@ export const backup = {
   storedCount: 'Backed up',
   queuedCount: 'Waiting',
   number: '{{count, number}}',
-  itemCount_one: '{{count, number}} item',
-  itemCount_other: '{{count, number}} items',
   lastSuccess: 'Last backup: {{time}}',
   noSuccess: 'No backup has finished yet',
   preparing: 'Comparing with your drive…',

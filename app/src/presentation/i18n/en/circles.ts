@@ -38,7 +38,8 @@ export const circleInvitation = {
   title: 'Invite',
   inviteMembers: 'Invite people',
   explanation: 'They open Circles, choose “Join a circle”, then scan this or type the code.',
-  accountNeeded: 'They need an account on this drive. They’ll see every post, also earlier ones.',
+  accountNeeded:
+    'They need an account on this drive. They’ll see every post, including earlier ones.',
   qrLabel: 'QR code of the invitation',
   copy: 'Copy code',
   copied: 'Code copied',

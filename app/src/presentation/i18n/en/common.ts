@@ -4,13 +4,14 @@ export const common = {
   cancel: 'Cancel',
   close: 'Close',
   hidePassword: 'Hide password',
+  itemCount_one: '{{count, number}} item',
+  itemCount_other: '{{count, number}} items',
   loading: 'Loading',
   loadFailed: 'Couldn’t load this',
   openSettings: 'Open settings',
   retry: 'Retry',
   showMore: 'Show more',
   showPassword: 'Show password',
-  tryAgain: 'Try again',
 };
 
 export const tabs = {

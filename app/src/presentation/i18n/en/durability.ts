@@ -6,21 +6,21 @@ export const durability = {
   noReplicaText: 'If the drive’s disk fails, the files on it are lost.',
   lastSync: 'Last copied {{time}}.',
   replica: {
-    ok: { title: 'The second copy is up to date', advice: 'It is updated every night.' },
+    ok: { title: 'The second copy is up to date', advice: 'It’s updated every night.' },
     not_configured: {
       title: 'No second copy',
       advice: 'Connect a USB disk to the drive and set it up as the drive’s manual describes.',
     },
     not_initialized: {
       title: 'No second copy',
-      advice: 'A disk is chosen for it, but the first copy has not been made yet.',
+      advice: 'A disk is chosen for it, but the first copy hasn’t been made yet.',
     },
     overdue: {
-      title: 'The nightly copy has not run',
+      title: 'The nightly copy hasn’t run',
       advice: 'Leave the drive switched on until it has caught up.',
     },
     unavailable: {
-      title: 'The USB disk was not found',
+      title: 'The USB disk wasn’t found',
       advice: 'Check that the USB disk is connected and set up. The drive tries again every hour.',
     },
     device_mismatch: {

@@ -32,8 +32,6 @@ export const files = {
   closeSearch: 'Close search',
   menu: 'More options',
   itemMenu: 'Options for {{name}}',
-  itemCount_one: '{{count, number}} item',
-  itemCount_other: '{{count, number}} items',
   showGrid: 'Show as grid',
   showList: 'Show as list',
   sort: 'Sort',
@@ -82,7 +80,7 @@ export const selection = {
 
 export const trash = {
   title: 'Trash',
-  notice: `Items are deleted forever after ${TRASH_RETENTION_DAYS} days`,
+  notice: `Deleted forever after ${TRASH_RETENTION_DAYS} days`,
   noticeText: 'Until then, they count toward your storage.',
   emptyTitle: 'Trash is empty',
   emptyText: `What you delete stays here for ${TRASH_RETENTION_DAYS} days, in case you want it back.`,

@@ -33,7 +33,7 @@ export const password = {
   confirmation: 'Confirm new password',
   submit: 'Save password',
   currentIsWrong: 'Your current password isn’t right. Check it and try again.',
-  changed: 'Your password was changed.',
+  changed: 'Password changed',
   promptTitle: 'Choose your own password',
   promptText: {
     member: 'The owner knows your current one.',

@@ -5,8 +5,6 @@ export const photos = {
   roll: 'Photo roll',
   today: 'Today',
   yesterday: 'Yesterday',
-  itemCount_one: '{{count, number}} item',
-  itemCount_other: '{{count, number}} items',
   memories: 'Memories',
   yearsAgo_one: '{{count}} year ago',
   yearsAgo_other: '{{count}} years ago',

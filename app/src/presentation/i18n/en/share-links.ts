@@ -10,10 +10,8 @@ export const shareLinks = {
   shareAnyway: 'Share anyway',
   emptyTitle: 'No links yet',
   emptyText:
-    'Select files or photos and choose “Share link”. Anyone can open it, without an account.',
+    'Select files or photos and choose “Share link”. Anyone with the link can open it, without an account.',
   openFiles: 'Go to Files',
-  itemCount_one: '{{count}} item',
-  itemCount_other: '{{count, number}} items',
   viewCount_one: '{{count}} view',
   viewCount_other: '{{count, number}} views',
   nameAndMore: '{{name}} and {{count, number}} more',
@@ -28,7 +26,7 @@ export const shareLinks = {
   revokeText: 'It stops working for everyone at once. Your files stay on the drive.',
   revokeConfirm: 'Revoke link',
   location: 'Show where photos and videos were taken',
-  locationOn: 'Anyone with the link can see the places.',
+  locationOn: 'Anyone with the link can see the locations.',
   locationOff: 'Locations are removed from what people get.',
   locationTitle: 'Location',
 };

@@ -1,6 +1,6 @@
 export const credentials = {
   username: 'Username',
-  usernameHint: 'Letters, digits and underscores.',
+  usernameHint: 'Letters a–z, digits and underscores.',
   password: 'Password',
   passwordHint: 'At least {{minimum}} characters.',
 };

@@ -56,7 +56,7 @@ export function AlbumList(): React.JSX.Element {
           <SwitchRow
             icon="image-album"
             title={album.title}
-            subtitle={t('backup.itemCount', { count: album.assetCount })}
+            subtitle={t('common.itemCount', { count: album.assetCount })}
             value={includedIds.includes(album.id)}
             onValueChange={isIncluded => setAlbumIncluded(album.id, isIncluded)}
           />

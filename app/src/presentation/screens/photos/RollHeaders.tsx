@@ -53,7 +53,7 @@ export function MonthHeader({ month, height }: MonthHeaderProps): React.JSX.Elem
         align="right"
         style={styles.text}
       >
-        {t('photos.itemCount', { count: month.count })}
+        {t('common.itemCount', { count: month.count })}
       </ThemedText>
     </View>
   );
@@ -127,7 +127,7 @@ export function DayHeader({ day, selection, height, onRetry }: DayHeaderProps): 
       >
         {describeDay(t, day.date)}
       </ThemedText>
-      {onRetry && <TextButton label={t('common.tryAgain')} onPress={onRetry} />}
+      {onRetry && <TextButton label={t('common.retry')} onPress={onRetry} />}
     </View>
   );
 }

@@ -27,7 +27,7 @@ export function ShareLinkCard({ link }: { link: ShareLink }): React.JSX.Element 
   const [firstFile] = link.items;
   const isActive = firstFile !== undefined && !link.revoked;
   const details = [
-    t('shareLinks.itemCount', { count: link.itemCount }),
+    t('common.itemCount', { count: link.itemCount }),
     formatDate(link.createdAt),
     t('shareLinks.viewCount', { count: link.viewCount }),
   ];

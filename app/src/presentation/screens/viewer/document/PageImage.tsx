@@ -37,7 +37,7 @@ export function PageImage({ section, pageNumber, isZoomed }: PageImageProps): Re
       {status === 'failed' && (
         <>
           <ThemedText color="textSecondary">{t('common.loadFailed')}</ThemedText>
-          <TextButton label={t('common.tryAgain')} onPress={retry} />
+          <TextButton label={t('common.retry')} onPress={retry} />
         </>
       )}
     </View>

@@ -90,7 +90,7 @@ export function PhotoPage({
             tone="danger"
             icon="image-broken-variant"
             title={t('viewer.photoFailed')}
-            action={{ label: t('common.tryAgain'), onPress: retry }}
+            action={{ label: t('common.retry'), onPress: retry }}
           />
         </GalleryNotice>
       )}

@@ -21,7 +21,7 @@ export function PlaybackFailure({ playback, failure }: PlaybackFailureProps): Re
       tone="danger"
       title={t('playback.failed')}
       message={describeFailure(t, failure)}
-      action={{ label: t('common.tryAgain'), variant: 'secondary', onPress: () => playback.play() }}
+      action={{ label: t('common.retry'), variant: 'secondary', onPress: () => playback.play() }}
     />
   );
 }
