@@ -44,7 +44,7 @@ it('shows the wall clock of the camera in Details', async () => {
 
   await pressButton('Details');
 
-  expect(await screen.findByText(/November 23, 2023 · 4:09\sPM/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Nov 23, 2023 · 4:09\sPM/)).toBeOnTheScreen();
 });
 
 it('shows the next photo after a delete, and the deleted one again after Undo', async () => {

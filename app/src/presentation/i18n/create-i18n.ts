@@ -9,10 +9,12 @@ declare module 'i18next' {
   }
 }
 
-export function createI18n(): I18n {
+/** `locale` formats the numbers, also within the English texts that replace a missing translation. */
+export function createI18n(locale = new Intl.NumberFormat().resolvedOptions().locale): I18n {
   const i18n = createInstance();
   void i18n.init({
-    lng: 'en',
+    lng: locale,
+    fallbackLng: 'en',
     resources: { en: { translation: { ...en } } },
     initAsync: false,
     // React Native renders strings as text, never as markup.

@@ -18,7 +18,7 @@ export const formatDay = createWallClockFormatter({
   month: 'short',
   day: 'numeric',
 });
-export const formatCaptureDate = createWallClockFormatter({ dateStyle: 'long' });
+export const formatCaptureDate = createWallClockFormatter({ dateStyle: 'medium' });
 export const formatCaptureTime = createWallClockFormatter({ timeStyle: 'short' });
 
 /** Returns `m:ss`, or `h:mm:ss` from one hour on. */

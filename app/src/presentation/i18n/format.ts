@@ -1,4 +1,4 @@
-export { formatBytes } from '@homestow/contract';
+import { formatBytes as formatPlainBytes } from '@homestow/contract';
 
 // Creating an Intl formatter is slow on Hermes, so each is created once. All use the phone's locale.
 const DATE_FORMAT = new Intl.DateTimeFormat(undefined, { dateStyle: 'medium' });
@@ -18,4 +18,9 @@ export function formatTime(timestamp: string): string {
 
 export function formatDateTime(timestamp: string): string {
   return DATE_TIME_FORMAT.format(new Date(timestamp));
+}
+
+/** A no-break space keeps the number and its unit on one line. */
+export function formatBytes(sizeBytes: number): string {
+  return formatPlainBytes(sizeBytes).replace(' ', '\u00A0');
 }

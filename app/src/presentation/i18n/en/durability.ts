@@ -38,8 +38,8 @@ export const durability = {
   } satisfies Record<ReplicaState, { title: string; advice: string }>,
   notVerified: 'Files not checked yet',
   noCorruption: 'No damaged files',
-  corruption_one: '{{count}} damaged file',
-  corruption_other: '{{count}} damaged files',
+  corruption_one: '{{count, number}} damaged file',
+  corruption_other: '{{count, number}} damaged files',
   lastVerification: 'Last checked {{time}}.',
   verificationText: 'The drive checks every file about once a month.',
 };

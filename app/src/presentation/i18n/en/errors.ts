@@ -3,7 +3,7 @@ export const errors = {
   account_locked_one:
     'This account is locked after too many failed attempts. Try again in a minute, at {{time}}.',
   account_locked_other:
-    'This account is locked after too many failed attempts. Try again in {{count}} minutes, at {{time}}.',
+    'This account is locked after too many failed attempts. Try again in {{count, number}} minutes, at {{time}}.',
   already_claimed: 'This drive is already set up. Go back and sign in instead.',
   captcha_incorrect: 'That code didn’t match the picture. Try the new one.',
   cast_rejected:

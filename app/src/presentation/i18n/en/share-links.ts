@@ -12,7 +12,7 @@ export const shareLinks = {
   emptyText:
     'Select files or photos and choose “Share link”. Anyone with the link can open it, without an account.',
   openFiles: 'Go to Files',
-  viewCount_one: '{{count}} view',
+  viewCount_one: '{{count, number}} view',
   viewCount_other: '{{count, number}} views',
   nameAndMore: '{{name}} and {{count, number}} more',
   filesDeleted: 'Its files were deleted',

@@ -48,7 +48,7 @@ export const validation = {
     too_small: 'A quota is at least 1 MB. Leave it empty for no limit.',
     too_big: 'A quota is at most 1000 TB. Leave it empty for no limit.',
   },
-  text: { too_big: `Use at most ${MAX_TEXT_LENGTH} characters.` },
+  text: { too_big: `Use at most ${MAX_TEXT_LENGTH.toLocaleString()} characters.` },
   username: {
     too_small: 'A username has at least {{minimum}} characters.',
     too_big: 'A username has at most {{maximum}} characters.',
