@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import type { UploadFailure } from '../../domain/upload-entry';
 import { describeFailure, describeIssue } from './error-text';
 import { formatBytes, formatDate } from './format';
+import { formatCaptureDate } from './format-media';
 
 /** Returns the size and `detail`, which is the file's date by default. */
 export function describeFile(
@@ -11,6 +12,12 @@ export function describeFile(
   detail = formatDate(file.modifiedAt),
 ): string {
   return `${file.isFolder ? t('files.directory') : formatBytes(file.sizeBytes)} · ${detail}`;
+}
+
+/** Returns what a screen reader says about a tile that shows only a thumbnail. */
+export function describeMediaTile(t: TFunction, { category, takenAtLocal }: FileItem): string {
+  const kind = t(category === 'video' ? 'photos.video' : 'photos.photo');
+  return takenAtLocal ? `${kind}, ${formatCaptureDate(takenAtLocal)}` : kind;
 }
 
 /** Returns the name of a single file, or the number of several. */

@@ -3,6 +3,8 @@ export const photos = {
   emptyText: 'Back up this phone, and your photos will appear here.',
   setUpBackup: 'Set up backup',
   roll: 'Photo roll',
+  photo: 'Photo',
+  video: 'Video',
   today: 'Today',
   yesterday: 'Yesterday',
   memories: 'Memories',

@@ -1,5 +1,6 @@
 import type { FileItem } from '@homestow/contract';
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { TileFrame } from '../../../domain/day-mosaic';
 import { getLargeThumbnailPath } from '../../../domain/image-paths';
@@ -10,6 +11,7 @@ import { ThemedText } from '../../components/ThemedText';
 import { Touchable } from '../../components/Touchable';
 import { RADII, SPACE } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/useTheme';
+import { describeMediaTile } from '../../i18n/file-text';
 import { formatDuration } from '../../i18n/format-media';
 
 /** A wider tile shows the small thumbnail only until the drive has rendered the large one. */
@@ -31,6 +33,7 @@ function PhotoTileView({
   onToggle,
   ...frame
 }: PhotoTileProps): React.JSX.Element {
+  const { t } = useTranslation();
   const styles = useStyles();
   const isSelecting = isSelected !== undefined;
   const { thumbnailUrl, durationSeconds } = file;
@@ -38,6 +41,7 @@ function PhotoTileView({
     <Touchable
       role={isSelecting ? 'checkbox' : 'button'}
       aria-label={file.name}
+      accessibilityHint={describeMediaTile(t, file)}
       aria-checked={isSelected}
       onPress={() => (isSelecting ? onToggle(file) : onOpen(file, photoIndex))}
       onLongPress={() => onToggle(file)}

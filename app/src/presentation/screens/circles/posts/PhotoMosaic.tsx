@@ -1,4 +1,5 @@
 import type { FileItem } from '@homestow/contract';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getLargeThumbnailPath } from '../../../../domain/image-paths';
 import { DeviceImage } from '../../../components/DeviceImage';
@@ -7,6 +8,7 @@ import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { RADII, SPACE } from '../../../constants/theme';
 import { createThemedStyles } from '../../../hooks/useTheme';
+import { describeMediaTile } from '../../../i18n/file-text';
 
 const TILE_GAP = 2;
 const MAX_LARGE_TILES_PER_ROW = 2;
@@ -18,6 +20,7 @@ interface PhotoMosaicProps {
 }
 
 export function PhotoMosaic({ rows, onFilePress }: PhotoMosaicProps): React.JSX.Element {
+  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View style={styles.mosaic}>
@@ -30,6 +33,7 @@ export function PhotoMosaic({ rows, onFilePress }: PhotoMosaicProps): React.JSX.
             <Touchable
               key={file.id}
               aria-label={file.name}
+              accessibilityHint={describeMediaTile(t, file)}
               onPress={() => onFilePress(file)}
               style={styles.tile}
             >
