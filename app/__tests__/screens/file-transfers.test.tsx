@@ -41,6 +41,7 @@ describe('uploads', () => {
     expect(await screen.findByText('Not enough space')).toBeOnTheScreen();
     expect(screen.queryByText('Empty Trash')).toBeNull();
     expect(phone.fileTransfer.putRequests).toEqual([]);
+    expect((await member.get('/me')).body.usedBytes).toBe(990 * MEGABYTE);
   });
 
   it('offers to empty Trash when that makes room, and then uploads', async () => {

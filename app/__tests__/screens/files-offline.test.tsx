@@ -2,6 +2,16 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { launchApp, pressButton } from '../support/test-app';
 import { launchWithFiles, waitForFileNames } from '../support/test-files-tab';
 
+const FILE_ACTION_LABELS = [
+  'Share link',
+  'Send to a circle',
+  'Send to another app',
+  'Download',
+  'Rename',
+  'Move',
+  'Delete',
+];
+
 /** Opens Files once, closes the app, unplugs the drive and opens the app again. */
 async function relaunchWithDeviceOffline() {
   const { device, owner, phone, app } = await launchWithFiles();
@@ -14,12 +24,21 @@ async function relaunchWithDeviceOffline() {
   return device;
 }
 
+async function expectFileActionsDisabled(fileName) {
+  await pressButton(`Options for ${fileName}`);
+  for (const name of FILE_ACTION_LABELS) {
+    expect(await screen.findByRole('button', { name })).toBeDisabled();
+  }
+}
+
 it('acceptance check 12: an unplugged drive leaves the cached list read-only', async () => {
   await relaunchWithDeviceOffline();
 
   await waitForFileNames(['Tax', 'notes.txt']);
+  expect(screen.getByText('Drive unreachable')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Upload' })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'New folder' })).toBeDisabled();
+  await expectFileActionsDisabled('notes.txt');
 });
 
 it('shows the banner when the drive is unplugged while Files is open', async () => {
@@ -47,11 +66,8 @@ it('disables the actions of a file while the phone is offline', async () => {
 
   phone.networkMonitor.setNetworkType('none');
   await screen.findByText('Your phone is offline');
-  await pressButton('Options for notes.txt');
 
-  for (const name of ['Download', 'Send to another app', 'Rename', 'Move', 'Delete']) {
-    expect(await screen.findByRole('button', { name })).toBeDisabled();
-  }
+  await expectFileActionsDisabled('notes.txt');
 });
 
 it('attributes an uncached directory to the phone while the phone is offline', async () => {

@@ -1,7 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createLink, listLinks } from '../../../server/test/support/test-links';
 import { openTab, pressButton, setSwitch } from '../support/test-app';
-import { chooseFileAction, launchWithFiles } from '../support/test-files-tab';
+import {
+  chooseFileAction,
+  launchWithFiles,
+  longPressFile,
+  toggleFile,
+} from '../support/test-files-tab';
 
 async function openShareLinksWithOneLink() {
   const { owner, phone, notes } = await launchWithFiles();
@@ -11,6 +16,26 @@ async function openShareLinksWithOneLink() {
   await pressButton('Share Links');
   return { owner, phone, link };
 }
+
+it('acceptance check 9: a link made in the app serves two files until it is revoked', async () => {
+  const { phone } = await launchWithFiles(setup => setup.owner.uploadFile('second.bin'));
+  await longPressFile('notes.txt');
+  await toggleFile('second.bin');
+  await pressButton('Share');
+  await pressButton('Share link');
+  await pressButton('Share anyway');
+  await waitFor(() => expect(phone.shareSheet.sharedUrls).toHaveLength(1));
+  const fetchPage = async () => (await fetch(phone.shareSheet.sharedUrls[0])).text();
+  expect(await fetchPage()).toMatch(/notes\.txt.*second\.bin/s);
+
+  await openTab('Me');
+  await pressButton('Share Links');
+  await pressButton('Revoke');
+  await pressButton('Revoke link');
+
+  await screen.findByText('Revoked');
+  expect(await fetchPage()).toContain('link no longer available');
+});
 
 it('says before sharing that a link of a drive without a relay opens only at home', async () => {
   const { owner } = await launchWithFiles();

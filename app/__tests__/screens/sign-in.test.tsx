@@ -38,7 +38,7 @@ it('acceptance check 2: a wrong code shows an error and a new image, and creates
 });
 
 it('acceptance check 3: the sixth attempt shows a lockout of 15 minutes', async () => {
-  await openSignIn();
+  const { owner } = await openSignIn();
   for (let index = 0; index < 5; index++) {
     await expectNewCaptcha(() => submitSignIn({ password: 'wrong password' }));
     await screen.findByText(/Wrong username or password/);
@@ -47,6 +47,7 @@ it('acceptance check 3: the sixth attempt shows a lockout of 15 minutes', async 
   await submitSignIn();
 
   expect(await screen.findByText(/is locked.*Try again in 15 minutes, at \d/)).toBeVisible();
+  expect(await listSessionModels(owner)).toHaveLength(1);
 });
 
 it('signs in from Welcome when the keyboard types "Anna " for anna', async () => {
