@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { expect, it } from 'vitest';
-import { encodeBox } from './support/test-heic';
+import { encodeBox } from '../../dev/demo/heic-container';
 import { createJpeg } from './support/test-images';
 import { startClaimedServer } from './support/test-server';
 

@@ -91,7 +91,7 @@ export const IMPORT_ZONES = [
       'runtime/src',
       'server/src',
     ],
-    from: ['dev', 'tools'],
+    from: ['bench', 'dev', 'tools'],
     message: 'Shipped code does not import development tooling.',
   },
   { target: 'app/src', from: ['server', 'relay', 'runtime'] },
