@@ -1,13 +1,13 @@
 import fs from 'node:fs/promises';
-import { fileURLToPath } from 'node:url';
 import type { ServerContext } from '../server-context';
+import { getSourcePath } from '../source-path';
 import { NoPreviewError } from './no-preview-error';
 import { runProgram, type ProgramResult } from './programs';
 
 /** The path of the job's directory within the sandbox, and the program's working directory. */
 export const SANDBOX_JOB_DIRECTORY = '/job';
 
-const SCRIPT_PATH = fileURLToPath(new URL('./sandbox.sh', import.meta.url));
+const SCRIPT_PATH = getSourcePath('media/sandbox.sh');
 const SETUP_FAILURE_PATTERN = /^(unshare|mount|env): .*/m;
 
 /** The replica's disk may be unplugged. */

@@ -7,7 +7,11 @@ import { NoPreviewError } from './no-preview-error';
 import { lowerProcessPriority } from './programs';
 import type { TaskInput, TaskName, TaskRequest, TaskResponse, TaskResult } from './worker/main';
 
-const ENTRY_PATH = fileURLToPath(new URL('./worker/main.ts', import.meta.url));
+/** `npm start` runs the output of server/build.mjs. The dev server and tests run the source. */
+const IS_COMPILED = import.meta.url.endsWith('.js');
+const ENTRY_PATH = fileURLToPath(
+  new URL(IS_COMPILED ? './media-worker.js' : './worker/main.ts', import.meta.url),
+);
 const TASK_TIMEOUT_MS = 2 * MINUTE_MS;
 const IDLE_TIMEOUT_MS = 30 * SECOND_MS;
 
@@ -70,7 +74,7 @@ export class WorkerProcess {
   private startChild(): ChildProcess {
     const child = fork(ENTRY_PATH, {
       cwd: path.dirname(ENTRY_PATH),
-      execArgv: ['--import', 'tsx'],
+      execArgv: IS_COMPILED ? [] : ['--import', 'tsx'],
       // With glibc's default of one arena per thread, libvips fragments the heap.
       env: { TMPDIR: process.env.TMPDIR, MALLOC_ARENA_MAX: '2' },
       stdio: ['ignore', 'ignore', 'inherit', 'ipc'],

@@ -1,13 +1,13 @@
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
-import { fileURLToPath } from 'node:url';
 import type { ErrorCode } from '@homestow/contract';
 import { Eta } from 'eta';
 import type { Response } from 'express';
+import { getSourcePath } from '../../source-path';
 import type { FilePage, GalleryPage } from './link-page.service';
 
-const TEMPLATE_DIRECTORY = fileURLToPath(new URL('./templates', import.meta.url));
+const TEMPLATE_DIRECTORY = getSourcePath('features/share-links/templates');
 
 interface ErrorText {
   title: string;
