@@ -14,7 +14,7 @@ it('rejects a device code of 15 characters', () => {
   expect(deviceCodeSchema.safeParse(DEVICE_CODE.slice(1)).success).toBe(false);
 });
 
-it.each([null, 'https://01abcdefghjkmnpq.relay.example'])(
+it.each([null, 'https://01ab-cdef-ghjk-mnpq.relay.example'])(
   'parses a formatted label with the remoteUrl %s',
   remoteUrl => {
     const label = { deviceCode: DEVICE_CODE, remoteUrl };
