@@ -1,6 +1,7 @@
 import { EventEmitter, once } from 'node:events';
 import fs from 'node:fs/promises';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
+import { createSystemError } from './support/file-system-faults';
 import { createDirectory, getUsedBytes, purgeItems, trashItems } from './support/test-files';
 import { startClaimedServer } from './support/test-server';
 
@@ -73,6 +74,18 @@ it('answers 413 if the copy exceeds the quota', async () => {
   const response = await copyFile(member, await member.uploadFile('note.txt', '12345'));
 
   expect(response.status).toBe(413);
+});
+
+it('releases the quota of a copy that fails after its reservation', async () => {
+  const { server } = await startClaimedServer();
+  const member = await server.createMember('member', 10);
+  const source = await member.uploadFile('note.txt', '12345');
+  const writeChunk = vi.spyOn(server.running.services.upload, 'writeChunk');
+  writeChunk.mockRejectedValueOnce(createSystemError('ENOSPC'));
+
+  expect((await copyFile(member, source)).status).toBe(507);
+
+  expect((await member.createUpload('other.txt', '67890')).status).toBe(201);
 });
 
 it.each([

@@ -1,7 +1,9 @@
+import fs from 'node:fs/promises';
 import readExif from 'exif-reader';
 import sharp from 'sharp';
 import { expect, it, vi } from 'vitest';
-import { createJpeg } from './support/test-images';
+import { getSuccessBody } from './support/test-client';
+import { createJpeg, createJpegWithXmp } from './support/test-images';
 import { shareNewFile } from './support/test-links';
 import { startClaimedServer } from './support/test-server';
 
@@ -99,6 +101,22 @@ it('tries the removal only once for a format that exiftool rejects', async () =>
   await server.anonymous.get(`${filePath}/download`);
 
   expect(write).toHaveBeenCalledOnce();
+});
+
+it('scans a photo again after the repair of a corruption that hid its location', async () => {
+  const { server, owner } = await startClaimedServer();
+  const { context, services } = server.running;
+  const content = await createJpegWithXmp('photoshop:City="London"');
+  const { file, filePath } = await shareNewFile(owner, 'photo.jpg', content);
+  const corruptedText = content.toString('latin1').replace('City', 'Cjty');
+  await fs.writeFile(context.dataDirectory.getOriginalPath(file.id), corruptedText, 'latin1');
+  await server.anonymous.get(`${filePath}/download`);
+  await services.verification.verifyAllOriginals();
+
+  await owner.uploadFile('photo.jpg', content);
+
+  const body = getSuccessBody(await server.anonymous.get(`${filePath}/download`));
+  expect(body.includes('London')).toBe(false);
 });
 
 it('scans a photo once for concurrent callers', async () => {

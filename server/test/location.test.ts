@@ -1,22 +1,9 @@
-import sharp from 'sharp';
 import { expect, it } from 'vitest';
 import { encodeBox } from '../../dev/demo/heic-container';
-import { createJpeg } from './support/test-images';
+import { createJpeg, createJpegWithXmp } from './support/test-images';
 import { startClaimedServer } from './support/test-server';
 
 const GPS_EXIF = { IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 0/1' } };
-
-async function createJpegWithXmp(attribute) {
-  const xmp = `<x:xmpmeta xmlns:x="adobe:ns:meta/">
-    <rdf:RDF xmlns:rdf="http://www.w3.org/1999/02/22-rdf-syntax-ns#">
-      <rdf:Description xmlns:exif="http://ns.adobe.com/exif/1.0/"
-        xmlns:photoshop="http://ns.adobe.com/photoshop/1.0/" ${attribute}/>
-    </rdf:RDF>
-  </x:xmpmeta>`;
-  return sharp(await createJpeg())
-    .withXmp(xmp)
-    .toBuffer();
-}
 
 /** Returns a JPEG followed by an MP4 whose only content is a QuickTime position. */
 async function createMotionPhoto(position) {

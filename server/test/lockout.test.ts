@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@homestow/contract';
+import { DAY_MS, MINUTE_MS } from '@homestow/contract';
 import { expect, it } from 'vitest';
 import { startTestRelay } from '../../relay/test/support/test-relay';
 import { advanceClock, startClaimedServer } from './support/test-server';
@@ -53,6 +53,16 @@ it('does not count failures that are more than 15 minutes old', async () => {
   await failSignIns(server, 1);
 
   expect((await sendSignIn(server)).status).toBe(200);
+});
+
+it('still locks after a failure that was recorded while the clock ran ahead', async () => {
+  const { server } = await startClaimedServer();
+  await failSignIns(server, 1);
+  advanceClock(-DAY_MS);
+
+  await failSignIns(server, 5);
+
+  expect((await sendSignIn(server)).status).toBe(423);
 });
 
 it('resets the count at a successful sign-in', async () => {

@@ -12,6 +12,18 @@ export function createJpeg({ width = 120, height = 80, orientation = 1, exif = {
     .toBuffer();
 }
 
+export async function createJpegWithXmp(attribute) {
+  const xmp = `<x:xmpmeta xmlns:x="adobe:ns:meta/">
+    <rdf:RDF xmlns:rdf="http://www.w3.org/1999/02/22-rdf-syntax-ns#">
+      <rdf:Description xmlns:exif="http://ns.adobe.com/exif/1.0/"
+        xmlns:photoshop="http://ns.adobe.com/photoshop/1.0/" ${attribute}/>
+    </rdf:RDF>
+  </x:xmpmeta>`;
+  return sharp(await createJpeg())
+    .withXmp(xmp)
+    .toBuffer();
+}
+
 /** Returns the name of the corner that is red. */
 export async function findRedCorner(imageBytes) {
   const pixels = await sharp(imageBytes).resize(2, 2, { fit: 'fill' }).raw().toBuffer();

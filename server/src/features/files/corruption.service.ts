@@ -53,14 +53,14 @@ export class CorruptionService {
     }
   }
 
-  /** Records that the original is intact again, and discards what was derived from bad bytes. */
+  /** Records that the original is intact again, and discards what its corruption may have altered. */
   async markRepaired({ id, ownerId }: OriginalRow): Promise<void> {
     const { database, dataDirectory, events, logger } = this.context;
     await fs.rm(dataDirectory.getThumbnailPath(id), { force: true });
     await fs.rm(dataDirectory.getRenditionDirectory(id), { force: true, recursive: true });
     const rowCount = await database.runTransaction(transaction =>
       database.executeStatement(
-        `UPDATE file_items SET corruptedAt = NULL,
+        `UPDATE file_items SET corruptedAt = NULL, hasLocation = NULL,
          mediaStatus = IIF(mediaStatus = 'none', 'none', 'pending') WHERE id = $id`,
         { id },
         transaction,

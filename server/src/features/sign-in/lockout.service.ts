@@ -32,11 +32,12 @@ export class LockoutService {
     });
   }
 
+  /** Ignores failures that were recorded while the clock ran far ahead. */
   async assertNotLocked(username: string): Promise<void> {
     const failures = await this.database.selectRows<{ failedAt: string }>(
-      `SELECT failedAt FROM sign_in_failures WHERE username = $username
+      `SELECT failedAt FROM sign_in_failures WHERE username = $username AND failedAt < $latestTime
        ORDER BY failedAt DESC LIMIT ${MAX_FAILED_ATTEMPTS}`,
-      { username },
+      { username, latestTime: getTimestamp(FAILURE_WINDOW_MS) },
     );
     const failureTimesMs = failures.map(failure => Date.parse(failure.failedAt));
     const lastFailureMs = Math.max(...failureTimesMs);

@@ -1,5 +1,5 @@
-import fs from 'node:fs/promises';
-import { MINUTE_MS, type FileItem } from '@homestow/contract';
+import fs, { type FileHandle } from 'node:fs/promises';
+import { MINUTE_MS, type FileItem, type Upload } from '@homestow/contract';
 import type { ServerContext } from '../../server-context';
 import { hasErrorCode, STREAM_BUFFER_BYTES } from '../../storage/file-system';
 import type { FileAccessService } from '../files/file-access.service';
@@ -59,18 +59,30 @@ export class FileCopyService {
         mimeType: source.mimeType,
         takenAt: formatTakenAt(source),
       });
-      const { id, offset } = upload;
-      const body = handle.createReadStream({ start: offset, highWaterMark: STREAM_BUFFER_BYTES });
-      const result = await this.uploadService.writeChunk(userId, id, offset, body);
-      if (result.offset < source.sizeBytes) {
-        await this.uploadService.cancelUpload(userId, id);
-        throw new Error(`fileItemId ${source.id} is unreadable from offset ${result.offset}`);
-      }
-      return result.fileItem;
+      return await this.sendOriginal(userId, upload, handle);
     } catch (error) {
       throw hasErrorCode(error, 'hash_mismatch') ? createCorruptionError(source.id) : error;
     } finally {
       await handle.close();
+    }
+  }
+
+  /** No client knows the upload's id, so a failure must release its reservation here. */
+  private async sendOriginal(
+    userId: string,
+    { id, offset, sizeBytes }: Upload,
+    handle: FileHandle,
+  ): Promise<FileItem | null> {
+    try {
+      const body = handle.createReadStream({ start: offset, highWaterMark: STREAM_BUFFER_BYTES });
+      const result = await this.uploadService.writeChunk(userId, id, offset, body);
+      if (result.offset < sizeBytes) {
+        throw new Error(`the source of uploadId ${id} is unreadable from offset ${result.offset}`);
+      }
+      return result.fileItem;
+    } catch (error) {
+      await this.uploadService.discardUpload(id);
+      throw error;
     }
   }
 }
