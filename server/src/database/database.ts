@@ -87,6 +87,11 @@ export class Database {
     return this.sequelize.query(sql, { type: QueryTypes.BULKUPDATE, bind, transaction });
   }
 
+  /** The same in a transaction of its own. */
+  commitStatement(sql: string, parameters: BindParameters): Promise<number> {
+    return this.runTransaction(transaction => this.executeStatement(sql, parameters, transaction));
+  }
+
   /**
    * Runs `operation` in a transaction and resolves once the commit is on disk. Every write goes
    * through here, one at a time: concurrent SQLite writers exhaust the libuv thread pool. Calls do

@@ -40,12 +40,9 @@ export class CorruptionService {
       return;
     }
     const { database, events, logger } = this.context;
-    const rowCount = await database.runTransaction(transaction =>
-      database.executeStatement(
-        'UPDATE file_items SET corruptedAt = $corruptedAt WHERE id = $id',
-        { id: original.id, corruptedAt: getTimestamp() },
-        transaction,
-      ),
+    const rowCount = await database.commitStatement(
+      'UPDATE file_items SET corruptedAt = $corruptedAt WHERE id = $id',
+      { id: original.id, corruptedAt: getTimestamp() },
     );
     if (rowCount > 0) {
       logger.warn({ fileItemId: original.id }, 'original is corrupted');
@@ -58,13 +55,10 @@ export class CorruptionService {
     const { database, dataDirectory, events, logger } = this.context;
     await fs.rm(dataDirectory.getThumbnailPath(id), { force: true });
     await fs.rm(dataDirectory.getRenditionDirectory(id), { force: true, recursive: true });
-    const rowCount = await database.runTransaction(transaction =>
-      database.executeStatement(
-        `UPDATE file_items SET corruptedAt = NULL, hasLocation = NULL,
-         mediaStatus = IIF(mediaStatus = 'none', 'none', 'pending') WHERE id = $id`,
-        { id },
-        transaction,
-      ),
+    const rowCount = await database.commitStatement(
+      `UPDATE file_items SET corruptedAt = NULL, hasLocation = NULL,
+       mediaStatus = IIF(mediaStatus = 'none', 'none', 'pending') WHERE id = $id`,
+      { id },
     );
     if (rowCount === 0) {
       // The file was purged during its repair, which must not bring its bytes back.

@@ -107,12 +107,9 @@ export class VerificationService {
   private async updateState(values: Partial<VerificationStateRow> & BindParameters): Promise<void> {
     const { database } = this.context;
     const assignments = Object.keys(values).map(column => `${column} = $${column}`);
-    await database.runTransaction(transaction =>
-      database.executeStatement(
-        `UPDATE verification_state SET ${assignments.join(', ')}`,
-        values,
-        transaction,
-      ),
+    await database.commitStatement(
+      `UPDATE verification_state SET ${assignments.join(', ')}`,
+      values,
     );
   }
 }

@@ -117,12 +117,9 @@ export class NotificationService {
       `SELECT DISTINCT circleId FROM notifications WHERE ${condition} AND circleId IS NOT NULL`,
       parameters,
     );
-    await database.runTransaction(transaction =>
-      database.executeStatement(
-        `UPDATE notifications SET isRead = 1 WHERE ${condition}`,
-        parameters,
-        transaction,
-      ),
+    await database.commitStatement(
+      `UPDATE notifications SET isRead = 1 WHERE ${condition}`,
+      parameters,
     );
     circles.forEach(({ circleId }) =>
       this.eventHub.sendChange([userId], 'circle_changed', circleId),
@@ -131,14 +128,10 @@ export class NotificationService {
 
   /** Clears the circle's unread count on all of the user's phones. */
   async markCircleRead(userId: string, circleId: string): Promise<void> {
-    const { database } = this.context;
-    const changedRowCount = await database.runTransaction(transaction =>
-      database.executeStatement(
-        `UPDATE notifications SET isRead = 1
-         WHERE circleId = $circleId AND userId = $userId AND isRead = 0`,
-        { userId, circleId },
-        transaction,
-      ),
+    const changedRowCount = await this.context.database.commitStatement(
+      `UPDATE notifications SET isRead = 1
+       WHERE circleId = $circleId AND userId = $userId AND isRead = 0`,
+      { userId, circleId },
     );
     if (changedRowCount > 0) {
       this.eventHub.sendChange([userId], 'circle_changed', circleId);
@@ -146,13 +139,9 @@ export class NotificationService {
   }
 
   async deleteOldNotifications(): Promise<void> {
-    const { database } = this.context;
-    await database.runTransaction(transaction =>
-      database.executeStatement(
-        'DELETE FROM notifications WHERE isRead = 1 AND createdAt < $cutoff',
-        { cutoff: getTimestamp(-READ_NOTIFICATION_RETENTION_MS) },
-        transaction,
-      ),
+    await this.context.database.commitStatement(
+      'DELETE FROM notifications WHERE isRead = 1 AND createdAt < $cutoff',
+      { cutoff: getTimestamp(-READ_NOTIFICATION_RETENTION_MS) },
     );
   }
 

@@ -19,14 +19,10 @@ export class PushService {
 
   /** A token identifies a phone, so it moves from any earlier session on that phone to this one. */
   async registerToken(sessionId: string, pushToken: string): Promise<void> {
-    const { database } = this.context;
-    await database.runTransaction(transaction =>
-      database.executeStatement(
-        `INSERT OR REPLACE INTO push_tokens (sessionId, pushToken)
-         SELECT id, $pushToken FROM sessions WHERE id = $sessionId`,
-        { sessionId, pushToken },
-        transaction,
-      ),
+    await this.context.database.commitStatement(
+      `INSERT OR REPLACE INTO push_tokens (sessionId, pushToken)
+       SELECT id, $pushToken FROM sessions WHERE id = $sessionId`,
+      { sessionId, pushToken },
     );
   }
 
@@ -54,13 +50,9 @@ export class PushService {
   ): Promise<void> {
     const { database } = this.context;
     if ((await this.pushSender?.sendPush(pushToken, payload, signal)) === 'unregistered') {
-      await database.runTransaction(transaction =>
-        database.executeStatement(
-          'DELETE FROM push_tokens WHERE pushToken = $pushToken',
-          { pushToken },
-          transaction,
-        ),
-      );
+      await database.commitStatement('DELETE FROM push_tokens WHERE pushToken = $pushToken', {
+        pushToken,
+      });
     }
   }
 }

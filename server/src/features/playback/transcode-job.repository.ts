@@ -1,5 +1,5 @@
 import type { Transaction } from 'sequelize';
-import type { BindParameters, Database } from '../../database/database';
+import type { Database } from '../../database/database';
 import { getTimestamp } from '../../database/timestamp';
 import { getRetryTime } from '../../media/job-loop';
 
@@ -51,39 +51,34 @@ export class TranscodeJobRepository {
   }
 
   /** Also repeats a job that was skipped. */
-  requireJob({ fileItemId }: TranscodeJobRow): Promise<void> {
-    return this.commitStatement(
+  async requireJob({ fileItemId }: TranscodeJobRow): Promise<void> {
+    await this.database.commitStatement(
       `UPDATE transcode_jobs SET isRequired = 1, status = 'pending' WHERE fileItemId = $fileItemId`,
       { fileItemId },
     );
   }
 
-  deleteJob({ fileItemId }: TranscodeJobRow): Promise<void> {
-    return this.commitStatement('DELETE FROM transcode_jobs WHERE fileItemId = $fileItemId', {
-      fileItemId,
-    });
+  async deleteJob({ fileItemId }: TranscodeJobRow): Promise<void> {
+    await this.database.commitStatement(
+      'DELETE FROM transcode_jobs WHERE fileItemId = $fileItemId',
+      { fileItemId },
+    );
   }
 
   /** A job that became required while it ran stays pending. */
-  skipJob({ fileItemId, isRequired }: TranscodeJobRow): Promise<void> {
-    return this.commitStatement(
+  async skipJob({ fileItemId, isRequired }: TranscodeJobRow): Promise<void> {
+    await this.database.commitStatement(
       `UPDATE transcode_jobs SET status = 'skipped'
        WHERE fileItemId = $fileItemId AND isRequired = $isRequired`,
       { fileItemId, isRequired },
     );
   }
 
-  deferJob({ fileItemId, failureCount }: TranscodeJobRow): Promise<void> {
-    return this.commitStatement(
+  async deferJob({ fileItemId, failureCount }: TranscodeJobRow): Promise<void> {
+    await this.database.commitStatement(
       `UPDATE transcode_jobs SET failureCount = failureCount + 1, retryAt = $retryAt
        WHERE fileItemId = $fileItemId`,
       { fileItemId, retryAt: getRetryTime(failureCount) },
-    );
-  }
-
-  private async commitStatement(sql: string, parameters: BindParameters): Promise<void> {
-    await this.database.runTransaction(transaction =>
-      this.database.executeStatement(sql, parameters, transaction),
     );
   }
 }

@@ -44,13 +44,10 @@ export class MediaRetryRepository {
     if (rows.length === 0) {
       return;
     }
-    await this.database.runTransaction(transaction =>
-      this.database.executeStatement(
-        `UPDATE file_items SET mediaStatus = 'pending'
-         WHERE id IN (SELECT value FROM json_each($fileItemIds)) AND mediaStatus = 'deferred'`,
-        { fileItemIds: rows.map(row => row.fileItemId) },
-        transaction,
-      ),
+    await this.database.commitStatement(
+      `UPDATE file_items SET mediaStatus = 'pending'
+       WHERE id IN (SELECT value FROM json_each($fileItemIds)) AND mediaStatus = 'deferred'`,
+      { fileItemIds: rows.map(row => row.fileItemId) },
     );
   }
 }

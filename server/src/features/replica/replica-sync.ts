@@ -87,12 +87,9 @@ export class ReplicaSync {
 
     // The snapshot must not reference a file that was purged before its bytes were copied.
     const purgedIds = await selectUnreferencedIds(database, failedIds);
-    await snapshotDatabase.runTransaction(transaction =>
-      snapshotDatabase.executeStatement(
-        'DELETE FROM file_items WHERE id IN (SELECT value FROM json_each($purgedIds))',
-        { purgedIds },
-        transaction,
-      ),
+    await snapshotDatabase.commitStatement(
+      'DELETE FROM file_items WHERE id IN (SELECT value FROM json_each($purgedIds))',
+      { purgedIds },
     );
     return { copiedCount, corruptedCount: failedIds.length - purgedIds.length };
   }

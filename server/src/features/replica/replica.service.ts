@@ -130,13 +130,10 @@ export class ReplicaService {
 
   private async writeState({ syncedAt, failure }: ReplicaStateRow): Promise<void> {
     const { configuration, database } = this.context;
-    await database.runTransaction(transaction =>
-      database.executeStatement(
-        `UPDATE replica_state
-         SET replicaDirectory = $replicaDirectory, syncedAt = $syncedAt, failure = $failure`,
-        { replicaDirectory: configuration.replicaDirectory, syncedAt, failure },
-        transaction,
-      ),
+    await database.commitStatement(
+      `UPDATE replica_state
+       SET replicaDirectory = $replicaDirectory, syncedAt = $syncedAt, failure = $failure`,
+      { replicaDirectory: configuration.replicaDirectory, syncedAt, failure },
     );
   }
 }

@@ -120,12 +120,9 @@ export class SessionService {
 
   async revokeSession(userId: string, sessionId: string): Promise<void> {
     const { database, events } = this.context;
-    const rowCount = await database.runTransaction(transaction =>
-      database.executeStatement(
-        'DELETE FROM sessions WHERE id = $sessionId AND userId = $userId',
-        { sessionId, userId },
-        transaction,
-      ),
+    const rowCount = await database.commitStatement(
+      'DELETE FROM sessions WHERE id = $sessionId AND userId = $userId',
+      { sessionId, userId },
     );
     if (rowCount === 0) {
       throw new ApiError('not_found', `sessionId ${sessionId} does not exist`);

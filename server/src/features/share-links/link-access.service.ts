@@ -43,9 +43,7 @@ export class LinkAccessService {
     const { database, logger } = this.context;
     const sql = 'UPDATE share_links SET viewCount = viewCount + 1 WHERE id = $id';
     try {
-      await database.runTransaction(transaction =>
-        database.executeStatement(sql, { id }, transaction),
-      );
+      await database.commitStatement(sql, { id });
     } catch (error) {
       logger.warn({ error, shareLinkId: id }, 'view was not counted');
     }

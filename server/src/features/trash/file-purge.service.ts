@@ -38,13 +38,10 @@ export class FilePurgeService {
       }
       const fileItemIds = rows.map(row => row.fileItemId);
       await this.deleteData(fileItemIds);
-      await database.runTransaction(transaction =>
-        database.executeStatement(
-          `DELETE FROM pending_deletions
-           WHERE ownerId = $ownerId AND fileItemId IN (SELECT value FROM json_each($fileItemIds))`,
-          { ownerId, fileItemIds },
-          transaction,
-        ),
+      await database.commitStatement(
+        `DELETE FROM pending_deletions
+         WHERE ownerId = $ownerId AND fileItemId IN (SELECT value FROM json_each($fileItemIds))`,
+        { ownerId, fileItemIds },
       );
     }
   }

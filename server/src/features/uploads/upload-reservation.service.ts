@@ -106,12 +106,9 @@ export class UploadReservationService {
 
   /** A committed row exists only to answer a repeated last chunk. */
   async deleteCommittedUploads(createdBefore: string): Promise<void> {
-    await this.database.runTransaction(transaction =>
-      this.database.executeStatement(
-        'DELETE FROM uploads WHERE fileItemId IS NOT NULL AND createdAt < $createdBefore',
-        { createdBefore },
-        transaction,
-      ),
+    await this.database.commitStatement(
+      'DELETE FROM uploads WHERE fileItemId IS NOT NULL AND createdAt < $createdBefore',
+      { createdBefore },
     );
   }
 
