@@ -34,7 +34,7 @@ it('import-files followed by export-files gives the same tree and dates', async 
   const imported = await runCli(server.dataDirectory, ['import-files', 'Owner ', inputDirectory]);
   const exported = await runCli(server.dataDirectory, ['export-files', 'owner', outputDirectory]);
 
-  expect(imported).toMatchObject({ exitCode: 0, stdout: expect.stringMatching(/%.* of 3.0 MB/) });
+  expect(imported).toMatchObject({ exitCode: 0, stdout: expect.stringMatching(/%.* of 3 MB/) });
   expect(exported).toMatchObject({ exitCode: 0, stdout: expect.stringMatching(/Exported: 5,/) });
   expect(await readTree(outputDirectory)).toEqual(tree);
   for (const [relativePath, date] of dates) {
@@ -54,7 +54,16 @@ describe('an export', () => {
     expect(await readTree(outputDirectory)).toEqual({ 'a.txt': '1' });
   });
 
-  it('overwrites no existing file, and adds nothing on a second run', async () => {
+  it('overwrites no existing file', async () => {
+    const { owner, exportFiles, outputDirectory } = await prepareExport({ 'a.txt': 'existing' });
+    await owner.uploadFile('a.txt', 'exported');
+
+    await exportFiles(outputDirectory);
+
+    expect(await readTree(outputDirectory)).toMatchObject({ 'a.txt': 'existing' });
+  });
+
+  it('adds no second copy of a numbered file on a second run', async () => {
     const { owner, exportFiles, outputDirectory } = await prepareExport({ 'a.txt': 'existing' });
     await owner.uploadFile('a.txt', 'exported');
 

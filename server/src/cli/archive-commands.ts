@@ -1,15 +1,11 @@
 import path from 'node:path';
-import { MEGABYTE } from '@homestow/contract';
+import { formatBytes } from '@homestow/contract';
 import { OperatorError } from '@homestow/runtime';
 import type { ArchiveObserver } from '../features/archive/archive-observer';
 import type { ServerContext } from '../server-context';
 import { runWithServices } from './run-with-services';
 import { Terminal } from './terminal';
 import { resolveUserArgument } from './user-argument';
-
-function formatMegabytes(sizeBytes: number): string {
-  return `${(sizeBytes / MEGABYTE).toFixed(1)} MB`;
-}
 
 class ArchiveReporter implements ArchiveObserver {
   private readonly terminal = new Terminal();
@@ -29,7 +25,7 @@ class ArchiveReporter implements ArchiveObserver {
     const totalBytes = Math.max(this.totalBytes ?? 0, this.processedBytes, 1);
     this.terminal.showProgress(
       `${Math.floor((100 * this.processedBytes) / totalBytes)}%, ` +
-        `${formatMegabytes(this.processedBytes)} of ${formatMegabytes(totalBytes)}, ` +
+        `${formatBytes(this.processedBytes)} of ${formatBytes(totalBytes)}, ` +
         `files: ${this.copiedCount + this.unchangedCount}`,
     );
   }

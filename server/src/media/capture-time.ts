@@ -47,3 +47,12 @@ export function getDeviceCaptureTime(time: Date): CaptureTime {
     takenAtLocal: formatWallClock(time.getTime() - time.getTimezoneOffset() * MINUTE_MS),
   };
 }
+
+/** The inverse of `parseCaptureTime`: the wall clock with its UTC offset, as a phone sends it. */
+export function formatCaptureTime({ takenAt, takenAtLocal }: CaptureTime): string {
+  const offsetMinutes = Math.round(
+    (Date.parse(`${takenAtLocal}Z`) - Date.parse(takenAt)) / MINUTE_MS,
+  );
+  const offset = formatWallClock(Math.abs(offsetMinutes) * MINUTE_MS).slice(11, 16);
+  return `${takenAtLocal}${offsetMinutes < 0 ? '-' : '+'}${offset}`;
+}

@@ -6,7 +6,7 @@ import { createTemporaryDirectory } from './temporary-directory';
 import { getSuccessBody } from './test-client';
 
 /** A blue frame with a red top left quarter. */
-export const MARKED_SOURCE = 'color=blue:s=320x180:r=10:d=2,drawbox=w=160:h=90:c=red:t=fill';
+const MARKED_SOURCE = 'color=blue:s=320x180:r=10:d=2,drawbox=w=160:h=90:c=red:t=fill';
 
 /** Runs ffmpeg with `argumentText`, which is split at spaces, and returns the output's bytes. */
 export async function runFfmpeg(argumentText, outputName, inputBytes) {

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@homestow/contract';
+import { formatCaptureTime, getDeviceCaptureTime } from '../../media/capture-time';
 import type { ServerContext } from '../../server-context';
 import { copyFileVerified } from '../../storage/copy-file';
 import { describeError, getFileSize } from '../../storage/file-system';
@@ -27,14 +27,6 @@ export class InputFileError extends Error {}
 function getModificationTime({ stats }: InputEntry): Date {
   const year = stats.mtime.getUTCFullYear();
   return year >= 0 && year <= 9999 ? stats.mtime : new Date();
-}
-
-/** Returns ISO 8601 with the wall clock of the drive's time zone, as a phone sends `takenAt`. */
-function formatWithOffset(time: Date): string {
-  const offsetMs = -Math.round(time.getTimezoneOffset()) * MINUTE_MS;
-  const hoursAndMinutes = new Date(Math.abs(offsetMs)).toISOString().slice(11, 16);
-  const wallClock = new Date(time.getTime() + offsetMs).toISOString();
-  return wallClock.replace('Z', `${offsetMs < 0 ? '-' : '+'}${hoursAndMinutes}`);
 }
 
 /** Stores one file or directory, unless an earlier run has stored it. */
@@ -92,7 +84,7 @@ export class EntryImporter {
         name,
         sizeBytes: entry.stats.size,
         contentHash,
-        takenAt: formatWithOffset(modificationTime),
+        takenAt: formatCaptureTime(getDeviceCaptureTime(modificationTime)),
       },
       { isImport: true },
     );

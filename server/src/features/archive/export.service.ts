@@ -8,6 +8,7 @@ import { syncPath } from '../../storage/durable-file';
 import { describeError, getFileSize, isOnSameFileSystem } from '../../storage/file-system';
 import { hashFile } from '../../storage/hash-file';
 import type { FileItemRow } from '../files/file-item.model';
+import { groupByParentId } from '../files/group-by-parent';
 import { resolveArchiveDirectory } from './archive-directory';
 import type { ArchiveObserver } from './archive-observer';
 import { OutputDirectory } from './output-directory';
@@ -50,12 +51,7 @@ export class ExportService {
        WHERE ownerId = $ownerId AND trashedAt IS NULL ORDER BY sequence`,
       { ownerId },
     );
-    const itemsByParentId: ExportRun['itemsByParentId'] = new Map();
-    for (const item of items) {
-      const siblings = itemsByParentId.get(item.parentId) ?? [];
-      siblings.push(item);
-      itemsByParentId.set(item.parentId, siblings);
-    }
+    const itemsByParentId = groupByParentId(items);
     observer.onStart(items.reduce((sum, item) => sum + item.sizeBytes, 0));
 
     const isOnDataDisk = await isOnSameFileSystem(realDirectory, configuration.dataDirectory);

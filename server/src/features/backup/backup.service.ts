@@ -8,8 +8,7 @@ import type { NotificationService } from '../notifications/notification.service'
 
 /** An existing file, or a tombstone. */
 type HashRow =
-  | { contentHash: string; fileItemId: string }
-  | { contentHash: string; fileItemId: null };
+  { contentHash: string; fileItemId: string } | { contentHash: string; fileItemId: null };
 
 export class BackupService {
   constructor(
@@ -60,8 +59,7 @@ export class BackupService {
     transaction: Transaction,
   ): Promise<FileItemRow> {
     for (let copyNumber = 0; ; copyNumber++) {
-      const candidateName = copyNumber === 0 ? name : appendCopyNumber(name, copyNumber);
-      const location = { ownerId, parentId: null, name: candidateName };
+      const location = { ownerId, parentId: null, name: appendCopyNumber(name, copyNumber) };
       const existingRow = await this.fileRepository.findByName(location, transaction);
       if (!existingRow) {
         return this.fileRepository.insertDirectory(location, transaction);

@@ -1,8 +1,9 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import type { Transaction } from 'sequelize';
 import type { Database, TableModel } from '../../database/database';
 import { getTimestamp } from '../../database/timestamp';
 import { ApiError } from '../../http/api-error';
+import { generateRandomText } from '../../random-text';
 import {
   defineCircleMemberModel,
   defineCircleModel,
@@ -16,9 +17,7 @@ const INVITE_CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 const INVITE_CODE_LENGTH = 8;
 
 function generateInviteCode(): string {
-  return Array.from({ length: INVITE_CODE_LENGTH }, () =>
-    INVITE_CODE_ALPHABET.charAt(randomInt(INVITE_CODE_ALPHABET.length)),
-  ).join('');
+  return generateRandomText(INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH);
 }
 
 /** Circles and their memberships. To a user who is not a member, a circle does not exist. */

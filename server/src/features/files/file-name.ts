@@ -47,6 +47,9 @@ export function getNameColumns(name: string): NameColumns {
 
 /** Returns `report (2).pdf` for `report.pdf`, with the stem truncated to fit the length limit. */
 export function appendCopyNumber(name: string, copyNumber: number): string {
+  if (copyNumber === 0) {
+    return name;
+  }
   const extension = EXTENSION_PATTERN.exec(name)?.[0] ?? '';
   const suffix = ` (${copyNumber})${extension}`;
   const stemCharacters = [...name.slice(0, name.length - extension.length)];

@@ -9,10 +9,6 @@ const CANDIDATES_PER_QUERY = 100;
 export type DirectoryLocation = Pick<FileItemRow, 'ownerId' | 'parentId'>;
 export type NamedItem = Pick<FileItemRow, 'id' | 'name'>;
 
-function getCandidateName(name: string, copyNumber: number): string {
-  return copyNumber === 0 ? name : appendCopyNumber(name, copyNumber);
-}
-
 /** Assigns names that are unique in one directory, for the duration of one transaction. */
 export class NameAllocator {
   /** The id of the item that has each name key; null if the key is known to be unused. */
@@ -27,7 +23,7 @@ export class NameAllocator {
 
   /** Looks up the likely names of many items in one query, instead of one query for each. */
   async prefetchNames(items: NamedItem[]): Promise<void> {
-    await this.loadNames(items.flatMap(({ name }) => [name, getCandidateName(name, 1)]));
+    await this.loadNames(items.flatMap(({ name }) => [name, appendCopyNumber(name, 1)]));
   }
 
   /** Returns `name`, or the same with the lowest " (n)" that no other item has. */
@@ -36,12 +32,12 @@ export class NameAllocator {
       return name;
     }
     for (let copyNumber = this.nextCopyNumbers.get(name) ?? 0; ; copyNumber++) {
-      const candidateName = getCandidateName(name, copyNumber);
+      const candidateName = appendCopyNumber(name, copyNumber);
       const nameKey = getNameKey(candidateName);
       if (!this.itemIds.has(nameKey)) {
         const length = copyNumber === 0 ? 1 : CANDIDATES_PER_QUERY;
         await this.loadNames(
-          Array.from({ length }, (_, index) => getCandidateName(name, copyNumber + index)),
+          Array.from({ length }, (_, index) => appendCopyNumber(name, copyNumber + index)),
         );
       }
       if ((this.itemIds.get(nameKey) ?? id) === id) {

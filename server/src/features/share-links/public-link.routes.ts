@@ -18,7 +18,7 @@ const REQUESTS_PER_MINUTE = 3_000;
 /** Chat apps fetch a link to draw its preview card. */
 const PREVIEW_CRAWLER_PATTERN = /bot[/-]|TelegramBot|facebookexternalhit|^WhatsApp|UriPreview/i;
 
-const pageQuerySchema = z.object({ page: z.coerce.number().int().min(1).optional() });
+const galleryQuerySchema = z.object({ page: z.coerce.number().int().min(1).optional() });
 
 /** Every URL by which the pages refer to each other has a `page` parameter or a longer path. */
 function isNewVisit(request: Request): boolean {
@@ -46,7 +46,10 @@ export function createPublicLinkRouter(
 
   router.get('/s/:token', async (request, response) => {
     const link = await access.getActiveLink(request.params.token);
-    const startPage = await page.getStartPage(link, pageQuerySchema.parse(request.query).page ?? 1);
+    const startPage = await page.getStartPage(
+      link,
+      galleryQuerySchema.parse(request.query).page ?? 1,
+    );
     if (isNewVisit(request)) {
       await access.countView(link);
     }

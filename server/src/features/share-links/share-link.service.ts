@@ -7,9 +7,8 @@ import {
   type PageQuery,
   type ShareLink,
 } from '@homestow/contract';
-import { z } from 'zod';
 import type { Database, TableModel } from '../../database/database';
-import { createPage, decodeCursor } from '../../database/keyset-page';
+import { createSequencePage, decodeSequenceCursor } from '../../database/sequence-page';
 import { getTimestamp } from '../../database/timestamp';
 import { ApiError } from '../../http/api-error';
 import { serializeFileItem } from '../files/file-item.model';
@@ -67,15 +66,13 @@ export class ShareLinkService {
 
   /** Lists the newest first. */
   async listLinks(ownerId: string, query: PageQuery, origin: string): Promise<Page<ShareLink>> {
-    const endSequence = query.cursor
-      ? decodeCursor(query.cursor, z.int())
-      : Number.MAX_SAFE_INTEGER;
+    const endSequence = decodeSequenceCursor(query.cursor) ?? Number.MAX_SAFE_INTEGER;
     const rows = await this.database.selectRows<ShareLinkRow & { sequence: number }>(
       `SELECT * FROM share_links WHERE ownerId = $ownerId AND sequence < $endSequence
        ORDER BY sequence DESC LIMIT $rowCount`,
       { ownerId, endSequence, rowCount: query.limit + 1 },
     );
-    const page = createPage(rows, query.limit, row => row.sequence);
+    const page = createSequencePage(rows, query.limit);
     return {
       ...page,
       items: await Promise.all(page.items.map(row => this.serializeLink(row, origin))),

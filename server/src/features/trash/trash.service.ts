@@ -6,6 +6,7 @@ import { getTimestamp } from '../../database/timestamp';
 import type { ServerContext } from '../../server-context';
 import { serializeFileItem, type FileItemRow } from '../files/file-item.model';
 import type { FileTreeRepository, TreeItem } from '../files/file-tree.repository';
+import { groupByParentId } from '../files/group-by-parent';
 import type { FilePurgeService } from './file-purge.service';
 import { runBatches } from './run-batches';
 import type { TrashQueue } from './trash-queue';
@@ -18,16 +19,6 @@ type TrashRootRow = FileItemRow & { trashedAt: string };
 function serializeTrashItem(row: TrashRootRow, clockJumpedAt: string): TrashItem {
   const expiresAt = getExpiryTime(row.trashedAt, clockJumpedAt);
   return { ...serializeFileItem(row), trashedAt: row.trashedAt, expiresAt };
-}
-
-function groupByParentId(items: TreeItem[]): Map<string | null, TreeItem[]> {
-  const groups = new Map<string | null, TreeItem[]>();
-  for (const item of items) {
-    const siblings = groups.get(item.parentId) ?? [];
-    siblings.push(item);
-    groups.set(item.parentId, siblings);
-  }
-  return groups;
 }
 
 /** Each request is all or none for the items that it names. `TrashQueue` does their subtrees. */

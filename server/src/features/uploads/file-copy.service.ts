@@ -1,5 +1,6 @@
 import fs, { type FileHandle } from 'node:fs/promises';
-import { MINUTE_MS, type FileItem, type Upload } from '@homestow/contract';
+import { type FileItem, type Upload } from '@homestow/contract';
+import { formatCaptureTime } from '../../media/capture-time';
 import type { ServerContext } from '../../server-context';
 import { hasErrorCode, STREAM_BUFFER_BYTES } from '../../storage/file-system';
 import type { FileAccessService } from '../files/file-access.service';
@@ -7,18 +8,6 @@ import type { FileItemRow } from '../files/file-item.model';
 import { createCorruptionError, getIntactOriginalPath } from '../files/intact-original';
 import { KeyedMutex } from './keyed-mutex';
 import type { UploadService } from './upload.service';
-
-/** Returns the capture time as an upload declares it: the wall clock with its UTC offset. */
-function formatTakenAt({ takenAt, takenAtLocal }: FileItemRow): string | null {
-  if (!takenAt || !takenAtLocal) {
-    return null;
-  }
-  const offsetMinutes = Math.round(
-    (Date.parse(`${takenAtLocal}Z`) - Date.parse(takenAt)) / MINUTE_MS,
-  );
-  const offset = new Date(Math.abs(offsetMinutes) * MINUTE_MS).toISOString().slice(11, 16);
-  return `${takenAtLocal}${offsetMinutes < 0 ? '-' : '+'}${offset}`;
-}
 
 /** A copy is an upload from the drive's own disk, with the same quota, hash and fsync rules. */
 export class FileCopyService {
@@ -49,6 +38,7 @@ export class FileCopyService {
     source: FileItemRow,
     parentId: string | null,
   ): Promise<FileItem | null> {
+    const { takenAt, takenAtLocal } = source;
     const handle = await fs.open(await getIntactOriginalPath(this.context.dataDirectory, source));
     try {
       const { upload } = await this.uploadService.createUpload(userId, {
@@ -57,7 +47,7 @@ export class FileCopyService {
         sizeBytes: source.sizeBytes,
         contentHash: source.contentHash ?? '',
         mimeType: source.mimeType,
-        takenAt: formatTakenAt(source),
+        takenAt: takenAt && takenAtLocal && formatCaptureTime({ takenAt, takenAtLocal }),
       });
       return await this.sendOriginal(userId, upload, handle);
     } catch (error) {
