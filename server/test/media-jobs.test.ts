@@ -122,6 +122,15 @@ describe('runProgram', () => {
     );
   });
 
+  it('runs a program whose CPU priority it may not change', async () => {
+    const setPriority = vi.spyOn(os, 'setPriority').mockImplementation(() => {
+      throw Object.assign(new Error('EPERM'), { code: 'ERR_SYSTEM_ERROR' });
+    });
+    onTestFinished(() => setPriority.mockRestore());
+
+    expect(await runProgram('true', [], { timeoutMs: MINUTE_MS })).toMatchObject({ exitCode: 0 });
+  });
+
   it('lowers the CPU priority', async () => {
     const { stdout } = await runProgram('node', ['-p', 'os.getPriority()'], {
       timeoutMs: MINUTE_MS,

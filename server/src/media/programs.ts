@@ -56,9 +56,9 @@ export async function listMissingPrograms(): Promise<ProgramName[]> {
   return PROGRAM_NAMES.filter((_name, index) => !isInstalled[index]);
 }
 
-function ignoreExitedProcess(operation: () => void): void {
+function killProcessGroup(processId: number): void {
   try {
-    operation();
+    process.kill(-processId, 'SIGKILL');
   } catch (error) {
     // macOS reports EPERM for a process group that contains only zombies.
     if (!hasErrorCode(error, 'ESRCH') && !hasErrorCode(error, 'EPERM')) {
@@ -70,7 +70,11 @@ function ignoreExitedProcess(operation: () => void): void {
 /** Call this right after the spawn: on Linux, only threads that start later inherit the value. */
 export function lowerProcessPriority(processId: number): void {
   const priority = Math.max(os.constants.priority.PRIORITY_BELOW_NORMAL, os.getPriority());
-  ignoreExitedProcess(() => os.setPriority(processId, priority));
+  try {
+    os.setPriority(processId, priority);
+  } catch {
+    // The process has exited, or belongs to another account, as sudo does.
+  }
 }
 
 /** Keeps the end of the output, where a program reports why it failed. */
@@ -104,14 +108,13 @@ export async function runProgram(
     throw spawnError;
   }
 
-  const killProcessGroup = (): void =>
-    ignoreExitedProcess(() => process.kill(-processId, 'SIGKILL'));
-  const timer = setTimeout(killProcessGroup, timeoutMs);
-  signal?.addEventListener('abort', killProcessGroup);
+  const killProgram = (): void => killProcessGroup(processId);
+  const timer = setTimeout(killProgram, timeoutMs);
+  signal?.addEventListener('abort', killProgram);
   child.once('exit', () => {
     clearTimeout(timer);
-    signal?.removeEventListener('abort', killProcessGroup);
-    killProcessGroup();
+    signal?.removeEventListener('abort', killProgram);
+    killProgram();
   });
   lowerProcessPriority(processId);
 
