@@ -1,7 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import * as statusAppearance from '../../src/presentation/screens/backup/status-appearance';
-import { launchApp, openTab, pressButton, selectChip, setSwitch } from '../support/test-app';
+import {
+  isSwitchOn,
+  launchApp,
+  openTab,
+  pressButton,
+  selectChip,
+  setSwitch,
+} from '../support/test-app';
 import { createBarrier, startBackupTest } from '../support/test-backup';
 
 const PHOTO_NAMES = ['IMG_1.jpg', 'IMG_2.jpg', 'IMG_3.jpg'];
@@ -61,7 +68,7 @@ it('turns automatic backup on from the status card', async () => {
 
   await pressButton('Turn on backup');
 
-  expect(await screen.findByRole('switch', { name: 'Automatic backup' })).toBeChecked();
+  expect(await isSwitchOn('Automatic backup')).toBe(true);
 });
 
 it('acceptance check 5: opening the app backs up three new photos', async () => {
@@ -95,7 +102,7 @@ it('acceptance check 7: "Wi-Fi only" uploads nothing on cellular', async () => {
   const { backup, owner, phone } = await startBackupTest();
   await openBackupScreen(backup);
   await setSwitch('Automatic backup', true);
-  expect(screen.getByRole('switch', { name: 'Wi-Fi only' })).toBeChecked();
+  expect(await isSwitchOn('Wi-Fi only')).toBe(true);
 
   phone.networkMonitor.setNetworkType('cellular');
   backup.addPhotos(1);

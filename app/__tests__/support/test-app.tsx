@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { FAKE_VIEWS } from '../../../dev/fakes/app/fake-views';
 import { HomestowApp } from '../../src/presentation/HomestowApp';
 import { addCleanup } from './cleanup';
@@ -34,6 +35,18 @@ export async function fillField(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
+/** Testing Library's role query and `toBeChecked` recognize only the switch of iOS. */
+async function findSwitch(name) {
+  const element = await screen.findByLabelText(name);
+  expect(element).toHaveProp('accessibilityRole', 'switch');
+  return element;
+}
+
 export async function setSwitch(name, value) {
-  fireEvent(await screen.findByRole('switch', { name }), 'valueChange', value);
+  fireEvent(await findSwitch(name), 'valueChange', value);
+}
+
+export async function isSwitchOn(name) {
+  const { props } = await findSwitch(name);
+  return Platform.OS === 'android' ? props.on : props.value;
 }
