@@ -1,14 +1,8 @@
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { Camera, useCameraDevice, useCameraPermission } from 'react-native-vision-camera';
-import {
-  useBarcodeScannerOutput,
-  type TargetBarcodeFormat,
-} from 'react-native-vision-camera-barcode-scanner';
-import type { QrScannerProps } from '../../domain/adapters/qr-scanner';
-
-// The library recreates its output whenever the identity of this array changes.
-const BARCODE_FORMATS: TargetBarcodeFormat[] = ['qr-code'];
+import type { QrScannerProps } from '../../../domain/adapters/qr-scanner';
+import { useQrOutput } from './useQrOutput';
 
 /** The list of cameras loads asynchronously, so it is empty at first on every phone. */
 const CAMERA_LIST_TIMEOUT_MS = 3_000;
@@ -16,11 +10,7 @@ const CAMERA_LIST_TIMEOUT_MS = 3_000;
 export function VisionCameraScanner({ onScan, onFailure }: QrScannerProps): React.ReactNode {
   const { hasPermission, requestPermission } = useCameraPermission();
   const camera = useCameraDevice('back');
-  const output = useBarcodeScannerOutput({
-    barcodeFormats: BARCODE_FORMATS,
-    onBarcodeScanned: ([barcode]) => barcode?.rawValue && onScan(barcode.rawValue),
-    onError: () => onFailure('unavailable'),
-  });
+  const output = useQrOutput({ onScan, onFailure });
 
   useEffect(() => {
     if (!hasPermission) {
