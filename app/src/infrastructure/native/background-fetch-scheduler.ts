@@ -4,6 +4,7 @@ import type {
   BackgroundScheduler,
   BackgroundTask,
 } from '../../domain/adapters/background-scheduler';
+import { acquireBackgroundTimers } from './background-timers';
 
 const FETCH_INTERVAL_MINUTES = 15;
 /** Both systems allow about 30 seconds. */
@@ -24,7 +25,6 @@ export class BackgroundFetchScheduler implements BackgroundScheduler {
       startOnBoot: true,
       stopOnTerminate: false,
     };
-    // Android can pause timers in the background, so the system's timeout event ends a task too.
     // `configure` rejects while Background App Refresh is off, which `isAvailable` reports.
     BackgroundFetch.configure(
       configuration,
@@ -38,6 +38,9 @@ export class BackgroundFetchScheduler implements BackgroundScheduler {
   }
 
   private async runTask(taskId: string, task: BackgroundTask): Promise<void> {
+    // A fetch that starts while the previous one is running replaces it.
+    this.cleanupFunctions.get(taskId)?.();
+    const releaseTimers = acquireBackgroundTimers();
     const abortController = new AbortController();
     const abortTimer = setTimeout(() => abortController.abort(), ABORT_DELAY_MS);
     const finishTimer = setTimeout(() => this.finishTask(taskId), FINISH_DELAY_MS);
@@ -45,6 +48,7 @@ export class BackgroundFetchScheduler implements BackgroundScheduler {
       clearTimeout(abortTimer);
       clearTimeout(finishTimer);
       abortController.abort();
+      releaseTimers();
     };
     this.cleanupFunctions.set(taskId, cleanUp);
     // The next fetch repeats the work of a task that failed or was aborted.

@@ -25,7 +25,7 @@ function isAuthorized({ authorizationStatus }: NotificationSettings): boolean {
 }
 
 /** Creates the notification's Android channel, and returns the notification in the library's form. */
-export async function prepareNotification(notification: LocalNotification): Promise<Notification> {
+async function prepareNotification(notification: LocalNotification): Promise<Notification> {
   const { id, title, body, channelName, target } = notification;
   await notifee.createChannel({
     id: target.screen,
