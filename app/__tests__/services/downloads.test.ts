@@ -8,7 +8,7 @@ async function prepareDownload(...names) {
   const files = await Promise.all(names.map(name => owner.uploadFile(name)));
   const phone = createSignedInPhone(owner);
   const { account } = await startServices(phone);
-  return { device, owner, files, phone, downloads: account.downloads };
+  return { device, owner, files, phone, downloads: account.downloads, fileService: account.files };
 }
 
 function listReceivedNames(target) {
@@ -74,6 +74,18 @@ it('opens no share sheet after a cancellation', async () => {
 
   await expect(result).rejects.toMatchObject({ name: 'CancellationError' });
   expect(phone.shareSheet.receivedFiles).toEqual([]);
+});
+
+it('lists no further directory after a cancellation', async () => {
+  const { owner, downloads, fileService } = await prepareDownload();
+  const { tax } = await createTaxTree(owner);
+  const listSpy = jest.spyOn(fileService, 'listFiles');
+  const { job, result } = downloads.startDownload([tax], 'phone');
+
+  job.controller.abort();
+
+  await expect(result).rejects.toMatchObject({ name: 'CancellationError' });
+  expect(listSpy).toHaveBeenCalledTimes(1);
 });
 
 it.each([

@@ -17,7 +17,11 @@ export interface SessionListener {
   onSessionRejected(): void;
 }
 
-type Transport = (baseUrl: string, headers: Record<string, string>) => Promise<HttpResponse>;
+type Transport = (
+  baseUrl: string,
+  headers: Record<string, string>,
+  signal: AbortSignal,
+) => Promise<HttpResponse>;
 
 const IDEMPOTENT: RequestOptions = { isIdempotent: true };
 
@@ -65,7 +69,7 @@ export class ApiClient {
   async sendRequest<Body>(transport: Transport, options = IDEMPOTENT): Promise<Body> {
     const sendWithToken = (accessToken: string): Promise<HttpResponse> =>
       this.connection.runRequest(
-        baseUrl => transport(baseUrl, createAuthorizationHeaders(accessToken)),
+        (baseUrl, signal) => transport(baseUrl, createAuthorizationHeaders(accessToken), signal),
         options,
       );
 
@@ -93,7 +97,8 @@ export class ApiClient {
     options: RequestOptions = {},
   ): Promise<Body> {
     return this.sendRequest(
-      (baseUrl, headers) => sendHttpRequest({ method, url: baseUrl + path, headers, body }),
+      (baseUrl, headers, signal) =>
+        sendHttpRequest({ method, url: baseUrl + path, headers, body, signal }),
       options,
     );
   }
@@ -109,10 +114,10 @@ export class ApiClient {
   }
 
   private async refreshSession(): Promise<void> {
-    const { refreshToken } = this.sessionStore.getState();
+    const body = { refreshToken: this.sessionStore.getState().refreshToken };
     const response = await this.connection.runRequest(
-      baseUrl =>
-        sendHttpRequest({ method: 'POST', url: `${baseUrl}/auth/refresh`, body: { refreshToken } }),
+      (baseUrl, signal) =>
+        sendHttpRequest({ method: 'POST', url: `${baseUrl}/auth/refresh`, body, signal }),
       IDEMPOTENT,
     );
     try {

@@ -2,18 +2,20 @@ import { MINUTE_MS, SECOND_MS } from '@homestow/contract';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AppAdapters } from '../domain/adapters/app-adapters';
 import { mergeDeviceProfile, type DeviceProfile } from '../domain/device-profile';
-import { ConnectionError } from '../domain/errors';
-import { locateAtRelay, locateDevice, locateOnLan, type DeviceEndpoint } from './device-locator';
+import { ConnectionError, throwIfCancelled } from '../domain/errors';
+import { locateKnownDevice, locateOnLan, type DeviceEndpoint } from './device-locator';
 
 const RECONNECT_INTERVAL_MS = 10 * SECOND_MS;
 const LOCAL_PROBE_INTERVAL_MS = MINUTE_MS;
 const MIN_SUSPENSION_MS = 2 * RECONNECT_INTERVAL_MS;
+/** A verified address triggers refetches, so a request that always fails would probe without end. */
+const MAX_FAILURE_PROBES_PER_INTERVAL = 5;
 
 /** `offline` is the drive's reachability; `phone_offline` means that the phone has no network. */
 export type ConnectionStatus = 'connecting' | 'local' | 'remote' | 'offline' | 'phone_offline';
 
 export interface ConnectionState {
-  /** The result of the last probe. It does not change while the next probe runs. */
+  /** The result of the last probe. A running probe can only change it to `offline`. */
   status: ConnectionStatus;
   /** The address that is verified on the current network. Credentials go nowhere else. */
   baseUrl: string | null;
@@ -25,13 +27,16 @@ export interface RequestOptions {
   isIdempotent?: boolean;
 }
 
-type Operation<Result> = (baseUrl: string) => Promise<Result>;
+/** `signal` aborts at `stop`, and when the phone leaves the network of a local `baseUrl`. */
+type Operation<Result> = (baseUrl: string, signal: AbortSignal) => Promise<Result>;
 
 /** Finds a verified address of one drive, and finds it again after a failure or a network change. */
 export class DeviceConnection {
   readonly store: StoreApi<ConnectionState>;
   private runningProbe: Promise<string> | null = null;
+  private requestController = new AbortController();
   private networkChangeCount = 0;
+  private failureProbeCount = 0;
   private lastActivityTime = Date.now();
   private timers: ReturnType<typeof setInterval>[] = [];
   private unsubscribeFunctions: (() => void)[] = [];
@@ -55,13 +60,18 @@ export class DeviceConnection {
       appLifecycle.subscribe(isForeground => isForeground && this.verifyAddress()),
     ];
     this.timers = [
-      setInterval(() => this.reconnect(), RECONNECT_INTERVAL_MS),
+      setInterval(() => {
+        this.failureProbeCount = 0;
+        void this.reconnect();
+      }, RECONNECT_INTERVAL_MS),
       setInterval(() => this.switchToLocalAddress(), LOCAL_PROBE_INTERVAL_MS),
     ];
     void this.reconnect();
   }
 
+  /** Aborts the running requests and probes. Later requests reject with `CancellationError`. */
   stop(): void {
+    this.requestController.abort();
     this.unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
     this.timers.forEach(timer => clearInterval(timer));
   }
@@ -69,16 +79,6 @@ export class DeviceConnection {
   /** Probes unless an address is verified. The outcome is in `store`, so this never rejects. */
   async reconnect(): Promise<void> {
     await this.resolveBaseUrl().catch(() => undefined);
-  }
-
-  /** Checks the address after a period in which the app may have missed a network change. */
-  verifyAddress(): void {
-    if (this.isRemote()) {
-      // TLS authenticates the remote address on every network, so requests need not wait.
-      void this.switchToLocalAddress();
-    } else {
-      this.handleNetworkChange();
-    }
   }
 
   /** Applies the name and the addresses that the drive reports. */
@@ -127,9 +127,12 @@ export class DeviceConnection {
     baseUrl: string,
   ): Promise<Result> {
     try {
-      return await operation(baseUrl);
+      return await operation(baseUrl, this.requestController.signal);
     } catch (error) {
-      if (error instanceof ConnectionError && this.store.getState().baseUrl === baseUrl) {
+      const hasAddressFailed =
+        error instanceof ConnectionError && this.store.getState().baseUrl === baseUrl;
+      if (hasAddressFailed && this.failureProbeCount < MAX_FAILURE_PROBES_PER_INTERVAL) {
+        this.failureProbeCount++;
         this.discardAddress();
       }
       throw error;
@@ -142,7 +145,27 @@ export class DeviceConnection {
   }
 
   private handleNetworkChange(): void {
+    if (this.store.getState().status !== 'remote') {
+      // Android's HTTP client would send a broken request again, with its token, on the new network.
+      this.requestController.abort();
+      this.requestController = new AbortController();
+    }
+    this.restartProbe();
+  }
+
+  /** Checks the address after a period in which the app may have missed a network change. */
+  private verifyAddress(): void {
+    if (this.isRemote()) {
+      // TLS authenticates the remote address on every network, so requests need not wait.
+      void this.switchToLocalAddress();
+    } else {
+      this.restartProbe();
+    }
+  }
+
+  private restartProbe(): void {
     this.networkChangeCount++;
+    this.failureProbeCount = 0;
     this.discardAddress();
   }
 
@@ -164,6 +187,7 @@ export class DeviceConnection {
   }
 
   private async resolveBaseUrl(): Promise<string> {
+    throwIfCancelled(this.requestController.signal);
     this.verifyAfterSuspension();
     const { baseUrl } = this.store.getState();
     if (baseUrl) {
@@ -191,12 +215,11 @@ export class DeviceConnection {
     return endpoint.baseUrl;
   }
 
-  private async findEndpoint(): Promise<DeviceEndpoint | null> {
+  private findEndpoint(): Promise<DeviceEndpoint | null> {
     const { device } = this.store.getState();
-    // During a sign-in away from home, there is no local address to wait for.
-    return device.localUrls.length === 0
-      ? ((await locateAtRelay(device)) ?? locateOnLan(this.adapters, device))
-      : locateDevice(this.adapters, device);
+    return locateKnownDevice(this.adapters, device, this.requestController.signal, () =>
+      this.store.setState({ status: 'offline' }),
+    );
   }
 
   /** Leaves the relay if the drive answers on the LAN. Requests continue during the probe. */
@@ -205,7 +228,8 @@ export class DeviceConnection {
       return;
     }
     const initialChangeCount = this.networkChangeCount;
-    const endpoint = await locateOnLan(this.adapters, this.store.getState().device);
+    const { signal } = this.requestController;
+    const endpoint = await locateOnLan(this.adapters, this.store.getState().device, { signal });
     if (endpoint && this.isRemote() && this.networkChangeCount === initialChangeCount) {
       this.selectEndpoint(endpoint);
     }

@@ -37,6 +37,7 @@ function isAuthenticIdentity(identity: DeviceIdentity, message: string): boolean
 export async function fetchLocalIdentity(
   localUrl: string,
   randomSource: RandomSource,
+  signal?: AbortSignal,
 ): Promise<DeviceIdentity> {
   const endpoint = parseLocalUrl(localUrl);
   if (!endpoint) {
@@ -48,6 +49,7 @@ export async function fetchLocalIdentity(
       method: 'GET',
       url: `${endpoint.url}/device/identity?nonce=${nonce}`,
       timeoutMs: LOCAL_TIMEOUT_MS,
+      signal,
     }),
   );
   if (!isAuthenticIdentity(identity, formatIdentityMessage(nonce, endpoint.address))) {
@@ -60,12 +62,13 @@ export async function fetchLocalIdentity(
 export async function fetchRemoteIdentity(
   remoteUrl: string,
   deviceCode: string,
+  signal?: AbortSignal,
 ): Promise<DeviceIdentity> {
   if (!isRemoteUrlOfDevice(remoteUrl, deviceCode)) {
     throw new ConnectionError('remoteUrl is not https://<deviceCode>.<relay domain>');
   }
   const identity = parseResponse<DeviceIdentity>(
-    await sendHttpRequest({ method: 'GET', url: `${remoteUrl}/device/identity` }),
+    await sendHttpRequest({ method: 'GET', url: `${remoteUrl}/device/identity`, signal }),
   );
   if (identity.deviceCode !== deviceCode) {
     throw new ConnectionError('the host at remoteUrl has another device code');

@@ -1,6 +1,7 @@
 import { SECOND_MS, type ErrorResponse } from '@homestow/contract';
 import type { HttpResponse } from '../domain/adapters/file-transfer';
 import { ApiError, ConnectionError } from '../domain/errors';
+import { runWithLinkedAbort } from '../domain/linked-abort';
 
 export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 
@@ -13,6 +14,7 @@ interface HttpRequest {
   headers?: Record<string, string>;
   body?: object;
   timeoutMs?: number;
+  signal?: AbortSignal;
 }
 
 /** Omits parameters that are null or undefined. */
@@ -23,26 +25,27 @@ export function appendQuery(path: string, query: QueryParameters): string {
   return pairs.length > 0 ? `${path}?${pairs.join('&')}` : path;
 }
 
-/** Resolves for every status. Rejects with `ConnectionError` on a network failure or a timeout. */
-export async function sendHttpRequest(request: HttpRequest): Promise<HttpResponse> {
+/** Resolves for every status. Rejects with `ConnectionError` on a failure, timeout or abort. */
+export function sendHttpRequest(request: HttpRequest): Promise<HttpResponse> {
   const { method, url, headers, body, timeoutMs = REQUEST_TIMEOUT_MS } = request;
-  const abortController = new AbortController();
-  const timer = setTimeout(() => abortController.abort(), timeoutMs);
-  try {
-    const response = await fetch(url, {
-      method,
-      headers: { ...headers, ...(body && { 'Content-Type': 'application/json' }) },
-      body: body && JSON.stringify(body),
-      signal: abortController.signal,
-    });
-    return { status: response.status, bodyText: await response.text() };
-  } catch (error) {
-    throw new ConnectionError(`${method} request failed or exceeded ${timeoutMs} ms`, {
-      cause: error,
-    });
-  } finally {
-    clearTimeout(timer);
-  }
+  return runWithLinkedAbort([request.signal], async abortController => {
+    const timer = setTimeout(() => abortController.abort(), timeoutMs);
+    try {
+      const response = await fetch(url, {
+        method,
+        headers: { ...headers, ...(body && { 'Content-Type': 'application/json' }) },
+        body: body && JSON.stringify(body),
+        signal: abortController.signal,
+      });
+      return { status: response.status, bodyText: await response.text() };
+    } catch (error) {
+      throw new ConnectionError(`${method} request failed or exceeded ${timeoutMs} ms`, {
+        cause: error,
+      });
+    } finally {
+      clearTimeout(timer);
+    }
+  });
 }
 
 /** Returns the JSON body of a successful response, and throws `ApiError` for an error response. */

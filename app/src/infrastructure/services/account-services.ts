@@ -120,18 +120,17 @@ export class AccountServices {
     await this.backup.start();
   }
 
-  /** Stops all timers, subscriptions and transfers. */
+  /** Stops all timers, subscriptions, requests and transfers. */
   async stop(): Promise<void> {
     this.audioPlayer.close();
     this.liveUpdates.stop();
-    this.notifications.stop();
     this.pushRegistration.stop();
-    await this.backup.stop();
     this.uploads.stop();
     this.downloads.stop();
     this.deviceAddresses.stop();
     this.connection.stop();
     this.queryCache.stop();
+    await Promise.all([this.backup.stop(), this.notifications.stop()]);
   }
 
   /** Deletes what the next user of this phone must not see. Call it after `stop`. */

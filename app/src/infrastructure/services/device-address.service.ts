@@ -1,13 +1,10 @@
-import { SECOND_MS, type Device } from '@homestow/contract';
+import type { Device } from '@homestow/contract';
 import type { ApiClient } from '../../data/api-client';
 import type { DeviceConnection } from '../../data/device-connection';
 
-const RETRY_DELAY_MS = 10 * SECOND_MS;
-
 /** Asks the drive for its current addresses each time that a connection to it is verified. */
 export class DeviceAddressService {
-  private unsubscribe: (() => void) | null = null;
-  private retryTime = 0;
+  private unsubscribe?: () => void;
 
   constructor(
     private readonly connection: DeviceConnection,
@@ -17,28 +14,18 @@ export class DeviceAddressService {
   start(): void {
     this.unsubscribe = this.connection.store.subscribe(({ baseUrl }, previousState) => {
       if (baseUrl && baseUrl !== previousState.baseUrl) {
-        void this.refreshAddresses();
+        // After a failure the stored addresses stay, until the next verification.
+        this.refreshAddresses().catch(() => undefined);
       }
     });
   }
 
   stop(): void {
     this.unsubscribe?.();
-    this.unsubscribe = null;
   }
 
   private async refreshAddresses(): Promise<void> {
-    // A failed request starts a new probe, whose success would otherwise repeat it without end.
-    if (Date.now() < this.retryTime) {
-      return;
-    }
-    try {
-      const { name, localUrls, remoteUrl } = await this.apiClient.get<Device>('/device');
-      if (this.unsubscribe) {
-        this.connection.updateProfile({ name, localUrls, remoteUrl });
-      }
-    } catch {
-      this.retryTime = Date.now() + RETRY_DELAY_MS;
-    }
+    const { name, localUrls, remoteUrl } = await this.apiClient.get<Device>('/device');
+    this.connection.updateProfile({ name, localUrls, remoteUrl });
   }
 }

@@ -6,6 +6,7 @@ import type { AppAdapters } from '../../domain/adapters/app-adapters';
 import { reportUnexpectedError } from '../../domain/crash-report';
 import { getDownloadName, isGalleryFile } from '../../domain/download-name';
 import { ConnectionError, throwIfCancelled } from '../../domain/errors';
+import { runWithLinkedAbort } from '../../domain/linked-abort';
 import type { FileService } from './file.service';
 
 /** `phone` puts photos and videos in the gallery, and hands other files to the share sheet. */
@@ -27,7 +28,7 @@ export interface DownloadJob {
   controller: AbortController;
 }
 
-export interface DownloadResult {
+interface DownloadResult {
   galleryCount: number;
   failedFiles: FileItem[];
   /** The cause of the last failure. */
@@ -76,7 +77,7 @@ export class DownloadService {
   }
 
   private async runJob(job: DownloadJob, items: FileItem[]): Promise<DownloadResult> {
-    const { sharePaths, ...result } = await this.expandDirectories(items)
+    const { sharePaths, ...result } = await this.expandDirectories(items, job.controller.signal)
       .then(files => this.downloadFiles(job, files))
       .finally(() =>
         this.store.setState(({ jobs }) => ({ jobs: jobs.filter(other => other !== job) })),
@@ -88,13 +89,14 @@ export class DownloadService {
     return result;
   }
 
-  private async expandDirectories(items: FileItem[]): Promise<FileItem[]> {
+  private async expandDirectories(items: FileItem[], signal: AbortSignal): Promise<FileItem[]> {
     const groups = [items.filter(item => !item.isFolder)];
     for (const directory of items.filter(item => item.isFolder)) {
+      throwIfCancelled(signal);
       const children = await readPages((cursor, limit) =>
         this.fileService.listFiles({ parentId: directory.id }, cursor, limit),
       );
-      groups.push(await this.expandDirectories(children.items));
+      groups.push(await this.expandDirectories(children.items, signal));
     }
     return groups.flat();
   }
@@ -153,13 +155,20 @@ export class DownloadService {
     const onProgress = (fileBytes: number): void =>
       progressStore.setState({ receivedBytes: startBytes + fileBytes });
 
-    await this.apiClient.sendRequest(async (baseUrl, headers) => {
+    await this.apiClient.sendRequest(async (baseUrl, headers, connectionSignal) => {
       throwIfCancelled(signal);
       const url = `${baseUrl}/files/${file.id}/stream`;
-      const response = await fileDownloader
-        .downloadFile({ url, headers, targetPath, signal, onProgress })
-        // A cancellation must not count as a failure of the connection.
-        .finally(() => throwIfCancelled(signal));
+      const download = runWithLinkedAbort([signal, connectionSignal], controller =>
+        fileDownloader.downloadFile({
+          url,
+          headers,
+          targetPath,
+          onProgress,
+          signal: controller.signal,
+        }),
+      );
+      // A cancellation must not count as a failure of the connection.
+      const response = await download.finally(() => throwIfCancelled(signal));
       // The body of a successful response is in the file, so the client has nothing to parse.
       return response.status === 200 ? { status: 204, bodyText: '' } : response;
     });

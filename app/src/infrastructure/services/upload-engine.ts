@@ -15,10 +15,11 @@ import type {
   PutRangeRequest,
 } from '../../domain/adapters/file-transfer';
 import { isApiError, throwIfCancelled } from '../../domain/errors';
+import { runWithLinkedAbort } from '../../domain/linked-abort';
 
 const INACTIVITY_TIMEOUT_MS = 30 * SECOND_MS;
 
-export interface UploadTask {
+interface UploadTask {
   fileUri: string;
   request: CreateUploadRequest;
   /** Aborting stops the transfer. The drive keeps the bytes, so the same task resumes later. */
@@ -91,20 +92,20 @@ export class UploadEngine {
     const { id, offset, sizeBytes } = upload;
     const chunkBytes = sizeBytes > MAX_SINGLE_REQUEST_UPLOAD_BYTES ? UPLOAD_CHUNK_BYTES : sizeBytes;
     const endOffset = Math.min(offset + chunkBytes, sizeBytes);
+    const chunk = {
+      fileUri: task.fileUri,
+      fileSizeBytes: sizeBytes,
+      startOffset: offset,
+      endOffset,
+      signal: task.signal,
+      onProgress: (sentBytes: number): void => task.onProgress(offset + sentBytes),
+    };
     try {
       const nextUpload = await this.transferMutex.runExclusive(() =>
-        this.apiClient.sendRequest<Upload>((baseUrl, headers) =>
-          this.putRangeWithTimeout({
-            url: `${baseUrl}/uploads/${id}?offset=${offset}`,
-            headers,
-            fileUri: task.fileUri,
-            fileSizeBytes: sizeBytes,
-            startOffset: offset,
-            endOffset,
-            signal: task.signal,
-            onProgress: sentBytes => task.onProgress(offset + sentBytes),
-          }),
-        ),
+        this.apiClient.sendRequest<Upload>((baseUrl, headers, connectionSignal) => {
+          const url = `${baseUrl}/uploads/${id}?offset=${offset}`;
+          return this.putRangeWithTimeout({ ...chunk, url, headers }, connectionSignal);
+        }),
       );
       if (nextUpload.offset < endOffset) {
         await this.apiClient.delete(`/uploads/${id}`);
@@ -120,28 +121,30 @@ export class UploadEngine {
   }
 
   /** Aborts the transfer when it makes no progress, which the native library never does. */
-  private async putRangeWithTimeout(request: PutRangeRequest): Promise<HttpResponse> {
-    throwIfCancelled(request.signal);
-    const abortController = new AbortController();
-    const abortTransfer = (): void => abortController.abort();
-    let timer = setTimeout(abortTransfer, INACTIVITY_TIMEOUT_MS);
-    request.signal.addEventListener('abort', abortTransfer);
-    try {
-      return await this.fileTransfer.putRange({
-        ...request,
-        signal: abortController.signal,
-        onProgress: sentBytes => {
-          clearTimeout(timer);
-          timer = setTimeout(abortTransfer, INACTIVITY_TIMEOUT_MS);
-          request.onProgress(sentBytes);
-        },
-      });
-    } catch (error) {
+  private putRangeWithTimeout(
+    request: PutRangeRequest,
+    connectionSignal: AbortSignal,
+  ): Promise<HttpResponse> {
+    return runWithLinkedAbort([request.signal, connectionSignal], async abortController => {
       throwIfCancelled(request.signal);
-      throw error;
-    } finally {
-      clearTimeout(timer);
-      request.signal.removeEventListener('abort', abortTransfer);
-    }
+      const abortTransfer = (): void => abortController.abort();
+      let timer = setTimeout(abortTransfer, INACTIVITY_TIMEOUT_MS);
+      try {
+        return await this.fileTransfer.putRange({
+          ...request,
+          signal: abortController.signal,
+          onProgress: sentBytes => {
+            clearTimeout(timer);
+            timer = setTimeout(abortTransfer, INACTIVITY_TIMEOUT_MS);
+            request.onProgress(sentBytes);
+          },
+        });
+      } catch (error) {
+        throwIfCancelled(request.signal);
+        throw error;
+      } finally {
+        clearTimeout(timer);
+      }
+    });
   }
 }

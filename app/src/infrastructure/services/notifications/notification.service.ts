@@ -10,7 +10,7 @@ import { createLocalNotification } from '../../../domain/notification-content';
 
 const MAX_SHOWN_PER_CHECK = 5;
 
-export interface NotificationState {
+interface NotificationState {
   /** Newest first. */
   unreadNotifications: Notification[];
   /** The notification that the open app shows above its screens. */
@@ -88,8 +88,10 @@ export class NotificationService {
     this.store.setState({ banner: null });
   }
 
-  stop(): void {
+  /** Resolves when no running check can show another notification. */
+  async stop(): Promise<void> {
     this.isStopped = true;
+    await this.mutex.waitForUnlock();
   }
 
   /** Removes what the next user of this phone must not see. */
