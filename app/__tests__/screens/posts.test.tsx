@@ -77,6 +77,17 @@ it('shows "Removed by owner" in the open feed when the source is deleted', async
   expect(await screen.findByText('Removed by owner')).toBeOnTheScreen();
 });
 
+it('closes the Viewer when the posted item is deleted', async () => {
+  const { owner, anna, file } = await startDeviceWithPost();
+  await launchInCircle(anna);
+  await pressButton('notes.xyz');
+  await screen.findByText('Preview not available');
+
+  await owner.delete(`/files/${file.id}`);
+
+  expect(await screen.findByText('Removed by owner')).toBeOnTheScreen();
+});
+
 it("deletes one's own post", async () => {
   const { owner } = await startDeviceWithPost();
   await launchInCircle(owner);

@@ -4,6 +4,7 @@ import { DEFAULT_CAPTCHA_ANSWER } from '../../../dev/fakes/server/fake-captcha-t
 import { TestClient } from '../../../server/test/support/test-client';
 import { fillField, launchApp, openTab, pressButton } from '../support/test-app';
 import { startClaimedDevice, TEST_PASSWORD } from '../support/test-device';
+import { chooseFileAction } from '../support/test-files-tab';
 import { createPhone, createSignedInPhone } from '../support/test-phone';
 import { leaveLan, startDeviceWithRelay, waitForConnection } from '../support/test-relay';
 
@@ -47,6 +48,18 @@ it('receives live events after the switch to the relay', async () => {
   await remoteClient.post('/backup/failures', { localAssetId: 'asset-1' });
 
   await waitFor(() => expect(account.notifications.store.getState().banner).not.toBeNull());
+});
+
+it('passes a link with the remote URL straight to the share sheet', async () => {
+  const { owner, remoteUrl } = await startDeviceWithRelay();
+  await owner.uploadFile('notes.txt');
+  const { phone } = await launchSignedIn({ owner, remoteUrl });
+
+  await chooseFileAction('notes.txt', 'Share link');
+
+  await waitFor(() =>
+    expect(phone.shareSheet.sharedUrls).toEqual([expect.stringContaining(`${remoteUrl}/s/`)]),
+  );
 });
 
 describe('a video', () => {

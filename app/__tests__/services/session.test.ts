@@ -60,6 +60,28 @@ it('refreshes once when ten calls receive 401 together', async () => {
   expect(refreshMock).toHaveBeenCalledTimes(1);
 });
 
+describe('the check for a native view', () => {
+  it('refreshes an access token that the device rejects', async () => {
+    const { device, account } = await startSignedInServices();
+    const refreshMock = interceptRefresh();
+    await device.sendCommand('expireAccessTokens');
+
+    await account.apiClient.verifySession();
+
+    expect(refreshMock).toHaveBeenCalledTimes(1);
+  });
+
+  it("keeps a valid access token when the device's clock is behind", async () => {
+    const { account } = await startSignedInServices();
+    const refreshMock = interceptRefresh();
+    account.apiClient.sessionStore.setState({ expiresAt: '2001-01-01T00:00:00.000Z' });
+
+    await account.apiClient.verifySession();
+
+    expect(refreshMock).not.toHaveBeenCalled();
+  });
+});
+
 it('stays signed in when the refresh call times out', async () => {
   installFakeTimers();
   const { device, services, account } = await startSignedInServices();

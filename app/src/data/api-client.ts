@@ -33,6 +33,7 @@ export function createAuthorizationHeaders(accessToken: string): Record<string, 
 export class ApiClient {
   readonly sessionStore: StoreApi<Session>;
   private runningRefresh: Promise<void> | null = null;
+  private runningVerification: Promise<unknown> | null = null;
 
   constructor(
     private readonly connection: DeviceConnection,
@@ -82,12 +83,15 @@ export class ApiClient {
     return parseResponse(await sendWithToken(this.sessionStore.getState().accessToken));
   }
 
-  /** For native views, which send the access token themselves and do not report a 401. */
-  async refreshExpiredSession(): Promise<void> {
-    const { accessToken, expiresAt } = this.sessionStore.getState();
-    if (Date.parse(expiresAt) <= Date.now()) {
-      await this.replaceAccessToken(accessToken).catch(() => undefined);
-    }
+  /**
+   * Refreshes the access token if the drive rejects it, for native views, which send it themselves
+   * and do not report a 401. `expiresAt` cannot decide this: the two clocks can differ.
+   */
+  async verifySession(): Promise<void> {
+    this.runningVerification ??= this.get('/me').finally(() => {
+      this.runningVerification = null;
+    });
+    await this.runningVerification.catch(() => undefined);
   }
 
   private sendJson<Body>(

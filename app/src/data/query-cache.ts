@@ -8,7 +8,7 @@ import type { CacheStorage } from '../domain/adapters/key-value-storage';
 
 /** The first element of every query key. A change invalidates all queries of its topic. */
 export type QueryTopic =
-  'account' | 'circles' | 'device' | 'files' | 'notifications' | 'previews' | 'shareLinks';
+  'account' | 'circles' | 'device' | 'files' | 'phone' | 'previews' | 'shareLinks';
 
 const INVALIDATION_INTERVAL_MS = SECOND_MS;
 const MAX_PERSISTED_PAGES = 10;
@@ -74,7 +74,12 @@ export class QueryCache {
     }
     const timer = setTimeout(() => {
       this.invalidationTimers.delete(topic);
-      void this.invalidateTopic(topic);
+      if (this.queryClient.isFetching({ queryKey: [topic] }) > 0) {
+        // An invalidation discards a running fetch, so a slow one would never finish in a burst.
+        this.scheduleInvalidation(topic);
+      } else {
+        void this.invalidateTopic(topic);
+      }
     }, INVALIDATION_INTERVAL_MS);
     this.invalidationTimers.set(topic, timer);
   }

@@ -47,7 +47,7 @@ function ImageLoader({
       return;
     }
     if (connectionState.baseUrl) {
-      await apiClient.refreshExpiredSession();
+      await apiClient.verifySession();
     }
     const isConnecting = !connectionState.baseUrl && !isReadOnly;
     if (!isConnecting && apiClient.sessionStore.getState().accessToken === accessToken) {

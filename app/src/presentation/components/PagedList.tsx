@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactNode, Ref } from 'react';
 import { RefreshControl } from 'react-native';
-import type { PagedQuery } from '../hooks/usePagedQuery';
+import { appendNextPage, type PagedQuery } from '../hooks/usePagedQuery';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { QueryPlaceholder } from './QueryPlaceholder';
 import { ScrollContent } from './ScrollContent';
@@ -35,7 +35,7 @@ export function PagedList<Item extends { id: string }>({
       keyboardShouldPersistTaps="handled"
       // By default FlashList keeps its first visible item in place, which hides new items above it.
       maintainVisibleContentPosition={{ autoscrollToTopThreshold: 1 }}
-      onEndReached={() => hasNextPage && !query.isFetchingNextPage && fetchNextPage()}
+      onEndReached={() => hasNextPage && appendNextPage(query)}
       onEndReachedThreshold={1}
       ListFooterComponent={
         hasNextPage ? (

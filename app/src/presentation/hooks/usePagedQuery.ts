@@ -25,3 +25,11 @@ export function usePagedQuery<Item>(
     select: flattenPages<Item>,
   });
 }
+
+/** `fetchNextPage` alone would discard a running refetch, and leave the loaded pages stale. */
+export async function appendNextPage<Item>(query: PagedQuery<Item>): Promise<void> {
+  if (query.isRefetching) {
+    await query.refetch({ cancelRefetch: false });
+  }
+  await query.fetchNextPage({ cancelRefetch: false });
+}

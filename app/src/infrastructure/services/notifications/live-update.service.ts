@@ -67,8 +67,8 @@ export class LiveUpdateService {
     }
     void this.queryCache.invalidateTopic('circles');
     if (type === 'circle_changed') {
-      // The Viewer closes a file whose details are no longer readable.
-      void this.queryCache.queryClient.invalidateQueries({ queryKey: ['files', 'details'] });
+      // The Viewer closes a file that is no longer readable.
+      void this.queryCache.queryClient.invalidateQueries({ queryKey: ['files', 'open'] });
       void this.notifications.checkNotifications();
     } else {
       void this.notifications.handleLiveNotification(id);

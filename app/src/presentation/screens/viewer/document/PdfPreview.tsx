@@ -15,13 +15,11 @@ function usePdfRequest(fileItemId: string): PdfDocumentProps['request'] | undefi
   const { apiClient, connection } = useAccount();
   const [request, setRequest] = useState<PdfDocumentProps['request']>();
   useEffect(() => {
-    connection
-      .runRequest(async baseUrl => {
-        await apiClient.refreshExpiredSession();
-        const headers = createAuthorizationHeaders(apiClient.sessionStore.getState().accessToken);
-        return { url: `${baseUrl}/files/${fileItemId}/stream`, headers };
-      })
-      .then(setRequest, () => setRequest(null));
+    void apiClient.verifySession().then(() => {
+      const { baseUrl } = connection.store.getState();
+      const headers = createAuthorizationHeaders(apiClient.sessionStore.getState().accessToken);
+      setRequest(baseUrl ? { url: `${baseUrl}/files/${fileItemId}/stream`, headers } : null);
+    });
   }, [apiClient, connection, fileItemId]);
   return request;
 }
