@@ -13,7 +13,7 @@ function launchWithMedia() {
 function getPlayer(title) {
   return screen
     .queryAllByTestId('media-player', { includeHiddenElements: true })
-    .find(player => player.props.source.title === title);
+    .find(player => player.props.source?.title === title);
 }
 
 /** Opens the file and plays it up to second 42. */
@@ -100,4 +100,13 @@ describe('music', () => {
 
     expect(screen.queryByTestId('media-player')).toBeNull();
   });
+});
+
+it('keeps the audio player mounted while it has no source', async () => {
+  const { phone } = await launchWithMedia();
+  await playFile('first.mp3');
+
+  act(() => phone.networkMonitor.setNetworkType('none'));
+
+  expect(screen.getByTestId('media-player').props.source).toBeNull();
 });

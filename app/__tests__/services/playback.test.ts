@@ -4,6 +4,7 @@ import { Playback } from '../../src/infrastructure/services/playback/playback';
 
 const HOME = { status: 'local', baseUrl: 'http://drive.local' };
 const RELAY = { status: 'remote', baseUrl: 'https://relay.test' };
+const NEW_NETWORK = { networkNumber: 1, device: { remoteUrl: RELAY.baseUrl } };
 const OFFLINE = { status: 'offline', baseUrl: null };
 
 beforeEach(() => jest.useFakeTimers());
@@ -118,6 +119,26 @@ describe('a change of address', () => {
     await changeConnection(RELAY);
 
     expect(getState().isPaused).toBe(true);
+  });
+
+  it.each([
+    [HOME, undefined],
+    [RELAY, 'https://relay.test/playback/1'],
+  ])('from %j leaves the URL %s on a new network', async (connectionState, expectedUrl) => {
+    const { getState, changeConnection } = await startVideo(connectionState);
+
+    await changeConnection(NEW_NETWORK);
+
+    expect(getState().source?.url).toBe(expectedUrl);
+  });
+
+  it('resumes at the same position once the address is verified on a new network', async () => {
+    const { getState, changeConnection } = await startVideo(HOME);
+    await changeConnection(NEW_NETWORK);
+
+    await changeConnection(HOME);
+
+    expect(getState()).toMatchObject({ isPaused: false, source: { startSeconds: 42 } });
   });
 
   it('unloads the URL while no address is verified', async () => {

@@ -19,6 +19,8 @@ export interface ConnectionState {
   status: ConnectionStatus;
   /** The address that is verified on the current network. Credentials go nowhere else. */
   baseUrl: string | null;
+  /** Increases at a network change, and after a suspension, which can hide one. */
+  networkNumber: number;
   device: DeviceProfile;
 }
 
@@ -48,6 +50,7 @@ export class DeviceConnection {
     this.store = createStore<ConnectionState>(() => ({
       status: 'connecting',
       baseUrl: null,
+      networkNumber: 0,
       device,
     }));
   }
@@ -151,6 +154,7 @@ export class DeviceConnection {
       this.requestController = new AbortController();
     }
     this.restartProbe();
+    this.store.setState(({ networkNumber }) => ({ networkNumber: networkNumber + 1 }));
   }
 
   /** Checks the address after a period in which the app may have missed a network change. */
@@ -183,6 +187,7 @@ export class DeviceConnection {
     this.lastActivityTime += gapMs;
     if (gapMs > MIN_SUSPENSION_MS) {
       this.verifyAddress();
+      this.store.setState(({ networkNumber }) => ({ networkNumber: networkNumber + 1 }));
     }
   }
 

@@ -25,9 +25,12 @@ export function BrowserMediaPlayer({
   }));
 
   useEffect(() => {
-    if (elementRef.current) {
+    if (elementRef.current && source) {
       elementRef.current.src = source.url;
       elementRef.current.currentTime = source.startSeconds;
+    } else {
+      elementRef.current?.removeAttribute('src');
+      elementRef.current?.load();
     }
   }, [source]);
   useEffect(

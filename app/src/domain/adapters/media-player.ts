@@ -18,8 +18,8 @@ export interface MediaPlayerHandle {
 export interface MediaPlayerProps {
   ref: Ref<MediaPlayerHandle>;
   kind: 'video' | 'audio';
-  /** The player loads again whenever this is another object. */
-  source: MediaSource;
+  /** The player loads again whenever this is another object. Null unloads it. */
+  source: MediaSource | null;
   isPaused: boolean;
   onLoad(durationSeconds: number): void;
   onProgress(positionSeconds: number): void;

@@ -4,7 +4,12 @@ import { StyleSheet } from 'react-native';
 import Video, { type OnLoadData, type ReactVideoSource, type VideoRef } from 'react-native-video';
 import type { MediaPlayerProps, MediaSource } from '../../domain/adapters/media-player';
 
-function convertSource({ url, title, startSeconds }: MediaSource): ReactVideoSource {
+function convertSource(source: MediaSource | null): ReactVideoSource {
+  if (!source) {
+    // An empty URI unloads the player; the iOS module does not accept a missing source.
+    return { uri: '' };
+  }
+  const { url, title, startSeconds } = source;
   return { uri: url, startPosition: Math.round(startSeconds * SECOND_MS), metadata: { title } };
 }
 

@@ -79,14 +79,27 @@ export class SourceSelector {
   }
 
   private handleConnectionChange(state: ConnectionState, previousState: ConnectionState): void {
-    if (state.baseUrl && state.baseUrl !== previousState.baseUrl) {
+    const { source } = this.store.getState();
+    const isUnreachable =
+      state.status === 'offline' || (state.status === 'phone_offline' && !source);
+    if (state.networkNumber !== previousState.networkNumber) {
+      this.unloadLocalSource(state.device.remoteUrl);
+    } else if (state.baseUrl && state.baseUrl !== previousState.baseUrl) {
       this.lastErrorSeconds = null;
-      if (state.baseUrl !== this.store.getState().source?.baseUrl) {
+      if (state.baseUrl !== source?.baseUrl) {
         void this.updateSource();
       }
-    } else if (state.status === 'offline' && previousState.status !== 'offline') {
-      // The player must not keep sending the URL to an address that is not verified.
+    } else if (isUnreachable && state.status !== previousState.status) {
       this.failPlayback('unreachable');
+    }
+  }
+
+  /** On another network, the player would send the URL to whichever host has the local address. */
+  private unloadLocalSource(remoteUrl: string | null): void {
+    const state = this.store.getState();
+    if (state.source && state.source.baseUrl !== remoteUrl) {
+      const isPaused = !isPlaybackActive(state);
+      this.store.setState({ source: null, isPlaying: false, isBuffering: true, isPaused });
     }
   }
 

@@ -12,11 +12,13 @@ export function PlaybackView({ playback, onEnd }: PlaybackViewProps): React.Reac
   const { MediaPlayer } = useViews();
   const source = useStore(playback.store, state => state.source);
   const isPaused = useStore(playback.store, state => state.isPaused);
+  const kind = playback.file.category === 'video' ? 'video' : 'audio';
+  // Android mounts no view in the background, so the audio player stays mounted without a source.
   return (
-    source && (
+    (source !== null || kind === 'audio') && (
       <MediaPlayer
         ref={playback.playerRef}
-        kind={playback.file.category === 'video' ? 'video' : 'audio'}
+        kind={kind}
         source={source}
         isPaused={isPaused}
         onLoad={durationSeconds => playback.handleLoad(durationSeconds)}
