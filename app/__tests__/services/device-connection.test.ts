@@ -1,11 +1,12 @@
 import { randomBytes } from 'node:crypto';
 import { MEGABYTE, MINUTE_MS } from '@homestow/contract';
 import { waitFor } from '@testing-library/react-native';
+import { DEFAULT_CAPTCHA_ANSWER } from '../../../dev/fakes/server/fake-captcha-text-source';
 import { hashContent } from '../../../server/test/support/test-client';
 import { fetchRemoteIdentity } from '../../src/data/device-identity';
 import { ConnectionError } from '../../src/domain/errors';
 import { AppServices } from '../../src/infrastructure/services/app-services';
-import { startClaimedDevice } from '../support/test-device';
+import { startClaimedDevice, TEST_PASSWORD } from '../support/test-device';
 import { createPhone, createSignedInPhone, startServices } from '../support/test-phone';
 import { joinLan, leaveLan, startDeviceWithRelay, waitForConnection } from '../support/test-relay';
 
@@ -188,6 +189,28 @@ it("finds a device by its code at the build's default relay", async () => {
   const { profile } = await discovery.findDeviceByCode(device.deviceCode);
 
   expect(profile).toMatchObject({ name: 'Test drive', remoteUrl });
+});
+
+it('probes only for the first captcha of a sign-in away from home', async () => {
+  const { device, remoteUrl } = await startDeviceWithRelay();
+  const { deviceCode } = device;
+  const profile = { deviceCode, name: 'Test drive', localUrls: [device.url], remoteUrl };
+  const phone = createPhone(device);
+  await leaveLan(device, phone);
+  const { signIn } = (await startServices(phone)).services;
+  await signIn.fetchCaptcha(profile);
+  const listUrls = recordRequests();
+
+  const { id: captchaId } = await signIn.fetchCaptcha(profile);
+  await signIn.submitSignIn(profile, {
+    deviceCode,
+    captchaId,
+    username: 'owner',
+    password: TEST_PASSWORD,
+    answer: DEFAULT_CAPTCHA_ANSWER,
+  });
+
+  expect(listUrls().slice(0, 2)).toEqual([`${remoteUrl}/captcha`, `${remoteUrl}/auth/sign-in`]);
 });
 
 describe('a remote host', () => {

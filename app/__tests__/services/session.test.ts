@@ -105,7 +105,80 @@ it('remembers a rejection in a background task for the next launch', async () =>
   expect(services.session.store.getState()).toMatchObject({ account: null, wasRejected: true });
 });
 
+it('says that backup has stopped after a rejection in a background task', async () => {
+  const { owner, phone, account } = await startSignedInServices();
+  await account.backup.setEnabled(true);
+  phone.appLifecycle.setForeground(false);
+  await owner.post('/auth/sign-out');
+
+  await phone.backgroundScheduler.runTask();
+
+  await waitFor(() =>
+    expect([...phone.localNotifier.shownNotifications.values()]).toMatchObject([
+      { title: 'Backup has stopped' },
+    ]),
+  );
+});
+
+it('restores the session at the next call after the keychain was unavailable', async () => {
+  const { owner } = await startClaimedDevice();
+  const phone = createSignedInPhone(owner);
+  const readSpy = jest.spyOn(phone.secureStorage, 'getItem').mockRejectedValue(new Error('locked'));
+  const { services } = await startServices(phone);
+
+  readSpy.mockRestore();
+  await services.session.restoreSession();
+
+  expect(services.session.store.getState().account?.userId).toBe(owner.userId);
+});
+
+it('does not open the session from before a reinstall when the next one cannot be stored', async () => {
+  const { device, owner } = await startClaimedDevice();
+  await device.createMember('anna');
+  const phone = createSignedInPhone(owner);
+  phone.settingsStorage.items.clear();
+  jest.spyOn(phone.secureStorage, 'setItem').mockRejectedValue(new Error('locked'));
+  const { services } = await startServices(phone);
+  await expect(signInToDevice(services, device, 'anna')).rejects.toThrow('locked');
+
+  const { account } = await startServices(phone);
+
+  expect(account?.userId).toBeUndefined();
+});
+
+it('opens the account while the removal of old downloads hangs', async () => {
+  const { owner } = await startClaimedDevice();
+  const phone = createSignedInPhone(owner);
+  phone.fileDownloader.removeAllDownloads = () => new Promise(() => {});
+
+  const { account } = await startServices(phone);
+
+  expect(account.userId).toBe(owner.userId);
+});
+
 describe('sign-out', () => {
+  it('clears the badge although another deletion fails', async () => {
+    const { phone, services } = await startSignedInServices();
+    phone.localNotifier.badgeCount = 1;
+    phone.pdfCache.clearDocuments = () => Promise.reject(new Error('EIO'));
+
+    await services.session.signOut();
+
+    expect(phone.localNotifier.badgeCount).toBe(0);
+  });
+
+  it('keeps no copy of a file from a picker that was still open', async () => {
+    const { phone, services, account } = await startSignedInServices();
+    phone.filePicker.chooseFiles = async () => {
+      await services.session.signOut();
+      return [new File(['a'], 'secret.txt')];
+    };
+
+    await account.uploads.pickAndUpload(null);
+
+    expect(phone.fileSystem.files.size).toBe(0);
+  });
+
   it('revokes the session and removes its tokens from the phone', async () => {
     const { owner, phone, services } = await startSignedInServices();
 

@@ -28,7 +28,7 @@ export async function listSessionModels(client) {
 export async function signInToDevice(services, device, username) {
   const { deviceCode } = device;
   const { profile } = await services.signIn.findDevice(deviceCode);
-  await services.session.signIn(profile, {
+  await services.signIn.submitSignIn(profile, {
     deviceCode,
     username,
     password: TEST_PASSWORD,

@@ -4,7 +4,7 @@ import type { NotificationType } from '@homestow/contract';
 export type ServiceTextKey =
   | `backup.progressNotification.${'channelName' | 'title' | 'body'}`
   | `backup.reminder.${'title' | 'body'}`
-  | `notifications.${NotificationType}.${'title' | 'body'}`
+  | `notifications.${NotificationType | 'backupStopped'}.${'title' | 'body'}`
   | `notifications.channels.${'backup' | 'circle'}`;
 
 export type Translate = (

@@ -52,6 +52,7 @@ export class AccountServices {
   readonly uploads: UploadQueue;
   readonly downloads: DownloadService;
   readonly backup: BackupEngine;
+  private unsubscribeFunctions: (() => void)[] = [];
 
   constructor(
     private readonly adapters: AppAdapters,
@@ -106,22 +107,22 @@ export class AccountServices {
 
   /** Loads the account's stored state. It must not wait for the network. */
   async start(): Promise<void> {
-    this.connection.store.subscribe(({ baseUrl }, previousState) => {
-      if (baseUrl && baseUrl !== previousState.baseUrl && previousState.status !== 'connecting') {
-        void this.queryCache.queryClient.invalidateQueries();
-      }
-    });
     this.deviceAddresses.start();
     this.connection.start();
+    this.startRefetchTriggers();
     await this.fileView.loadSettings();
     await this.uploads.start();
-    await this.downloads.removeTemporaryFiles();
+    // A video export that hangs on iOS blocks this call, so the account does not wait for it.
+    this.downloads
+      .removeTemporaryFiles()
+      .catch(error => reportUnexpectedError(this.adapters.crashReporter, error));
     this.pushRegistration.start();
     await this.backup.start();
   }
 
   /** Stops all timers, subscriptions, requests and transfers. */
   async stop(): Promise<void> {
+    this.unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
     this.audioPlayer.close();
     this.liveUpdates.stop();
     this.pushRegistration.stop();
@@ -135,11 +136,27 @@ export class AccountServices {
 
   /** Deletes what the next user of this phone must not see. Call it after `stop`. */
   async deleteCachedData(): Promise<void> {
-    await this.queryCache.deletePersistedQueries();
-    await this.adapters.pdfCache.clearDocuments();
-    await this.uploads.removeLocalData();
-    await this.downloads.removeTemporaryFiles();
-    await this.notifications.clearNotificationCenter();
     this.pushRegistration.invalidateToken();
+    // All deletions start at once, so that one that fails or hangs does not prevent the others.
+    await Promise.all([
+      this.queryCache.deletePersistedQueries(),
+      this.adapters.pdfCache.clearDocuments(),
+      this.uploads.removeLocalData(),
+      this.downloads.removeTemporaryFiles(),
+      this.notifications.clearNotificationCenter(),
+    ]);
+  }
+
+  /** Call it after `connection.start`, whose listener must discard a stale address first. */
+  private startRefetchTriggers(): void {
+    const refetchQueries = (): Promise<void> => this.queryCache.queryClient.invalidateQueries();
+    this.unsubscribeFunctions = [
+      this.adapters.appLifecycle.subscribe(isForeground => isForeground && refetchQueries()),
+      this.connection.store.subscribe(({ baseUrl }, previousState) => {
+        if (baseUrl && baseUrl !== previousState.baseUrl && previousState.status !== 'connecting') {
+          void refetchQueries();
+        }
+      }),
+    ];
   }
 }

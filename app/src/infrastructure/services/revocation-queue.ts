@@ -3,6 +3,7 @@ import { ApiClient } from '../../data/api-client';
 import { DeviceConnection } from '../../data/device-connection';
 import { StoredValue } from '../../data/stored-value';
 import type { AppAdapters } from '../../domain/adapters/app-adapters';
+import { reportUnexpectedError } from '../../domain/crash-report';
 import type { DeviceProfile } from '../../domain/device-profile';
 import { isApiError } from '../../domain/errors';
 
@@ -26,12 +27,16 @@ export class RevocationQueue {
     await this.storedRevocations.write([...(await this.listRevocations()), revocation]);
   }
 
-  /** A revocation that fails stays in the queue for the next call. */
+  /** It never rejects: a revocation that fails stays in the queue for the next call. */
   async sendRevocations(): Promise<void> {
-    for (const revocation of await this.listRevocations()) {
-      if (await this.tryRevokeSession(revocation)) {
-        await this.removeRevocation(revocation.session.refreshToken);
+    try {
+      for (const revocation of await this.listRevocations()) {
+        if (await this.tryRevokeSession(revocation)) {
+          await this.removeRevocation(revocation.session.refreshToken);
+        }
       }
+    } catch (error) {
+      reportUnexpectedError(this.adapters.crashReporter, error);
     }
   }
 
@@ -47,12 +52,14 @@ export class RevocationQueue {
   }
 
   private async tryRevokeSession({ device, session }: PendingRevocation): Promise<boolean> {
-    const apiClient = new ApiClient(new DeviceConnection(device, this.adapters), session);
+    const connection = new DeviceConnection(device, this.adapters);
     try {
-      await apiClient.post('/auth/sign-out');
+      await new ApiClient(connection, session).post('/auth/sign-out');
       return true;
     } catch (error) {
       return isApiError(error, 'unauthenticated');
+    } finally {
+      connection.stop();
     }
   }
 }

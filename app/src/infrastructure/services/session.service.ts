@@ -1,19 +1,13 @@
-import {
-  CLIENT_MODEL_HEADER,
-  type ClaimDeviceRequest,
-  type Session,
-  type SignInRequest,
-} from '@homestow/contract';
+import type { Session } from '@homestow/contract';
 import { createStore } from 'zustand/vanilla';
-import { DeviceConnection } from '../../data/device-connection';
-import { parseResponse, sendHttpRequest } from '../../data/http';
 import { StoredValue } from '../../data/stored-value';
 import type { AppAdapters } from '../../domain/adapters/app-adapters';
+import { reportUnexpectedError } from '../../domain/crash-report';
 import type { DeviceProfile } from '../../domain/device-profile';
 import { AccountServices } from './account-services';
 import { RevocationQueue } from './revocation-queue';
 
-export interface SessionState {
+interface SessionState {
   isRestored: boolean;
   /** Null while signed out. */
   account: AccountServices | null;
@@ -43,22 +37,31 @@ export class SessionService {
     this.storedSession = new StoredValue(adapters.secureStorage, 'session');
     this.storedRejection = new StoredValue(adapters.settingsStorage, 'wasSessionRejected');
     this.revocationQueue = new RevocationQueue(adapters);
+    adapters.networkMonitor.subscribe(() => this.revocationQueue.sendRevocations());
   }
 
-  /** Opens the stored session, once per process. It needs no network. */
+  /** Opens the stored session, once per process. It needs no network and never rejects. */
   restoreSession(): Promise<void> {
-    this.restoration ??= this.openStoredSession().finally(() =>
-      this.store.setState({ isRestored: true }),
-    );
+    this.restoration ??= this.openStoredSession()
+      .catch(error => {
+        // The keychain can be unavailable during a background launch, so the next call tries again.
+        this.restoration = undefined;
+        this.reportError(error);
+      })
+      .finally(() => this.store.setState({ isRestored: true }));
     return this.restoration;
   }
 
-  claimDevice(device: DeviceProfile, claim: ClaimDeviceRequest): Promise<void> {
-    return this.startSession({ ...device, name: claim.deviceName }, '/devices/claim', claim);
-  }
-
-  signIn(device: DeviceProfile, request: SignInRequest): Promise<void> {
-    return this.startSession(device, '/auth/sign-in', request);
+  /** Stores and opens the session that a sign-in or a claim returned. */
+  async startSession(device: DeviceProfile, session: Session): Promise<void> {
+    this.restoration ??= Promise.resolve();
+    void this.revocationQueue.sendRevocations();
+    // A session that ended in a background task could not clear the images.
+    await this.adapters.imageCache.clearImages();
+    // The device is stored last, because it would activate a session from before a reinstall.
+    await this.storedSession.write(session);
+    await this.saveLastDevice(device);
+    await this.openAccount(device, session);
   }
 
   /** It needs no network: the drive revokes the session as soon as the phone reaches it. */
@@ -74,33 +77,8 @@ export class SessionService {
     }
   }
 
-  /** Posts `credentials` to `path`, and opens the session that the drive returns. */
-  private async startSession(
-    profile: DeviceProfile,
-    path: string,
-    credentials: object,
-  ): Promise<void> {
-    // A new connection verifies the drive's address right before the password is sent.
-    const connection = new DeviceConnection(profile, this.adapters);
-    const headers = { [CLIENT_MODEL_HEADER]: encodeURIComponent(this.adapters.phoneInfo.model) };
-    const session = parseResponse<Session>(
-      await connection.runRequest(baseUrl =>
-        sendHttpRequest({ method: 'POST', url: baseUrl + path, headers, body: credentials }),
-      ),
-    );
-    const { device } = connection.store.getState();
-    void this.revocationQueue.sendRevocations();
-    // A session that ended in a background task could not clear the images.
-    await this.adapters.imageCache.clearImages();
-    await this.saveLastDevice(device);
-    await this.storedSession.write(session);
-    await this.openAccount(device, session);
-  }
-
   private async openStoredSession(): Promise<void> {
-    this.adapters.networkMonitor.subscribe(() => this.revocationQueue.sendRevocations());
     void this.revocationQueue.sendRevocations();
-
     const lastDevice = await this.storedDevice.read();
     this.store.setState({ lastDevice, wasRejected: (await this.storedRejection.read()) ?? false });
     const session = await this.storedSession.read();
@@ -126,7 +104,12 @@ export class SessionService {
         void this.endSession(account, { wasRejected: true });
       },
     });
-    await account.start();
+    try {
+      await account.start();
+    } catch (error) {
+      await account.stop();
+      throw error;
+    }
     this.store.setState({ account });
 
     const connectionStore = account.connection.store;
@@ -142,14 +125,28 @@ export class SessionService {
     account: AccountServices,
     { wasRejected }: Pick<SessionState, 'wasRejected'>,
   ): Promise<void> {
-    if (this.isCurrentAccount(account)) {
-      this.store.setState({ account: null, wasRejected });
-      await this.storedSession.remove();
-      await this.storedRejection.write(wasRejected);
-      await account.stop();
-      await account.deleteCachedData();
-      await this.adapters.imageCache.clearImages();
+    if (!this.isCurrentAccount(account)) {
+      return;
     }
+    this.store.setState({ account: null, wasRejected });
+    await this.settleSteps([
+      account.stop(),
+      this.storedSession.remove(),
+      this.storedRejection.write(wasRejected),
+    ]);
+    await this.settleSteps([account.deleteCachedData(), this.adapters.imageCache.clearImages()]);
+    if (wasRejected) {
+      await this.settleSteps([account.backup.notifier.reportSessionRejection()]);
+    }
+  }
+
+  /** A step that fails does not prevent the steps that follow. */
+  private async settleSteps(steps: Promise<void>[]): Promise<void> {
+    await Promise.all(steps.map(step => step.catch(error => this.reportError(error))));
+  }
+
+  private reportError(error: unknown): void {
+    reportUnexpectedError(this.adapters.crashReporter, error);
   }
 
   /** A request that finishes after its session has ended must not affect the next session. */

@@ -1,4 +1,4 @@
-import { hex } from '@scure/base';
+import { bytesToHex } from '@noble/curves/utils.js';
 import { createStore } from 'zustand/vanilla';
 import type { DeviceConnection } from '../../data/device-connection';
 import { StoredValue } from '../../data/stored-value';
@@ -17,7 +17,7 @@ import type { UploadEngine } from './upload-engine';
 /** Consecutive attempts that may break without progress although the drive is reachable. */
 const MAX_STALLED_ATTEMPTS = 3;
 
-export interface UploadProgress {
+interface UploadProgress {
   /** The entry that is being sent. */
   entryId: string | null;
   sentBytes: number;
@@ -63,6 +63,10 @@ export class UploadQueue {
   /** Opens the system's picker. Resolves once every picked file is in the stored queue. */
   async pickAndUpload(parentId: string | null): Promise<void> {
     const files = await this.adapters.filePicker.pickFiles();
+    if (this.isStopped) {
+      // The session ended while the picker was open.
+      return;
+    }
     const additions = files.map(file => ({ file, entry: this.createEntry(file, parentId) }));
     await this.setEntries([
       ...this.getEntries().filter(entry => entry.status !== 'done'),
@@ -102,7 +106,7 @@ export class UploadQueue {
   }
 
   private createEntry(file: PickedFile, parentId: string | null): UploadEntry {
-    const id = hex.encode(this.adapters.randomSource.generateBytes(16));
+    const id = bytesToHex(this.adapters.randomSource.generateBytes(16));
     const { name, mimeType, sizeBytes } = file;
     return { id, name, mimeType, sizeBytes: sizeBytes ?? 0, parentId, status: 'copying' };
   }

@@ -4,6 +4,7 @@ import { StatusBar, useColorScheme, View } from 'react-native';
 import { useStore } from 'zustand';
 import { BrandLogo } from '../components/BrandLogo';
 import { DARK_COLORS, LIGHT_COLORS, type ThemeColors } from '../constants/theme';
+import { useIsForeground } from '../hooks/useIsForeground';
 import { createThemedStyles } from '../hooks/useTheme';
 import { AccountProvider } from '../providers/AccountProvider';
 import { useServices } from '../providers/AppContext';
@@ -38,11 +39,13 @@ function ThemedContainer({ children }: PropsWithChildren): React.JSX.Element {
 export function AppNavigation(): React.JSX.Element {
   const { session } = useServices();
   const { isRestored, account } = useStore(session.store);
+  const isForeground = useIsForeground();
   const styles = useStyles();
 
+  // iOS also mounts the screens in a background launch, in which the restoration can fail.
   useEffect(() => {
     void session.restoreSession();
-  }, [session]);
+  }, [session, isForeground]);
 
   if (!isRestored) {
     return (

@@ -14,7 +14,7 @@ function hasPendingAssets({ settings, counts }: BackupState): boolean {
   return settings.enabled && countPending(counts) > 0;
 }
 
-/** Notifies the user of a backup that has failed, or that has been pending for three days. */
+/** Notifies the user of a backup that has failed or stopped, or that has been pending for three days. */
 export class BackupNotifier {
   /** It is in the cache, which sign-out deletes together with the scheduled notifications. */
   private readonly isReminderScheduled: StoredValue<boolean>;
@@ -57,6 +57,16 @@ export class BackupNotifier {
     }
   }
 
+  /** Without it, a session that ends in a background task would stop the backup unnoticed. */
+  async reportSessionRejection(): Promise<void> {
+    const { adapters, store } = this.context;
+    if (store.getState().settings.enabled && !adapters.appLifecycle.isForeground()) {
+      await adapters.localNotifier.showNotification(
+        this.createNotification(FAILURE_NOTIFICATION_ID, 'notifications.backupStopped'),
+      );
+    }
+  }
+
   async markFailuresRead(): Promise<void> {
     const { adapters, notifications } = this.context;
     const { banner, unreadNotifications } = notifications.store.getState();
@@ -89,7 +99,7 @@ export class BackupNotifier {
 
   private createNotification(
     id: string,
-    textKey: 'notifications.backup_failed' | 'backup.reminder',
+    textKey: 'notifications.backup_failed' | 'backup.reminder' | 'notifications.backupStopped',
   ): LocalNotification {
     const { translate } = this.context.adapters;
     return {

@@ -7,6 +7,10 @@ export const notifications = {
     title: 'Backup needs attention',
     body: 'Some photos or videos couldn’t be backed up.',
   },
+  backupStopped: {
+    title: 'Backup has stopped',
+    body: 'You were signed out of your drive. Sign in again to continue.',
+  },
   dismiss: 'Dismiss notification',
   offTitle: 'Notifications are off',
   offText: 'Hear about new posts while the app is closed.',

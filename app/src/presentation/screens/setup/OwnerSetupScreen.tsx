@@ -18,7 +18,7 @@ const ownerSetupSchema = claimDeviceSchema
 
 export function OwnerSetupScreen({ route }: EntryScreenProps<'OwnerSetup'>): React.JSX.Element {
   const { t } = useTranslation();
-  const { session } = useServices();
+  const { signIn } = useServices();
   const form = useSchemaForm({
     initialValues: {
       deviceName: t('ownerSetup.defaultDeviceName'),
@@ -28,7 +28,7 @@ export function OwnerSetupScreen({ route }: EntryScreenProps<'OwnerSetup'>): Rea
     },
     schema: ownerSetupSchema,
     onSubmit: ({ deviceName, username, password }) =>
-      session.claimDevice(route.params.device, { deviceName, username, password }),
+      signIn.claimDevice(route.params.device, { deviceName, username, password }),
   });
 
   return (

@@ -34,7 +34,7 @@ export function useSignIn(device: DeviceProfile | null): SignInAttempt {
       throw new ConnectionError('the device has not provided a captcha');
     }
     try {
-      await services.session.signIn(device, { ...values, captchaId: captchaQuery.data.id });
+      await services.signIn.submitSignIn(device, { ...values, captchaId: captchaQuery.data.id });
     } catch (error) {
       if (error instanceof ApiError && error.details.captcha) {
         queryClient.setQueryData(queryKey, error.details.captcha);
