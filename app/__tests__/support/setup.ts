@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { configure } from '@testing-library/react-native';
 import { WebSocket } from 'ws';
 import { runCleanups } from './cleanup';
@@ -9,6 +10,9 @@ jest.mock(
 
 // Like React Native's class, this one takes `{headers}` as its third argument.
 globalThis.WebSocket = WebSocket;
+
+// Node warns about a signal with more than 10 listeners; each running request adds one.
+setMaxListeners(100);
 
 configure({ asyncUtilTimeout: 30_000 });
 
