@@ -5,7 +5,7 @@ import { openHeartbeatSocket } from './heartbeat-socket';
 
 const MAX_RECONNECT_DELAY_MS = 30 * SECOND_MS;
 
-export interface EventSocketListener {
+interface EventSocketListener {
   onConnected(): void;
   onDisconnected(): void;
   onEvent(event: LiveEvent): void;

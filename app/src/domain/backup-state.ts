@@ -72,7 +72,7 @@ export type BackupStatus =
   | 'up_to_date'
   | 'complete';
 
-export type BackupExclusion = 'unselectedPhotos' | 'otherAlbums' | 'videos' | 'deletedItems';
+type BackupExclusion = 'unselectedPhotos' | 'otherAlbums' | 'videos' | 'deletedItems';
 
 export function isBackupActive({ settings, isManualRun }: BackupState): boolean {
   return settings.enabled || isManualRun;

@@ -34,7 +34,7 @@ export interface TileFrame {
   height: number;
 }
 
-export interface Mosaic {
+interface Mosaic {
   photoCount: number;
   width: number;
   /** Puts the first large tile on the right. */

@@ -1,11 +1,12 @@
 import type { CirclePost, FileItem } from '@homestow/contract';
+import { isPhotoOrVideo } from './file-category';
 
 /** The number of tiles in each row of a mosaic, indexed by its total number of tiles. */
 const MOSAIC_ROW_LENGTHS = [[], [1], [2], [1, 2], [2, 2], [2, 3]];
 const MAX_MOSAIC_TILES = MOSAIC_ROW_LENGTHS.length - 1;
 const MAX_LISTED_FILES = 3;
 
-export interface PostLayout {
+interface PostLayout {
   /** Photos and videos. */
   mosaicRows: FileItem[][];
   /** Files of the other categories. */
@@ -15,10 +16,6 @@ export interface PostLayout {
   hiddenItemCount: number;
 }
 
-function isMosaicFile({ category }: FileItem): boolean {
-  return category === 'photo' || category === 'video';
-}
-
 export function listAvailableFiles({ items }: CirclePost): FileItem[] {
   return items.flatMap(item => item.fileItem ?? []);
 }
@@ -26,8 +23,8 @@ export function listAvailableFiles({ items }: CirclePost): FileItem[] {
 export function createPostLayout(post: CirclePost): PostLayout {
   const files = listAvailableFiles(post);
   const removedItemCount = post.items.length - files.length;
-  const tiles = files.filter(isMosaicFile).slice(0, MAX_MOSAIC_TILES);
-  const listedFiles = files.filter(file => !isMosaicFile(file)).slice(0, MAX_LISTED_FILES);
+  const tiles = files.filter(isPhotoOrVideo).slice(0, MAX_MOSAIC_TILES);
+  const listedFiles = files.filter(file => !isPhotoOrVideo(file)).slice(0, MAX_LISTED_FILES);
   const hiddenItemCount = post.itemCount - removedItemCount - tiles.length - listedFiles.length;
   const rowLengths = MOSAIC_ROW_LENGTHS[tiles.length] ?? [];
   return {

@@ -21,7 +21,7 @@ interface AssetOptions {
   errorReason?: AssetErrorReason;
 }
 
-export type FakeAsset = PhotoAsset & AssetOptions & { name: string; content: Blob };
+type FakeAsset = PhotoAsset & AssetOptions & { name: string; content: Blob };
 
 export class FakePhotoLibrary implements PhotoLibrary {
   permission: PhotoPermission = 'granted';

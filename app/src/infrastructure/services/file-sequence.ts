@@ -1,5 +1,6 @@
 import type { FileItem } from '@homestow/contract';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { isPhotoOrVideo } from '../../domain/file-category';
 
 /** More files are loaded when the current file is this close to an end of the sequence. */
 const PRELOAD_DISTANCE = 3;
@@ -18,17 +19,13 @@ export interface FileSource {
 
 export type Direction = -1 | 1;
 
-export interface FileSequenceState {
+interface FileSequenceState {
   files: FileItem[];
   currentIndex: number;
   /** `index - prependedCount` is a file's position, which loading earlier files does not change. */
   prependedCount: number;
   /** The last removed file, which an undo can bring back. */
   removal: { fileItemId: string; position: number } | null;
-}
-
-export function isGalleryFile({ category }: FileItem): boolean {
-  return category === 'photo' || category === 'video';
 }
 
 /** The files that the Viewer swipes through: a list's photos and videos, or one other file. */
@@ -39,7 +36,7 @@ export class FileSequence {
   private readonly loadingDirections = new Set<Direction>();
 
   constructor(file: FileItem, source: FileSource) {
-    const isInGallery = isGalleryFile(file) && source.files.some(({ id }) => id === file.id);
+    const isInGallery = isPhotoOrVideo(file) && source.files.some(({ id }) => id === file.id);
     this.source = isInGallery ? source : { files: [file] };
     const files = isInGallery ? this.registerFiles(source.files) : [file];
     const currentIndex = files.findIndex(({ id }) => id === file.id);
@@ -94,7 +91,7 @@ export class FileSequence {
 
   /** Returns the photos and videos among `files` that the sequence has not seen before. */
   private registerFiles(files: FileItem[]): FileItem[] {
-    const newFiles = files.filter(file => isGalleryFile(file) && !this.knownIds.has(file.id));
+    const newFiles = files.filter(file => isPhotoOrVideo(file) && !this.knownIds.has(file.id));
     newFiles.forEach(({ id }) => this.knownIds.add(id));
     return newFiles;
   }

@@ -5,7 +5,7 @@ import type { KeyValueStorage } from '../../domain/adapters/key-value-storage';
 
 export type FileSort = Required<Pick<ListFilesQuery, 'sortBy' | 'sortOrder'>>;
 
-export interface FileViewState {
+interface FileViewState {
   isGrid: boolean;
   /** Null until the user picks one; each list then has its own default. */
   sort: FileSort | null;

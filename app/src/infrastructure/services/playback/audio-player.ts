@@ -12,7 +12,7 @@ const PREPARED_TRACK_COUNT = 20;
 /** After this much of a track, "previous" restarts the track. */
 const RESTART_THRESHOLD_SECONDS = 3;
 
-export interface AudioPlayerState {
+interface AudioPlayerState {
   tracks: FileItem[];
   trackIndex: number;
   /** Null while the player is closed. */

@@ -36,7 +36,7 @@ export function BackupWarnings(): React.JSX.Element {
   const permission = useBackupState(state => state.permission);
   const albumIds = useBackupState(state => state.settings.albumIds);
   const { data: isBackgroundAvailable = true } = useQuery({
-    queryKey: ['account', 'isBackgroundAvailable'],
+    queryKey: ['phone', 'isBackgroundAvailable'],
     queryFn: () => backgroundScheduler.isAvailable(),
   });
   const settingsAction = {

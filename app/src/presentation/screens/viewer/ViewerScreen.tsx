@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
-import { isGalleryFile, type FileSequence } from '../../../infrastructure/services/file-sequence';
+import { isPhotoOrVideo } from '../../../domain/file-category';
+import type { FileSequence } from '../../../infrastructure/services/file-sequence';
 import { useFileUpdates } from '../../hooks/useFileUpdates';
 import { useViewerStore } from '../../providers/ViewerProvider';
 import { DocumentViewer } from './document/DocumentViewer';
@@ -16,7 +17,7 @@ function SequenceViewer({ sequence }: { sequence: FileSequence }): React.ReactNo
   if (!file) {
     return null;
   }
-  return isGalleryFile(file) ? (
+  return isPhotoOrVideo(file) ? (
     <Gallery sequence={sequence} file={file} />
   ) : (
     <DocumentViewer file={file} />

@@ -1,5 +1,6 @@
 import type { FileItem } from '@homestow/contract';
 import { useStore } from 'zustand';
+import { splitFileName } from '../../../../domain/download-name';
 import type { Playback } from '../../../../infrastructure/services/playback/playback';
 import { useAccount } from '../../../providers/AccountProvider';
 
@@ -19,6 +20,6 @@ export function useCurrentTrack(): CurrentTrack | null {
   if (!playback || !file) {
     return null;
   }
-  const title = file.name.replace(/(.)\.\w+$/, '$1');
+  const title = splitFileName(file.name).stem;
   return { playback, file, title, trackNumber: trackIndex + 1, trackCount: tracks.length };
 }
