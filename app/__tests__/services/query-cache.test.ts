@@ -11,7 +11,7 @@ afterEach(() => jest.useRealTimers());
 /** Loads the first page of a list. Each page is the `version` that the device had at its request. */
 async function openSlowList() {
   const device = { version: 1 };
-  const queryCache = new QueryCache('account', new FakeStorage(), jest.fn());
+  const queryCache = new QueryCache('account', new FakeStorage(), '1.0.0', jest.fn());
   const observer = new InfiniteQueryObserver(queryCache.queryClient, {
     queryKey: ['files', 'list'],
     queryFn: () => new Promise(resolve => setTimeout(resolve, RESPONSE_TIME_MS, device.version)),
@@ -42,4 +42,20 @@ it('finishes a running refetch before it appends a page', async () => {
   await jest.advanceTimersByTimeAsync(4 * RESPONSE_TIME_MS);
 
   expect(getQuery().data.pages).toEqual([2, 2]);
+});
+
+it.each([
+  ['1.0.0', 'stored'],
+  ['1.1.0', 'fetched'],
+])('gives app version %s the %s response after version 1.0.0', async (appVersion, expectedData) => {
+  const storage = new FakeStorage();
+  async function fetchAsVersion(version, data) {
+    const { queryClient } = new QueryCache('account', storage, version, jest.fn());
+    const result = queryClient.fetchQuery({ queryKey: ['account', 'me'], queryFn: () => data });
+    await jest.advanceTimersByTimeAsync(RESPONSE_TIME_MS);
+    return result;
+  }
+  await fetchAsVersion('1.0.0', 'stored');
+
+  expect(await fetchAsVersion(appVersion, 'fetched')).toBe(expectedData);
 });

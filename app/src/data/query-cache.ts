@@ -36,11 +36,14 @@ export class QueryCache {
   constructor(
     private readonly accountKey: string,
     private readonly storage: CacheStorage,
+    appVersion: string,
     onError: (error: unknown) => void,
   ) {
     const persister = experimental_createQueryPersister({
       prefix: accountKey,
       maxAge: Infinity,
+      // Another version of the app can expect other fields in a stored response.
+      buster: appVersion,
       // Each typed term is its own query, so stored searches would grow without bound.
       filters: { predicate: query => query.queryKey[1] !== 'search' },
       serialize: serializeQuery,

@@ -64,8 +64,11 @@ export class AccountServices {
     this.accountKey = `${session.deviceId}/${session.userId}`;
     this.connection = new DeviceConnection(device, adapters);
     this.apiClient = new ApiClient(this.connection, session, sessionListener);
-    this.queryCache = new QueryCache(this.accountKey, adapters.cacheStorage, error =>
-      reportUnexpectedError(adapters.crashReporter, error),
+    this.queryCache = new QueryCache(
+      this.accountKey,
+      adapters.cacheStorage,
+      adapters.phoneInfo.appVersion,
+      error => reportUnexpectedError(adapters.crashReporter, error),
     );
     this.deviceAddresses = new DeviceAddressService(this.connection, this.apiClient);
     const { accountKey, apiClient, queryCache } = this;
