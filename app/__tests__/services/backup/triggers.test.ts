@@ -100,7 +100,21 @@ describe('background task', () => {
     expect(backup.getRecord(oldestAsset).status).toBe('skipped');
   });
 
-  it('ends with the record queued when its time is up', async () => {
+  it('continues a backlog that lies beyond 250 unreadable assets', async () => {
+    const { backup, phone } = await startBackupTest();
+    const oldestAsset = backup.addPhoto('oldest.bin');
+    backup.addPhotos(250, { errorReason: 'asset_unreadable' });
+    phone.networkMonitor.setNetworkType('cellular');
+    await backup.enableBackup();
+    await relaunchHeadless({ backup, phone });
+    phone.networkMonitor.setNetworkType('wifi');
+
+    await phone.backgroundScheduler.runTask();
+
+    expect(backup.getRecord(oldestAsset).status).toBe('done');
+  });
+
+  it('ends with the record queued at its deadline', async () => {
     const { backup, phone } = await startBackupTest();
     await backup.enableBackup();
     await relaunchHeadless({ backup, phone });

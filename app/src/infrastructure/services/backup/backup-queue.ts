@@ -70,7 +70,9 @@ export class BackupQueue {
 
   /** Loads part of an earlier process's backlog without a scan. Returns the number of records. */
   loadUnfinishedRecords(): number {
-    const records = this.listUnloadedRecords();
+    // Records that failed stay unfinished, and must not hide the records after them.
+    const { failed, retrying } = this.index.getCounts();
+    const records = this.listUnloadedRecords(UNFINISHED_RECORD_LIMIT + failed + retrying);
     records.forEach(record => this.markListed(record.localAssetId));
     this.indexRecords(records);
     return records.length;
@@ -135,9 +137,9 @@ export class BackupQueue {
     this.scanNumbers.set(localAssetId, this.scanNumber);
   }
 
-  private listUnloadedRecords(): BackupRecord[] {
+  private listUnloadedRecords(limit = UNFINISHED_RECORD_LIMIT): BackupRecord[] {
     return this.recordStore
-      .listUnfinishedRecords(this.accountKey, UNFINISHED_RECORD_LIMIT)
+      .listUnfinishedRecords(this.accountKey, limit)
       .filter(record => !this.index.get(record.localAssetId));
   }
 
