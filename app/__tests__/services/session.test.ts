@@ -179,12 +179,19 @@ describe('sign-out', () => {
     expect(phone.fileSystem.files.size).toBe(0);
   });
 
-  it('revokes the session and removes its tokens from the phone', async () => {
-    const { owner, phone, services } = await startSignedInServices();
+  it('revokes the session', async () => {
+    const { owner, services } = await startSignedInServices();
 
     await services.session.signOut();
 
     await waitForRevocation(owner);
+  });
+
+  it('removes the tokens from the phone', async () => {
+    const { owner, phone, services } = await startSignedInServices();
+
+    await services.session.signOut();
+
     await waitFor(() =>
       expect([...phone.secureStorage.items].join()).not.toContain(owner.session.refreshToken),
     );

@@ -101,7 +101,7 @@ it('polls a commit that the drive answers with 202', async () => {
   expect(await member.listFileNames()).toEqual(['a.txt']);
 });
 
-it('gives up on a transfer that keeps breaking, until the user retries', async () => {
+it('fails a transfer whose connection keeps resetting, until the user retries', async () => {
   const { phone, uploads } = await prepareQueue({ 'a.txt': 'a' });
   const putSpy = jest.spyOn(phone.fileTransfer, 'putRange');
   putSpy.mockRejectedValue(new ConnectionError('the connection was reset'));
@@ -114,13 +114,21 @@ it('gives up on a transfer that keeps breaking, until the user retries', async (
   await waitForStatuses(uploads, ['done']);
 });
 
-it('uploads the other files when one cannot be read, and keeps no copy', async () => {
+it('uploads the other files when one cannot be read', async () => {
   const { phone, uploads } = await prepareQueue({ 'cloud.txt': 'a', 'local.txt': 'b' });
   phone.filePicker.unreadableNames.add('cloud.txt');
 
   await uploads.pickAndUpload(null);
 
   await waitForStatuses(uploads, ['failed', 'done']);
+});
+
+it('keeps no copy of an uploaded file', async () => {
+  const { phone, uploads } = await prepareQueue({ 'a.txt': 'a' });
+
+  await uploads.pickAndUpload(null);
+
+  await waitForStatuses(uploads, ['done']);
   expect(phone.fileSystem.files.size).toBe(0);
 });
 
