@@ -156,6 +156,16 @@ it('opens the account while the removal of old downloads hangs', async () => {
   expect(account.userId).toBe(owner.userId);
 });
 
+it('invalidates the cached lists when the app returns to the foreground', async () => {
+  const { phone, account } = await startSignedInServices();
+  const { queryClient } = account.queryCache;
+  queryClient.setQueryData(['account', 'me'], {});
+
+  phone.appLifecycle.setForeground(true);
+
+  expect(queryClient.getQueryState(['account', 'me']).isInvalidated).toBe(true);
+});
+
 describe('sign-out', () => {
   it('clears the badge although another deletion fails', async () => {
     const { phone, services } = await startSignedInServices();

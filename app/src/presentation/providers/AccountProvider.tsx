@@ -1,6 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { createContext, useEffect, type PropsWithChildren } from 'react';
-import { AppState } from 'react-native';
 import type { AccountServices } from '../../infrastructure/services/account-services';
 import { useRequiredContext } from './useRequiredContext';
 
@@ -15,15 +14,6 @@ export function AccountProvider({
   children,
 }: PropsWithChildren<{ account: AccountServices }>): React.JSX.Element {
   const { queryClient } = account.queryCache;
-
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', appState => {
-      if (appState === 'active') {
-        void queryClient.invalidateQueries();
-      }
-    });
-    return () => subscription.remove();
-  }, [queryClient]);
 
   useEffect(() => {
     account.liveUpdates.start();
