@@ -142,7 +142,7 @@ describe('comments', () => {
   it('names the limit for a comment that is too long', async () => {
     await typeComment('x'.repeat(2_001));
 
-    expect(await screen.findByText('Use at most 2000 characters.')).toBeOnTheScreen();
+    expect(await screen.findByText('Use at most 2,000 characters.')).toBeOnTheScreen();
   });
 
   it("deletes one's own comment", async () => {
