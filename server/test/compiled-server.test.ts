@@ -4,6 +4,8 @@ import { beforeAll, expect, it, onTestFinished } from 'vitest';
 import packageJson from '../../package.json';
 import { createTemporaryDirectory } from './support/temporary-directory';
 import { claimServerProcess } from './support/server-process';
+import { createPdf } from './support/test-documents';
+import { createHeic } from './support/test-heic';
 import { createJpeg, findRedCorner } from './support/test-images';
 import { shareNewFile } from './support/test-links';
 
@@ -36,11 +38,15 @@ beforeAll(async () => {
   await execa('node', ['server/build.mjs']);
 });
 
-it('renders a thumbnail in the compiled media worker', async () => {
+it.each([
+  ['photo.jpg', createJpeg, 'thumbnail'],
+  ['photo.heic', createHeic, 'thumbnail'],
+  ['report.pdf', createPdf, 'preview/pages/1'],
+])('loads the decoder of %s in the compiled media worker', async (name, createContent, route) => {
   const owner = await startCompiledServer();
-  const photo = await owner.uploadFile('photo.jpg', await createJpeg());
+  const file = await owner.uploadFile(name, await createContent());
 
-  const response = await owner.get(`/files/${photo.id}/thumbnail`);
+  const response = await owner.get(`/files/${file.id}/${route}`);
 
   expect(await findRedCorner(response.body)).toBe('top left');
 });

@@ -1,4 +1,4 @@
-import libheif from 'libheif-js/wasm-bundle';
+import libheif from 'libheif-js/wasm-bundle.js';
 
 // This module calls libheif's C API: the JavaScript wrapper exposes no thumbnail, tile or profile.
 type Pointer = number;

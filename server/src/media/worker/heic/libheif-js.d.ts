@@ -1,4 +1,4 @@
-declare module 'libheif-js/wasm-bundle' {
+declare module 'libheif-js/wasm-bundle.js' {
   import type { MainModule } from 'libheif-js/libheif-wasm/libheif';
 
   const libheif: MainModule & { HEAPU8: Uint8Array; HEAPU32: Uint32Array };
