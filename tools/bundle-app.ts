@@ -38,5 +38,4 @@ async function bundlePlatform(platform: string): Promise<void> {
   console.log(`${platform}: ${path.relative(ROOT_DIRECTORY, bundlePath)}.hbc`);
 }
 
-await bundlePlatform('ios');
-await bundlePlatform('android');
+await Promise.all([bundlePlatform('ios'), bundlePlatform('android')]);
