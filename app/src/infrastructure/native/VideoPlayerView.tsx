@@ -3,6 +3,7 @@ import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Video, { type OnLoadData, type ReactVideoSource, type VideoRef } from 'react-native-video';
 import type { MediaPlayerProps, MediaSource } from '../../domain/adapters/media-player';
+import { acquireBackgroundTimers } from './background-timers';
 
 function convertSource(source: MediaSource | null): ReactVideoSource {
   if (!source) {
@@ -37,6 +38,13 @@ export function VideoPlayerView({
       videoRef.current?.setSource(convertSource(source));
     }
   }, [source]);
+
+  // Music in the background needs requests for the URLs of its next tracks.
+  useEffect(() => {
+    if (isAudio && !isPaused) {
+      return acquireBackgroundTimers();
+    }
+  }, [isAudio, isPaused]);
 
   function handleLoad({ duration, naturalSize }: OnLoadData): void {
     // A player that lacks the video codec can play the sound alone and report no error.
