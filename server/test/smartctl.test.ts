@@ -52,14 +52,18 @@ describe('SmartctlDiskHealthReader', () => {
   };
 
   /** Runs the reader as `userId`, with only the shell scripts of `programs` on PATH. */
-  async function readDiskHealth(userId, programs) {
+  async function readDiskHealth(userId, programs, logger = { warn: vi.fn() }) {
     const directory = await createTemporaryDirectory();
     for (const [name, script] of Object.entries(programs)) {
       await fs.writeFile(path.join(directory, name), `#!/bin/sh\n${script}\n`, { mode: 0o755 });
     }
     vi.stubEnv('PATH', directory);
     vi.spyOn(process, 'getuid').mockReturnValue(userId);
-    return new SmartctlDiskHealthReader().readDiskHealth(directory, new AbortController().signal);
+    return new SmartctlDiskHealthReader().readDiskHealth(
+      directory,
+      new AbortController().signal,
+      logger,
+    );
   }
 
   afterEach(() => {
@@ -81,6 +85,18 @@ describe('SmartctlDiskHealthReader', () => {
 
   it('is unreadable when sudo denies the command', async () => {
     expect(await readDiskHealth(1000, { ...MIRROR_PROGRAMS, sudo: 'exit 1' })).toBe('unreadable');
+  });
+
+  it('logs why a program failed', async () => {
+    const logger = { warn: vi.fn() };
+    const sudo = 'echo a password is required >&2; exit 1';
+
+    await readDiskHealth(1000, { ...MIRROR_PROGRAMS, sudo }, logger);
+
+    expect(logger.warn).toHaveBeenCalledExactlyOnceWith(
+      { reason: expect.stringMatching(/sudo .* a password is required/) },
+      'SMART is unreadable',
+    );
   });
 
   it('is unreadable when the programs are not installed', async () => {

@@ -37,10 +37,11 @@ export class HealthService {
 
   /** A disk that stops answering keeps its last known problems. */
   async checkDiskHealth(): Promise<void> {
-    const { dataDirectory, tasks } = this.context;
+    const { dataDirectory, logger, tasks } = this.context;
     const diskHealth = await this.diskHealthReader.readDiskHealth(
       dataDirectory.rootDirectory,
       tasks.shutdownSignal,
+      logger,
     );
     this.isDiskMonitored = diskHealth !== 'unreadable';
     if (diskHealth !== 'unreadable' && diskHealth !== 'standby') {

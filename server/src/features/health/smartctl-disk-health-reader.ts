@@ -1,4 +1,5 @@
 import { SECOND_MS } from '@homestow/contract';
+import type { Logger } from '@homestow/runtime';
 import { z } from 'zod';
 import { runProgram } from '../../media/programs';
 import type { DiskHealth, DiskHealthReader } from './disk-health-reader';
@@ -21,7 +22,10 @@ async function runJsonProgram(
   signal: AbortSignal,
 ): Promise<{ exitCode: number; output: unknown }> {
   const options = { timeoutMs: PROGRAM_TIMEOUT_MS, signal };
-  const { exitCode, stdout } = await runProgram(command, commandArguments, options);
+  const { exitCode, stdout, stderr } = await runProgram(command, commandArguments, options);
+  if (stdout === '') {
+    throw new Error(`${command} printed nothing and exited with ${exitCode}: ${stderr.trim()}`);
+  }
   return { exitCode, output: JSON.parse(stdout) };
 }
 
@@ -60,11 +64,34 @@ async function readSmartHealth(diskPath: string, signal: AbortSignal): Promise<D
 
 /** A program that is missing, not permitted or without an answer makes the disk `unreadable`. */
 export class SmartctlDiskHealthReader implements DiskHealthReader {
-  async readDiskHealth(directory: string, signal: AbortSignal): Promise<DiskHealth> {
-    const diskPaths = await listDiskPaths(directory, signal).catch(() => []);
+  private readonly loggedReasons = new Set<string>();
+
+  async readDiskHealth(
+    directory: string,
+    signal: AbortSignal,
+    logger: Logger,
+  ): Promise<DiskHealth> {
+    const diskPaths = await listDiskPaths(directory, signal).catch((error: unknown) => {
+      this.logFailure(error, logger);
+      return [];
+    });
     const results = await Promise.all(
-      diskPaths.map(diskPath => readSmartHealth(diskPath, signal).catch(() => 'unreadable')),
+      diskPaths.map(diskPath =>
+        readSmartHealth(diskPath, signal).catch((error: unknown) => {
+          this.logFailure(error, logger);
+          return 'unreadable';
+        }),
+      ),
     );
     return HEALTH_BY_SEVERITY.find(health => results.includes(health)) ?? 'unreadable';
+  }
+
+  /** The check repeats every half hour, so each reason is logged once. */
+  private logFailure(error: unknown, logger: Logger): void {
+    const reason = String(error);
+    if (!this.loggedReasons.has(reason)) {
+      this.loggedReasons.add(reason);
+      logger.warn({ reason }, 'SMART is unreadable');
+    }
   }
 }
