@@ -1,6 +1,8 @@
 import { createPublicKey, verify } from 'node:crypto';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { printLabel } from '../src/cli/print-label';
 import { runCli } from './support/run-cli';
+import { createTemporaryDirectory } from './support/temporary-directory';
 import { OWNER_CLAIM, startClaimedServer, startTestServer } from './support/test-server';
 
 describe('GET /device/identity', () => {
@@ -97,5 +99,20 @@ describe('print-label', () => {
     const { stdout } = await runCli(server.dataDirectory, ['print-label']);
 
     expect(stdout).toContain(`Device code: ${server.running.deviceCode}`);
+  });
+
+  it('says when it generates a new device key', async () => {
+    const { stderr } = await runCli(await createTemporaryDirectory(), ['print-label']);
+
+    expect(stderr).toContain('the label of a new drive');
+  });
+
+  it("generates no key in another account's data directory", async () => {
+    const dataDirectory = await createTemporaryDirectory();
+    const otherUserId = process.getuid() + 1;
+    const getuid = vi.spyOn(process, 'getuid').mockReturnValue(otherUserId);
+    onTestFinished(() => getuid.mockRestore());
+
+    await expect(printLabel({ dataDirectory })).rejects.toThrow('as the account that owns');
   });
 });

@@ -7,19 +7,16 @@ import type { ServerContext } from '../server-context';
 import { Services } from '../services';
 import { DataDirectory } from '../storage/data-directory';
 import { isDiskFullError } from '../storage/disk-space';
-import { describeError, statIfExists } from '../storage/file-system';
+import { describeError, getFileSize } from '../storage/file-system';
+import { assertOwnedPath } from './ownership';
 
-/** A mistyped path must not create a drive, and root must not create files the server cannot use. */
+/** A mistyped path must not create a drive. */
 async function assertOwnedDatabase({ dataDirectory }: Configuration): Promise<void> {
-  const stats = await statIfExists(new DataDirectory(dataDirectory).databasePath);
-  if (!stats?.size) {
+  const { databasePath } = new DataDirectory(dataDirectory);
+  if ((await getFileSize(databasePath)) === 0) {
     throw new OperatorError(`HOMESTOW_DATA_DIRECTORY ${dataDirectory} holds no Homestow database.`);
   }
-  if (process.getuid && process.getuid() !== stats.uid) {
-    throw new OperatorError(
-      `Run this command as the account that owns ${dataDirectory}, with uid ${stats.uid}.`,
-    );
-  }
+  await assertOwnedPath(databasePath);
 }
 
 /** A full disk, a quota or a failed system call is no bug, so it is printed without a stack trace. */
