@@ -4,6 +4,10 @@ import { API_VERSION, MDNS_SERVICE_TYPE } from '@homestow/contract';
 import ciao, { type Responder } from '@homebridge/ciao';
 import { isWildcardAddress } from './local-addresses';
 
+// Importing ciao installs source-map-support's stack formatter in the whole process. Sequelize
+// formats a stack trace for every query, so this restores Node's much faster formatter.
+Reflect.deleteProperty(Error, 'prepareStackTrace');
+
 export interface Advertisement {
   deviceCode: string;
   /** The address that the listener is bound to. */
