@@ -58,6 +58,24 @@ export class Database {
     return this.sequelize.query<Row>(sql, { type: QueryTypes.SELECT, bind, transaction });
   }
 
+  /**
+   * Selects the columns `columnNames` from the rows of `sql`, in their order. For a page of wide
+   * rows: the driver converts each value with a call of its own, which takes four times as long as
+   * parsing one JSON text.
+   */
+  async selectColumns<Row extends object>(
+    columnNames: readonly (keyof Row & string)[],
+    sql: string,
+    parameters: BindParameters,
+  ): Promise<Row[]> {
+    const members = columnNames.map(name => `'${name}', ${name}`).join(', ');
+    const result = await this.selectRow<{ json: string }>(
+      `SELECT json_group_array(json_object(${members})) AS json FROM (${sql})`,
+      parameters,
+    );
+    return JSON.parse(result?.json ?? '[]');
+  }
+
   async selectRow<Row extends object>(
     sql: string,
     parameters: BindParameters = {},

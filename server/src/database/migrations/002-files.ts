@@ -33,7 +33,8 @@ export const FILES_STATEMENTS = [
     `CREATE INDEX file_items_by_category_${column}
       ON file_items (ownerId, category, isFolder, ${column}, id) WHERE trashedAt IS NULL`,
   ]),
-  'CREATE INDEX file_items_by_hash ON file_items (ownerId, contentHash)',
+  // The last three columns let the hash check answer without reading a row.
+  'CREATE INDEX file_items_by_hash ON file_items (ownerId, contentHash, trashedAt, corruptedAt, id)',
   'CREATE INDEX file_items_trashed ON file_items (ownerId, sizeBytes) WHERE trashedAt IS NOT NULL',
   `CREATE INDEX file_items_pending_media ON file_items (sequence) WHERE mediaStatus = 'pending'`,
 

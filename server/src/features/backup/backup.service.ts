@@ -20,7 +20,8 @@ export class BackupService {
   /** Reads only the caller's files: a drive-wide answer would reveal those of other users. */
   async checkHashes(userId: string, contentHashes: string[]): Promise<HashCheckResult> {
     // One statement reads one snapshot, so a concurrent deletion cannot put a hash in both lists.
-    const rows = await this.context.database.selectRows<HashRow>(
+    const rows = await this.context.database.selectColumns<HashRow>(
+      ['contentHash', 'fileItemId'],
       `WITH requested AS (SELECT value FROM json_each($contentHashes))
        SELECT contentHash, MIN(id) AS fileItemId FROM file_items
        WHERE ownerId = $userId AND contentHash IN requested

@@ -11,7 +11,7 @@ import {
 import type { Database } from '../../database/database';
 import { createSequencePage, decodeSequenceCursor } from '../../database/sequence-page';
 import { ApiError } from '../../http/api-error';
-import { serializeFileItem, type FileItemRow } from '../files/file-item.model';
+import { LISTED_COLUMNS, serializeFileItem, type ListedFileRow } from '../files/file-item.model';
 import type { CircleRepository } from './circle.repository';
 import type { PostRow } from './post.model';
 
@@ -25,8 +25,13 @@ const COMMENT_COLUMNS = `comments.id, postId, authorId, username AS authorUserna
 
 type FeedRow = PostRow & Pick<CirclePost, 'authorUsername' | 'commentCount'>;
 
+interface ItemKey {
+  postId: string;
+  fileItemId: string;
+}
+
 /** The file's columns are null for a removed item. */
-type ItemRow = { postId: string; fileItemId: string } & (FileItemRow | { id: null });
+type ItemRow = ItemKey & (ListedFileRow | { id: null });
 
 function serializePostItem(row: ItemRow, readerId: string): PostItem {
   if (row.id === null) {
@@ -107,7 +112,8 @@ export class FeedService {
   }
 
   private selectItems(postIds: string[], maxItemCount: number): Promise<ItemRow[]> {
-    return this.database.selectRows(
+    return this.database.selectColumns<ItemKey & ListedFileRow>(
+      ['postId', 'fileItemId', ...LISTED_COLUMNS],
       `SELECT postId, fileItemId, file_items.* FROM post_items
        LEFT JOIN file_items ON file_items.id = fileItemId AND removedAt IS NULL
        WHERE postId IN (SELECT value FROM json_each($postIds)) AND itemIndex < $maxItemCount

@@ -19,6 +19,28 @@ export interface FileItemRow extends Omit<FileItem, 'isFolder' | 'thumbnailUrl' 
   corruptedAt: string | null;
 }
 
+/** The columns that `serializeFileItem` reads. */
+export const LISTED_COLUMNS = [
+  'id',
+  'ownerId',
+  'parentId',
+  'name',
+  'isFolder',
+  'sizeBytes',
+  'mimeType',
+  'category',
+  'contentHash',
+  'mediaStatus',
+  'width',
+  'height',
+  'durationSeconds',
+  'takenAt',
+  'takenAtLocal',
+  'modifiedAt',
+] as const;
+
+export type ListedFileRow = Pick<FileItemRow, (typeof LISTED_COLUMNS)[number]>;
+
 export function defineFileItemModel(sequelize: Sequelize): TableModel<FileItemRow> {
   return sequelize.define(
     'FileItem',
@@ -51,7 +73,7 @@ export function defineFileItemModel(sequelize: Sequelize): TableModel<FileItemRo
   );
 }
 
-export function serializeFileItem(row: FileItemRow): FileItem {
+export function serializeFileItem(row: ListedFileRow): FileItem {
   return {
     id: row.id,
     ownerId: row.ownerId,

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { BindParameters, Database } from '../../database/database';
 import { createPage, decodeCursor } from '../../database/keyset-page';
 import type { FileAccessService } from './file-access.service';
-import { serializeFileItem, type FileItemRow } from './file-item.model';
+import { LISTED_COLUMNS, serializeFileItem, type ListedFileRow } from './file-item.model';
 import { createMatchExpression, parseSearchTerms } from './search-query';
 
 const SORT_COLUMNS = { name: 'sortKey', date: 'modifiedAt', size: 'sizeBytes' } as const;
@@ -18,7 +18,9 @@ const cursorSchema = z.object({
 });
 type Cursor = z.output<typeof cursorSchema>;
 
-type ListedRow = FileItemRow & { sequence: number };
+type ListedRow = ListedFileRow & { sequence: number; sortKey: string };
+
+const COLUMNS = [...LISTED_COLUMNS, 'sequence', 'sortKey'] as const;
 
 /** The directories or the files of one list. */
 interface GroupQuery extends Omit<ListFilesQuery, 'cursor' | 'search'> {
@@ -116,14 +118,16 @@ export class FileListService {
       terms.length > 0 && !group.parentId && !group.category
         ? FILE_CATEGORIES.map(category => `${select} AND category = '${category}'`)
         : [select];
-    return this.database.selectRows(
+    return this.database.selectColumns<ListedRow>(
+      COLUMNS,
       `${selects.join(' UNION ALL ')} ORDER BY ${order} LIMIT $rowCount`,
       parameters,
     );
   }
 
   private selectMatches(group: GroupQuery, filter: Filter, order: string): Promise<ListedRow[]> {
-    return this.database.selectRows(
+    return this.database.selectColumns<ListedRow>(
+      COLUMNS,
       `SELECT file_items.* FROM file_name_index($expression)
        CROSS JOIN file_items ON sequence = file_name_index.rowid
        WHERE ${filter.conditions.join(' AND ')} ORDER BY ${order} LIMIT $rowCount`,

@@ -9,7 +9,7 @@ import type {
 import { z } from 'zod';
 import type { Database } from '../../database/database';
 import { createPage, decodeCursor } from '../../database/keyset-page';
-import { serializeFileItem, type FileItemRow } from '../files/file-item.model';
+import { LISTED_COLUMNS, serializeFileItem, type ListedFileRow } from '../files/file-item.model';
 
 /** Sorts after every character of a timestamp, so `prefix + PREFIX_END` bounds a prefix range. */
 const PREFIX_END = '~';
@@ -58,7 +58,7 @@ export class PhotoService {
   /** Lists the items of the same month and day as `date` in earlier years. */
   async listMemories(userId: string, query: ListMemoriesQuery): Promise<Page<FileItem>> {
     const { date, coversOnly, cursor, limit } = query;
-    const rows: FileItemRow[] = [];
+    const rows: ListedFileRow[] = [];
     for (const period of await this.selectMemoryDates(userId, date)) {
       if (rows.length <= limit) {
         const rowCount = coversOnly ? 1 : limit + 1 - rows.length;
@@ -85,13 +85,14 @@ export class PhotoService {
     return rows.map(({ month }) => `${month}-${day}`);
   }
 
-  private selectPhotos(userId: string, range: PhotoRange): Promise<FileItemRow[]> {
+  private selectPhotos(userId: string, range: PhotoRange): Promise<ListedFileRow[]> {
     const { period, cursor, offset, rowCount } = range;
     // SQLite seeks an index by one upper bound only, so the lower of the two is selected here.
     const periodEnd = { takenAtLocal: period + PREFIX_END, id: '' };
     const cursorKey = cursor ? decodeCursor(cursor, sortKeySchema) : periodEnd;
     const endKey = cursorKey.takenAtLocal < periodEnd.takenAtLocal ? cursorKey : periodEnd;
-    return this.database.selectRows(
+    return this.database.selectColumns<ListedFileRow>(
+      LISTED_COLUMNS,
       `SELECT * FROM file_items INDEXED BY file_items_by_capture_time
        WHERE ownerId = $userId AND trashedAt IS NULL AND category IN ('photo', 'video')
          AND takenAtLocal >= $period AND (takenAtLocal, id) < ($takenAtLocal, $id)
