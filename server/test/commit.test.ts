@@ -114,6 +114,16 @@ describe('an I/O error', () => {
     expect(String(await owner.downloadFile(body.fileItem.id))).toBe(CONTENT);
   });
 
+  it('at the fsync of an earlier chunk discards the received bytes', async () => {
+    const { owner, upload } = await startObservedUpload(failOnceAt('fsync file'));
+    await owner.sendChunk(upload.id, 0, CONTENT.slice(0, 5));
+
+    const response = await owner.sendChunk(upload.id, 5, CONTENT.slice(5, 10));
+
+    expect(response.status).toBe(500);
+    expect((await owner.get(`/uploads/${upload.id}`)).body.offset).toBe(0);
+  });
+
   it('at COMMIT releases the write lock', async () => {
     const { owner, upload } = await startObservedUpload(failOnceAt('COMMIT'));
     await owner.sendChunk(upload.id, 0, CONTENT);

@@ -7,6 +7,7 @@ import { LRUCache } from 'lru-cache';
 import { ApiError } from '../../http/api-error';
 import type { DataDirectory } from '../../storage/data-directory';
 import { isDiskFullError } from '../../storage/disk-space';
+import { syncPath } from '../../storage/durable-file';
 import { getFileSize, statIfExists, STREAM_BUFFER_BYTES } from '../../storage/file-system';
 import { hashFile } from '../../storage/hash-file';
 import type { UploadRow } from './upload.model';
@@ -34,6 +35,22 @@ export class PartialFileStore {
    * that arrived are kept and the call resolves.
    */
   async appendBytes(upload: UploadRow, offset: number, body: Readable): Promise<void> {
+    // Earlier chunks reach the disk during the transfer, which shortens the fsync of the commit.
+    const [syncResult, writeResult] = await Promise.allSettled([
+      offset > 0 && syncPath(this.dataDirectory.getUploadPath(upload.id)),
+      this.writeBody(upload, offset, body),
+    ]);
+    if (syncResult.status === 'rejected') {
+      // The kernel may have dropped the dirty pages, and would not report that to a later fsync.
+      await this.removeFile(upload.id);
+      throw syncResult.reason;
+    }
+    if (writeResult.status === 'rejected') {
+      throw writeResult.reason;
+    }
+  }
+
+  private async writeBody(upload: UploadRow, offset: number, body: Readable): Promise<void> {
     const hash = offset === 0 ? createHash('sha256') : this.runningHashes.get(upload.id);
     this.runningHashes.delete(upload.id);
     let endOffset = offset;
