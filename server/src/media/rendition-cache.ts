@@ -5,7 +5,7 @@ import { ApiError } from '../http/api-error';
 import type { ServerContext } from '../server-context';
 import type { DiskReserve } from '../storage/disk-reserve';
 import { syncPath } from '../storage/durable-file';
-import { getFileSize, statIfExists } from '../storage/file-system';
+import { getFileSize, hasErrorCode, statIfExists } from '../storage/file-system';
 import { CacheEviction, recordAccess } from './cache-eviction';
 import type { JobPriority, MediaQueue } from './media-queue';
 
@@ -50,6 +50,19 @@ export class RenditionCache {
       await recordAccess(renditionPath, stats);
     }
     return renditionPath;
+  }
+
+  /** Returns undefined if the small thumbnail is not cached, or is empty. */
+  async readThumbnail(fileItemId: string): Promise<Buffer | undefined> {
+    try {
+      const bytes = await fs.readFile(this.getRenditionPath(fileItemId, THUMBNAIL_NAME));
+      return bytes.length > 0 ? bytes : undefined;
+    } catch (error) {
+      if (hasErrorCode(error, 'ENOENT')) {
+        return undefined;
+      }
+      throw error;
+    }
   }
 
   /** Returns the path of the rendition, after running `job` if it is not cached. */
@@ -122,7 +135,7 @@ export class RenditionCache {
   }
 
   private async ensureFreeSpace(sizeBytes: number): Promise<void> {
-    const availableBytes = await this.diskReserve.getAvailableBytes();
+    const availableBytes = await this.diskReserve.getAvailableBytes(sizeBytes);
     if (sizeBytes > availableBytes) {
       await this.evictBytes(sizeBytes - availableBytes);
       await this.diskReserve.assertBytesAvailable(sizeBytes);

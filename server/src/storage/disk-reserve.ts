@@ -11,6 +11,11 @@ export const DISK_RESERVE_BYTES = 256 * MEGABYTE;
 /** Bounds the stat() calls of one check. Smaller uploads count with their whole size. */
 const MAX_INSPECTED_UPLOADS = 100;
 
+interface Reservation {
+  id: string;
+  sizeBytes: number;
+}
+
 export function subtractReserve({ freeBytes, totalBytes }: DiskSpace): number {
   return freeBytes - Math.min(DISK_RESERVE_BYTES, Math.floor(totalBytes / 10));
 }
@@ -39,20 +44,33 @@ export class DiskReserve {
     return subtractReserve(await this.diskSpaceReader.readDiskSpace(rootDirectory));
   }
 
-  /** The usable bytes that no unfinished upload has reserved. It can be negative. */
-  async getUnreservedBytes(transaction?: Transaction): Promise<number> {
+  /**
+   * The usable bytes that no unfinished upload has reserved. It can be negative. A result of at
+   * least `requiredBytes` may be too low, because it takes no stat() of the uploads' files.
+   */
+  async getUnreservedBytes(requiredBytes: number, transaction?: Transaction): Promise<number> {
+    const uploads = await this.context.database.selectRows<Reservation>(
+      'SELECT id, sizeBytes FROM uploads WHERE fileItemId IS NULL ORDER BY sizeBytes DESC',
+      {},
+      transaction,
+    );
+    const reservedBytes = uploads.reduce((sum, upload) => sum + upload.sizeBytes, 0);
+    const minBytes = (await this.getUsableBytes()) - reservedBytes;
+    if (minBytes >= requiredBytes) {
+      return minBytes;
+    }
     // In this order, bytes that arrive between the two readings lower the result.
-    const pendingBytes = await this.getPendingUploadBytes(transaction);
-    return (await this.getUsableBytes()) - pendingBytes;
+    const writtenBytes = await this.getWrittenBytes(uploads.slice(0, MAX_INSPECTED_UPLOADS));
+    return (await this.getUsableBytes()) - reservedBytes + writtenBytes;
   }
 
-  async getAvailableBytes(): Promise<number> {
-    return Math.max(0, await this.getUnreservedBytes());
+  async getAvailableBytes(requiredBytes = Infinity): Promise<number> {
+    return Math.max(0, await this.getUnreservedBytes(requiredBytes));
   }
 
   /** Throws `disk_full` unless `sizeBytes` more bytes fit. */
   async assertBytesAvailable(sizeBytes: number): Promise<void> {
-    assertBytesFit(sizeBytes, await this.getUnreservedBytes());
+    assertBytesFit(sizeBytes, await this.getUnreservedBytes(sizeBytes));
   }
 
   /** The same check for bytes that an upload has already reserved. */
@@ -60,21 +78,11 @@ export class DiskReserve {
     assertBytesFit(sizeBytes, await this.getUsableBytes());
   }
 
-  /** The bytes that unfinished uploads have reserved and not yet written. */
-  private async getPendingUploadBytes(transaction?: Transaction): Promise<number> {
-    const { database, dataDirectory } = this.context;
-    const uploads = await database.selectRows<{ id: string; sizeBytes: number }>(
-      'SELECT id, sizeBytes FROM uploads WHERE fileItemId IS NULL ORDER BY sizeBytes DESC',
-      {},
-      transaction,
+  private async getWrittenBytes(uploads: Reservation[]): Promise<number> {
+    const { dataDirectory } = this.context;
+    const fileSizes = await Promise.all(
+      uploads.map(({ id }) => getFileSize(dataDirectory.getUploadPath(id))),
     );
-    const pendingSizes = await Promise.all(
-      uploads.map(async ({ id, sizeBytes }, index) =>
-        index < MAX_INSPECTED_UPLOADS
-          ? sizeBytes - (await getFileSize(dataDirectory.getUploadPath(id)))
-          : sizeBytes,
-      ),
-    );
-    return pendingSizes.reduce((sum, sizeBytes) => sum + sizeBytes, 0);
+    return fileSizes.reduce((sum, sizeBytes) => sum + sizeBytes, 0);
   }
 }

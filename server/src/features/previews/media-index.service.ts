@@ -1,19 +1,20 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import type { FileCategory } from '@homestow/contract';
 import { EVERY_MINUTE, JobLoop } from '../../media/job-loop';
 import { INDEXED_CATEGORIES, type MediaStatus } from '../../media/media-status';
-import type { MediaTools } from '../../media/media-tools';
 import { NoPreviewError } from '../../media/no-preview-error';
 import { isProgramInstalled } from '../../media/programs';
 import type { ServerContext } from '../../server-context';
 import type { FileItemRow } from '../files/file-item.model';
 import type { FileRepository } from '../files/file.repository';
-import { getIntactOriginalPath } from '../files/intact-original';
 import { MediaRetryRepository } from './media-retry.repository';
 import { getMetadataColumns } from './metadata-columns';
 import type { ThumbnailService } from './thumbnail.service';
 
 /** The results of one batch share a transaction. */
 const BATCH_SIZE = 32;
+/** Lets the files of a running backup accumulate, instead of starting a batch for each. */
+const MIN_BATCH_INTERVAL_MS = 250;
 
 interface IndexResult {
   fileItemId: string;
@@ -34,7 +35,6 @@ export class MediaIndexService {
     private readonly context: ServerContext,
     private readonly fileRepository: FileRepository,
     private readonly thumbnailService: ThumbnailService,
-    private readonly mediaTools: MediaTools,
   ) {
     this.retryRepository = new MediaRetryRepository(context.database);
     this.loops = INDEXED_CATEGORIES.map(
@@ -60,34 +60,42 @@ export class MediaIndexService {
   }
 
   private async indexNextBatch(category: FileCategory): Promise<boolean> {
-    const { database, events } = this.context;
+    const { database, tasks } = this.context;
     const files = await database.selectRows<FileItemRow>(
       `SELECT * FROM file_items WHERE mediaStatus = 'pending' AND category = $category
        ORDER BY sequence LIMIT $rowCount`,
       { category, rowCount: BATCH_SIZE },
     );
-    if (files.length === 0) {
-      return false;
+    const nextBatchTime = performance.now() + MIN_BATCH_INTERVAL_MS;
+    if (files.length > 0) {
+      await this.indexFiles(files);
     }
+    if (files.length < BATCH_SIZE) {
+      const delayMs = Math.max(0, nextBatchTime - performance.now());
+      await delay(delayMs, undefined, { signal: tasks.shutdownSignal });
+    }
+    return files.length > 0;
+  }
+
+  private async indexFiles(files: FileItemRow[]): Promise<void> {
     await this.storeResults(await Promise.all(files.map(file => this.indexFile(file))));
     for (const userId of new Set(files.map(file => file.ownerId))) {
-      await events.emit('filesChanged', { userId });
+      await this.context.events.emit('filesChanged', { userId });
     }
-    return true;
   }
 
   /** Never rejects. Metadata is kept when only the thumbnail fails. */
   private async indexFile(file: FileItemRow): Promise<IndexResult> {
     const result: IndexResult = { fileItemId: file.id, mediaStatus: 'none', metadataColumns: {} };
     try {
-      const inputPath = await getIntactOriginalPath(this.context.dataDirectory, file);
-      const decoder = await this.mediaTools.selectDecoder(inputPath, file.category);
+      const source = await this.thumbnailService.resolveSource(file);
+      const { inputPath, decoder } = source;
       const metadata = await decoder.queue.runJob(`${file.id}/metadata`, 'background', () =>
         decoder.readMetadata(inputPath),
       );
       result.metadataColumns = getMetadataColumns(file, metadata);
       if (metadata.hasImage) {
-        await this.thumbnailService.ensureImage(file, 'small', 'background');
+        await this.thumbnailService.ensureImage(source, 'small', 'background');
         result.mediaStatus = 'ready';
       }
       return result;

@@ -26,9 +26,16 @@ export function createPreviewRouter(
     await sendFile(response, { filePath, mimeType: 'image/jpeg' });
   }
 
-  router.get('/files/:id/thumbnail', (request, response) =>
-    sendImage(request, response, thumbnailQuerySchema.parse(request.query).size),
-  );
+  router.get('/files/:id/thumbnail', async (request, response) => {
+    const { size } = thumbnailQuerySchema.parse(request.query);
+    if (size === 'small') {
+      const file = await fileAccessService.getReadableFile(request.user.id, request.params.id);
+      const jpegBytes = await thumbnailService.readSmallThumbnail(file);
+      response.type('image/jpeg').send(jpegBytes);
+    } else {
+      await sendImage(request, response, size);
+    }
+  });
 
   router.get('/files/:id/image', (request, response) => sendImage(request, response, 'screen'));
 

@@ -1,4 +1,9 @@
-import { MAX_DIMENSIONS, MAX_IMAGE_PIXELS } from '../../media/decoders/media-decoder';
+import fs from 'node:fs/promises';
+import {
+  MAX_DIMENSIONS,
+  MAX_IMAGE_PIXELS,
+  type MediaDecoder,
+} from '../../media/decoders/media-decoder';
 import { MediaQueue, type JobPriority } from '../../media/media-queue';
 import type { MediaTools } from '../../media/media-tools';
 import { NoPreviewError } from '../../media/no-preview-error';
@@ -9,6 +14,16 @@ import { getIntactOriginalPath } from '../files/intact-original';
 import { createRenderingError } from './rendering-error';
 
 export type ImageSize = keyof typeof MAX_DIMENSIONS;
+
+interface ImageSource {
+  fileItemId: string;
+  inputPath: string;
+  decoder: MediaDecoder;
+}
+
+function getRenditionName(size: ImageSize): string {
+  return size === 'small' ? THUMBNAIL_NAME : `${size}.jpg`;
+}
 
 /** Renders and caches the JPEG renditions of a file. The caller checks access. */
 export class ThumbnailService {
@@ -27,26 +42,35 @@ export class ThumbnailService {
         const pixelCount = (file.width ?? 0) * (file.height ?? 0);
         throw new NoPreviewError(pixelCount > MAX_IMAGE_PIXELS ? 'too_large' : 'undecodable');
       }
-      return await this.ensureImage(file, size, 'interactive');
+      // Selecting the decoder reads the original, which a cache hit must not do.
+      return (
+        (await this.mediaTools.cache.findRendition(file.id, getRenditionName(size))) ??
+        (await this.ensureImage(await this.resolveSource(file), size, 'interactive'))
+      );
     } catch (error) {
       throw createRenderingError(error, file.id, this.context.logger);
     }
   }
 
-  async ensureImage(file: FileItemRow, size: ImageSize, priority: JobPriority): Promise<string> {
-    const { cache } = this.mediaTools;
-    const name = size === 'small' ? THUMBNAIL_NAME : `${size}.jpg`;
-    // Selecting the decoder reads the original, which a cache hit must not do.
-    const cachedPath = await cache.findRendition(file.id, name);
-    if (cachedPath) {
-      return cachedPath;
-    }
+  /** A grid requests hundreds of small thumbnails, for which a stream costs more than the read. */
+  async readSmallThumbnail(file: FileItemRow): Promise<Buffer> {
+    const cachedBytes =
+      file.mediaStatus === 'ready' && (await this.mediaTools.cache.readThumbnail(file.id));
+    return cachedBytes || fs.readFile(await this.getImagePath(file, 'small'));
+  }
+
+  async resolveSource(file: FileItemRow): Promise<ImageSource> {
     const inputPath = await getIntactOriginalPath(this.context.dataDirectory, file);
     const decoder = await this.mediaTools.selectDecoder(inputPath, file.category);
+    return { fileItemId: file.id, inputPath, decoder };
+  }
+
+  ensureImage(source: ImageSource, size: ImageSize, priority: JobPriority): Promise<string> {
+    const { fileItemId, inputPath, decoder } = source;
     const maxDimension = MAX_DIMENSIONS[size];
-    return cache.ensureRendition({
-      fileItemId: file.id,
-      name,
+    return this.mediaTools.cache.ensureRendition({
+      fileItemId,
+      name: getRenditionName(size),
       estimatedBytes: maxDimension * maxDimension,
       queue: size === 'small' ? decoder.queue : this.fullImageQueue,
       priority,

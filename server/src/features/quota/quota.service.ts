@@ -50,7 +50,7 @@ export class QuotaService {
   ): Promise<void> {
     // A repair replaces bytes that `usedBytes` already counts.
     const quotaBytes = isRepair ? Infinity : await this.getRemainingQuotaBytes(userId, transaction);
-    const diskBytes = await this.diskReserve.getUnreservedBytes(transaction);
+    const diskBytes = await this.diskReserve.getUnreservedBytes(sizeBytes, transaction);
     const remainingBytes = Math.min(quotaBytes, diskBytes);
     const availableBytes = Math.max(0, remainingBytes);
     if (sizeBytes > availableBytes) {

@@ -161,7 +161,8 @@ export class UploadService {
     }
     const offset = await this.partialFiles.getSize(row.id);
     // An empty file is complete once its PUT has created it.
-    if (offset < row.sizeBytes || (await this.partialFiles.getLastWriteTimeMs(row.id)) === 0) {
+    const hasFile = offset > 0 || (await this.partialFiles.getLastWriteTimeMs(row.id)) > 0;
+    if (offset < row.sizeBytes || !hasFile) {
       return describeUnfinishedUpload(row, offset);
     }
     const actualHash = await this.partialFiles.computeHash(row.id);
