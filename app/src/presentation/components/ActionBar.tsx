@@ -32,7 +32,7 @@ export function ActionBar({ actions, isOnMedia }: ActionBarProps): React.JSX.Ele
               variant="tiny"
               color={color}
               align="center"
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={1.3}
               style={styles.label}
             >
               {label}

@@ -5,6 +5,7 @@ import { ActionSheet, type SheetAction } from '../../components/ActionSheet';
 import { FileRow } from '../../components/FileRow';
 import { PagedList } from '../../components/PagedList';
 import { SPACE } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useOverlay } from '../../hooks/useOverlay';
 import type { PagedQuery } from '../../hooks/usePagedQuery';
 import type { Selection } from '../../hooks/useSelection';
@@ -37,7 +38,10 @@ export function SelectableFileList<Item extends FileItem>({
   const { openSheet } = useOverlay();
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
-  const columnCount = isGrid ? Math.max(2, Math.floor(width / (MIN_TILE_WIDTH * fontScale))) : 1;
+  const minColumnCount = useIsLargeText() ? 1 : 2;
+  const columnCount = isGrid
+    ? Math.max(minColumnCount, Math.floor(width / (MIN_TILE_WIDTH * fontScale)))
+    : 1;
 
   const openMenu = (item: Item): void =>
     openSheet(<ActionSheet title={item.name} actions={createActions([item])} />);
