@@ -144,6 +144,7 @@ it('returns to Sign-in with an explanation when the drive has revoked the sessio
   await owner.post('/auth/sign-out');
 
   await launchApp(phone);
+  await findCaptchaUri();
 
   expect(await screen.findByText('You were signed out')).toBeVisible();
 });
