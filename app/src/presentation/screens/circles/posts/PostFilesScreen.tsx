@@ -13,6 +13,7 @@ import { useOverlay } from '../../../hooks/useOverlay';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { useSelection } from '../../../hooks/useSelection';
 import { useSelectionHeader } from '../../../hooks/useSelectionHeader';
+import { useShareAction } from '../../../hooks/useShareAction';
 import type { AccountScreenProps } from '../../../navigation/route-params';
 import { useAccount } from '../../../providers/AccountProvider';
 import { SharedContentLayout } from '../SharedContentLayout';
@@ -28,6 +29,8 @@ export function PostFilesScreen({ route }: AccountScreenProps<'PostFiles'>): Rea
   const postQuery = usePost(route.params.postId);
   const refreshProps = usePullToRefresh(postQuery.refetch);
   const selection = useSelection<FileItem>();
+  const selectionActions = createFileActions(selection.selectedItems, selection.endSelection);
+  const shareAction = useShareAction(selectionActions);
   const post = postQuery.data;
   const files = post ? listAvailableFiles(post) : [];
   const hasFileActions = files.length > 0 && post?.authorId !== userId;
@@ -73,7 +76,7 @@ export function PostFilesScreen({ route }: AccountScreenProps<'PostFiles'>): Rea
           />
           {selection.isActive && (
             <ActionBar
-              actions={createFileActions(selection.selectedItems, selection.endSelection)}
+              actions={[shareAction, ...selectionActions.filter(({ kind }) => kind !== 'share')]}
             />
           )}
         </>
