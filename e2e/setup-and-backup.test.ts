@@ -49,7 +49,9 @@ it('acceptance check 6: "Back up now" uploads nothing a second time', async () =
   );
   await backUpThreePhotos({ page, app });
 
+  const hashCheck = page.waitForResponse('**/backup/hash-check');
   await app.getByRole('button', { name: 'Back up now' }).click();
+  await hashCheck;
   await app.getByText('Everything is backed up').waitFor();
 
   expect(uploadUrls).toHaveLength(3);
