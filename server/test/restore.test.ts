@@ -34,6 +34,29 @@ describe('restore-replica', () => {
     return runCli(server.dataDirectory, ['restore-replica'], { environment });
   }
 
+  async function syncRestoredSnapshot(...flags) {
+    const fixture = await startReplicatedServer();
+    await fixture.services.replica.syncReplica();
+    await deleteDataDirectory(fixture);
+    await runRestore(fixture, 1);
+    const { server, replica, environment } = fixture;
+    const result = await runCli(server.dataDirectory, ['sync-replica', ...flags], { environment });
+    return { ...result, snapshots: await listSnapshots(replica) };
+  }
+
+  it('of an older snapshot yields a directory that does not sync', async () => {
+    const { stderr, snapshots } = await syncRestoredSnapshot();
+
+    expect(stderr).toContain('run sync-replica --roll-back');
+    expect(snapshots).toHaveLength(2);
+  });
+
+  it('of an older snapshot yields a directory that syncs with --roll-back', async () => {
+    const { snapshots } = await syncRestoredSnapshot('--roll-back');
+
+    expect(snapshots).toHaveLength(3);
+  });
+
   it('rebuilds a deleted data directory', async () => {
     const fixture = await startReplicatedServer();
     const { id, replica } = await getDevice(fixture.owner);

@@ -31,6 +31,7 @@ program
 program
   .command('sync-replica')
   .description('update HOMESTOW_REPLICA_DIRECTORY now, and initialize it if it is empty')
+  .option('--roll-back', 'continue from a data directory that was restored with --snapshot')
   .action(syncReplica);
 
 program

@@ -1,13 +1,17 @@
+import fs from 'node:fs/promises';
 import { getConfiguredReplica } from '../features/replica/replica.service';
 import { isOnSameFileSystem } from '../storage/file-system';
 import { runWithServices } from './run-with-services';
 import { Terminal } from './terminal';
 import { printCorruptedFiles } from './verify-checksums';
 
-export function syncReplica(): Promise<void> {
-  return runWithServices(async (services, { configuration, database }) => {
+export function syncReplica({ rollBack }: { rollBack?: boolean }): Promise<void> {
+  return runWithServices(async (services, { configuration, database, dataDirectory }) => {
     const terminal = new Terminal();
     const { rootDirectory } = getConfiguredReplica(configuration);
+    if (rollBack) {
+      await fs.rm(dataDirectory.rollbackMarkerPath, { force: true });
+    }
     if (await services.replica.initializeIfEmpty()) {
       terminal.printLine(`Initialized a new replica in ${rootDirectory}.`);
     }

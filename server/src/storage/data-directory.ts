@@ -14,6 +14,8 @@ export class DataDirectory {
   readonly deviceKeyPath: string;
   /** Exists from the start of a restore to its end. */
   readonly restoreMarkerPath: string;
+  /** Exists from the restore of a selected snapshot until `sync-replica --roll-back`. */
+  readonly rollbackMarkerPath: string;
   readonly originalsDirectory: string;
   readonly uploadsDirectory: string;
   readonly thumbnailsDirectory: string;
@@ -23,6 +25,7 @@ export class DataDirectory {
     this.databasePath = path.join(rootDirectory, 'homestow.sqlite');
     this.deviceKeyPath = path.join(rootDirectory, 'device-key.pem');
     this.restoreMarkerPath = path.join(rootDirectory, 'restore-in-progress');
+    this.rollbackMarkerPath = path.join(rootDirectory, 'rollback-unconfirmed');
     this.originalsDirectory = path.join(rootDirectory, 'originals');
     this.uploadsDirectory = path.join(rootDirectory, 'uploads');
     this.thumbnailsDirectory = path.join(rootDirectory, 'cache', 'thumbnails');

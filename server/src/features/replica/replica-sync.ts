@@ -31,6 +31,7 @@ export class ReplicaSync {
   /** Data precedes its reference: the snapshot is taken first, but published last. */
   async runSync(identity: ReplicaIdentity): Promise<SyncResult> {
     const { replica } = this;
+    await this.assertNoPendingRollback();
     await replica.prepareSync(identity);
     await this.copyDeviceKey(identity.deviceCode);
 
@@ -48,6 +49,18 @@ export class ReplicaSync {
     await publishSnapshot(replica, temporaryPath, syncedAt);
 
     return { syncedAt, ...counts, prunedCount: await pruneReplica(replica, this.context.logger) };
+  }
+
+  /** A spare copy of an old snapshot has the drive's identity, but lacks its newer files. */
+  private async assertNoPendingRollback(): Promise<void> {
+    const { rootDirectory, rollbackMarkerPath } = this.context.dataDirectory;
+    if (await statIfExists(rollbackMarkerPath)) {
+      throw new ReplicaError(
+        'failed',
+        `${rootDirectory} was restored with --snapshot and may lack newer files. Nothing was ` +
+          'written. To make it the newest snapshot, run sync-replica --roll-back.',
+      );
+    }
   }
 
   private async copyDeviceKey(deviceCode: string): Promise<void> {

@@ -172,6 +172,9 @@ export async function restoreReplica(options: RestoreOptions): Promise<RestoreRe
   await dataDirectory.createDirectories();
   await runWithLock(dataDirectory, 'server', async () => {
     await fs.writeFile(restoreMarkerPath, '');
+    if (options.serialNumber !== undefined) {
+      await fs.writeFile(dataDirectory.rollbackMarkerPath, '');
+    }
     await syncPath(rootDirectory);
     const pem = await fs.readFile(replica.deviceKeyPath);
     await fs.writeFile(deviceKeyPath, pem, { mode: 0o600, flush: true });
