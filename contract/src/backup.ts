@@ -17,4 +17,6 @@ export interface HashCheckResult {
 
 export const backupDirectorySchema = z.object({ name: fileNameSchema });
 
-export const backupFailureSchema = z.object({ localAssetId: createNameSchema(MAX_ASSET_ID_LENGTH) });
+export const backupFailureSchema = z.object({
+  localAssetId: createNameSchema(MAX_ASSET_ID_LENGTH),
+});
