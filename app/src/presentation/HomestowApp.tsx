@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import type { AppViews } from '../domain/adapters/app-views';
@@ -8,6 +9,7 @@ import { ErrorBoundary } from './components/ErrorBoundary';
 import { createI18n } from './i18n/create-i18n';
 import { AppNavigation } from './navigation/AppNavigation';
 import { ServicesContext, ViewsContext } from './providers/AppContext';
+import { IsDarkSchemeContext } from './providers/ColorSchemeContext';
 
 interface HomestowAppProps {
   services: AppServices;
@@ -17,6 +19,7 @@ interface HomestowAppProps {
 /** The root component of every entry point. */
 export function HomestowApp({ services, views }: HomestowAppProps): React.JSX.Element {
   const [i18n] = useState(createI18n);
+  const isDarkScheme = useColorScheme() === 'dark';
 
   return (
     <GestureHandlerRootView>
@@ -24,9 +27,11 @@ export function HomestowApp({ services, views }: HomestowAppProps): React.JSX.El
         <I18nextProvider i18n={i18n}>
           <ServicesContext value={services}>
             <ViewsContext value={views}>
-              <ErrorBoundary crashReporter={services.adapters.crashReporter}>
-                <AppNavigation />
-              </ErrorBoundary>
+              <IsDarkSchemeContext value={isDarkScheme}>
+                <ErrorBoundary crashReporter={services.adapters.crashReporter}>
+                  <AppNavigation />
+                </ErrorBoundary>
+              </IsDarkSchemeContext>
             </ViewsContext>
           </ServicesContext>
         </I18nextProvider>

@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { StatusBar, useColorScheme } from 'react-native';
+import { StatusBar } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../hooks/useTheme';
+import { useIsDarkScheme } from '../providers/ColorSchemeContext';
 import { ListEmptyState } from './ListEmptyState';
 import { ScrollContent } from './ScrollContent';
 
 export function CrashFallback({ onRestart }: { onRestart(): void }): React.JSX.Element {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isDark = useColorScheme() === 'dark';
+  const isDark = useIsDarkScheme();
   return (
     <SafeAreaView style={styles.screen}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />

@@ -1,8 +1,9 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { DARK_COLORS, LIGHT_COLORS, type ThemeColors } from '../constants/theme';
+import { useIsDarkScheme } from '../providers/ColorSchemeContext';
 
 export function useColors(): ThemeColors {
-  return useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
+  return useIsDarkScheme() ? DARK_COLORS : LIGHT_COLORS;
 }
 
 /** Builds a style sheet for each color scheme, and returns the hook that selects one. */
@@ -12,6 +13,6 @@ export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>
   const lightStyles = StyleSheet.create(buildStyles(LIGHT_COLORS));
   const darkStyles = StyleSheet.create(buildStyles(DARK_COLORS));
   return function useStyles(): Styles {
-    return useColorScheme() === 'dark' ? darkStyles : lightStyles;
+    return useIsDarkScheme() ? darkStyles : lightStyles;
   };
 }

@@ -1,6 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { useEffect, type PropsWithChildren } from 'react';
-import { StatusBar, useColorScheme, View } from 'react-native';
+import { StatusBar, View } from 'react-native';
 import { useStore } from 'zustand';
 import { BrandLogo } from '../components/BrandLogo';
 import { DARK_COLORS, LIGHT_COLORS, type ThemeColors } from '../constants/theme';
@@ -8,6 +8,7 @@ import { useIsForeground } from '../hooks/useIsForeground';
 import { createThemedStyles } from '../hooks/useTheme';
 import { AccountProvider } from '../providers/AccountProvider';
 import { useServices } from '../providers/AppContext';
+import { useIsDarkScheme } from '../providers/ColorSchemeContext';
 import { OverlayProvider } from '../providers/OverlayProvider';
 import { ViewerProvider } from '../providers/ViewerProvider';
 import { AudioOutput } from '../screens/viewer/audio/AudioOutput';
@@ -27,7 +28,7 @@ const LIGHT_THEME = createNavigationTheme(DefaultTheme, LIGHT_COLORS);
 const DARK_THEME = createNavigationTheme(DarkTheme, DARK_COLORS);
 
 function ThemedContainer({ children }: PropsWithChildren): React.JSX.Element {
-  const isDark = useColorScheme() === 'dark';
+  const isDark = useIsDarkScheme();
   return (
     <NavigationContainer theme={isDark ? DARK_THEME : LIGHT_THEME}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
