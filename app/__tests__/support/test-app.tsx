@@ -20,7 +20,14 @@ export async function launchApp(phone, views = {}) {
 }
 
 export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+  const options = { name, disabled: false };
+  let button;
+  // A render can replace the button while the search resolves, and a press on the old one is lost.
+  while (!button) {
+    await screen.findByRole('button', options);
+    [button] = screen.queryAllByRole('button', options);
+  }
+  fireEvent.press(button);
 }
 
 export async function selectChip(name) {
