@@ -78,6 +78,13 @@ class Simulation {
   restartDevice() {
     return this.device.sendCommand('restart');
   }
+
+  /** Disarms a pending fault, and waits for the run that an earlier one may still break. */
+  async endFaults() {
+    this.shouldLoseResponse = false;
+    this.changeNetwork('wifi');
+    await this.backup.waitUntilIdle();
+  }
 }
 
 function defineStep(weight, action, argument = fc.constant(null)) {
@@ -104,6 +111,7 @@ it.each([1, 2, 3])('stores every distinct asset exactly once with seed %i', asyn
     await simulation[step.action](step.argument);
     await simulation.runRequests(step.requestCount);
   }
+  await simulation.endFaults();
   // A transfer that broke twice in a row, or a kill during an export, leaves a retry scheduled.
   jest.setSystemTime(Date.now() + 30 * MINUTE_MS);
   simulation.changeNetwork('wifi');
