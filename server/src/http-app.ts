@@ -2,32 +2,29 @@ import type { IncomingMessage } from 'node:http';
 import { MAX_JSON_BYTES } from '@homestow/contract';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
-import { createAdminRouter } from './features/admin/admin.routes';
-import { createDeviceStatusRouter } from './features/admin/device-status.routes';
-import { createBackupRouter } from './features/backup/backup.routes';
-import { createCastRouter, createPublicCastRouter } from './features/cast/cast.routes';
-import { createCircleRouter } from './features/circles/circle.routes';
-import { createPostRouter } from './features/circles/post.routes';
-import { createPublicDeviceRouter } from './features/device/device.routes';
-import { createFileTreeRouter } from './features/files/file-tree.routes';
-import { createFileRouter } from './features/files/file.routes';
-import { createNotificationRouter } from './features/notifications/notification.routes';
-import { createPhotoRouter } from './features/photos/photo.routes';
-import { createIntegrityRouter } from './features/integrity/integrity.routes';
-import {
-  createPlaybackRouter,
-  createPublicPlaybackRouter,
-} from './features/playback/playback.routes';
-import { createPreviewRouter } from './features/previews/preview.routes';
+import { addAdminRoutes } from './features/admin/admin.routes';
+import { addDeviceStatusRoutes } from './features/admin/device-status.routes';
+import { addBackupRoutes } from './features/backup/backup.routes';
+import { addCastRoutes, addPublicCastRoutes } from './features/cast/cast.routes';
+import { addCircleRoutes } from './features/circles/circle.routes';
+import { addPostRoutes } from './features/circles/post.routes';
+import { addPublicDeviceRoutes } from './features/device/device.routes';
+import { addFileTreeRoutes } from './features/files/file-tree.routes';
+import { addFileRoutes } from './features/files/file.routes';
+import { addNotificationRoutes } from './features/notifications/notification.routes';
+import { addPhotoRoutes } from './features/photos/photo.routes';
+import { addIntegrityRoutes } from './features/integrity/integrity.routes';
+import { addPlaybackRoutes, addPublicPlaybackRoutes } from './features/playback/playback.routes';
+import { addPreviewRoutes } from './features/previews/preview.routes';
 import { requireSession } from './features/sessions/authentication';
-import { createPublicSessionRouter, createSessionRouter } from './features/sessions/session.routes';
-import { createPasswordRouter, createPublicSignInRouter } from './features/sign-in/sign-in.routes';
-import { createPublicLinkRouter } from './features/share-links/public-link.routes';
-import { createShareLinkRouter } from './features/share-links/share-link.routes';
-import { createTrashRouter } from './features/trash/trash.routes';
-import { createFileCopyRouter } from './features/uploads/file-copy.routes';
-import { createUploadRouter } from './features/uploads/upload.routes';
-import { createUserRouter } from './features/users/user.routes';
+import { addPublicSessionRoutes, addSessionRoutes } from './features/sessions/session.routes';
+import { addPasswordRoutes, addPublicSignInRoutes } from './features/sign-in/sign-in.routes';
+import { addPublicLinkRoutes } from './features/share-links/public-link.routes';
+import { addShareLinkRoutes } from './features/share-links/share-link.routes';
+import { addTrashRoutes } from './features/trash/trash.routes';
+import { addFileCopyRoutes } from './features/uploads/file-copy.routes';
+import { addUploadRoutes } from './features/uploads/upload.routes';
+import { addUserRoutes } from './features/users/user.routes';
 import { ApiError } from './http/api-error';
 import { createErrorHandler } from './http/error-handler';
 import { guardLocalListener } from './http/listener';
@@ -59,37 +56,38 @@ export function createHttpApp(context: ServerContext, services: Services): Expre
   app.use(guardLocalListener);
   app.use(express.json({ limit: MAX_JSON_BYTES, type: hasJsonBody }));
 
-  app.use(createPublicDeviceRouter(services.device));
-  app.use(createPublicSignInRouter(services.captcha, services.signIn));
-  app.use(createPublicSessionRouter(services.session));
-  app.use(createPublicPlaybackRouter(media.playback));
-  app.use(createPublicCastRouter(media.cast));
-  app.use(
-    createPublicLinkRouter(services.shareLinks, media, services.remoteAccess, context.logger),
-  );
+  // The features share one router. Express waits a turn of the event loop after every nested router
+  // that does not match, which during a backup takes longer than most requests.
+  const { router } = app;
+  addPublicDeviceRoutes(router, services.device);
+  addPublicSignInRoutes(router, services.captcha, services.signIn);
+  addPublicSessionRoutes(router, services.session);
+  addPublicPlaybackRoutes(router, media.playback);
+  addPublicCastRoutes(router, media.cast);
+  addPublicLinkRoutes(router, services.shareLinks, media, services.remoteAccess, context.logger);
 
-  app.use(requireSession(services.session));
+  router.use(requireSession(services.session));
 
-  app.use(createPreviewRouter(services.fileAccess, media.thumbnail, media.documentPreview));
-  app.use(createPlaybackRouter(media.playback));
-  app.use(createCastRouter(media.cast));
-  app.use(createFileRouter(services.fileList, services.fileAccess, context.dataDirectory));
-  app.use(createFileTreeRouter(services.fileTree));
-  app.use(createFileCopyRouter(services.fileCopy));
-  app.use(createTrashRouter(services.trash));
-  app.use(createPhotoRouter(services.photo));
-  app.use(createIntegrityRouter(services.corruption));
-  app.use(createUploadRouter(services.upload));
-  app.use(createBackupRouter(services.backup));
-  app.use(createCircleRouter(services.circles.list, services.circles.circle));
-  app.use(createPostRouter(services.circles.feed, services.circles.post, services.circles.comment));
-  app.use(createShareLinkRouter(services.shareLinks.link, services.remoteAccess));
-  app.use(createNotificationRouter(services.notification, services.push));
-  app.use(createSessionRouter(services.session));
-  app.use(createUserRouter(services.user));
-  app.use(createPasswordRouter(services.password));
-  app.use(createDeviceStatusRouter(services.deviceStatus));
-  app.use(createAdminRouter(services.user, services.userRemoval));
+  addPreviewRoutes(router, services.fileAccess, media.thumbnail, media.documentPreview);
+  addPlaybackRoutes(router, media.playback);
+  addCastRoutes(router, media.cast);
+  addFileRoutes(router, services.fileList, services.fileAccess, context.dataDirectory);
+  addFileTreeRoutes(router, services.fileTree);
+  addFileCopyRoutes(router, services.fileCopy);
+  addTrashRoutes(router, services.trash);
+  addPhotoRoutes(router, services.photo);
+  addIntegrityRoutes(router, services.corruption);
+  addUploadRoutes(router, services.upload);
+  addBackupRoutes(router, services.backup);
+  addCircleRoutes(router, services.circles.list, services.circles.circle);
+  addPostRoutes(router, services.circles.feed, services.circles.post, services.circles.comment);
+  addShareLinkRoutes(router, services.shareLinks.link, services.remoteAccess);
+  addNotificationRoutes(router, services.notification, services.push);
+  addSessionRoutes(router, services.session);
+  addUserRoutes(router, services.user);
+  addPasswordRoutes(router, services.password);
+  addDeviceStatusRoutes(router, services.deviceStatus);
+  addAdminRoutes(router, services.user, services.userRemoval);
 
   app.use(request => {
     throw new ApiError('not_found', `no route matches this ${request.method} request`);

@@ -1,15 +1,10 @@
-function listLayerRoutes(layer) {
-  if (layer.route) {
-    return Object.keys(layer.route.methods).flatMap(method =>
-      [layer.route.path].flat().map(path => `${method.toUpperCase()} ${path}`),
-    );
+function listLayerRoutes({ route, handle }) {
+  if (handle.stack) {
+    throw new Error('Add routes to the router of the app, not to a nested router');
   }
-  const routes = layer.handle.stack?.flatMap(listLayerRoutes) ?? [];
-  // Express does not retain the path at which a router is mounted.
-  if (routes.length > 0 && !layer.slash) {
-    throw new Error(`Mount the router of "${routes[0]}" without a path prefix`);
-  }
-  return routes;
+  return Object.keys(route?.methods ?? {}).flatMap(method =>
+    [route.path].flat().map(path => `${method.toUpperCase()} ${path}`),
+  );
 }
 
 /** Lists every route of a test server as `<METHOD> <path pattern>`, such as `GET /files/:id`. */

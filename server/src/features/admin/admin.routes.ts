@@ -1,15 +1,14 @@
 import { createUserSchema, pageQuerySchema, updateUserSchema } from '@homestow/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import { requireOwner } from '../sessions/authentication';
 import type { UserService } from '../users/user.service';
 import type { UserRemovalService } from './user-removal.service';
 
-export function createAdminRouter(
+export function addAdminRoutes(
+  router: Router,
   userService: UserService,
   userRemovalService: UserRemovalService,
-): Router {
-  const router = Router();
-
+): void {
   router.get('/users', requireOwner, async (request, response) => {
     response.json(await userService.listUsers(pageQuerySchema.parse(request.query)));
   });
@@ -29,6 +28,4 @@ export function createAdminRouter(
     await userRemovalService.removeUser(request.params.id);
     response.sendStatus(204);
   });
-
-  return router;
 }

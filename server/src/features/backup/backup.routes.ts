@@ -1,10 +1,8 @@
 import { backupDirectorySchema, backupFailureSchema, hashCheckSchema } from '@homestow/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { BackupService } from './backup.service';
 
-export function createBackupRouter(backupService: BackupService): Router {
-  const router = Router();
-
+export function addBackupRoutes(router: Router, backupService: BackupService): void {
   router.post('/backup/hash-check', async (request, response) => {
     const { contentHashes } = hashCheckSchema.parse(request.body);
     response.json(await backupService.checkHashes(request.user.id, contentHashes));
@@ -20,6 +18,4 @@ export function createBackupRouter(backupService: BackupService): Router {
     await backupService.reportFailure(request.user.id, localAssetId);
     response.status(204).end();
   });
-
-  return router;
 }

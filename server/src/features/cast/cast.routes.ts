@@ -1,5 +1,5 @@
 import { showOnCastTargetSchema } from '@homestow/contract';
-import { Router, type Request } from 'express';
+import type { Request, Router } from 'express';
 import { ApiError } from '../../http/api-error';
 import { isLocalRequest } from '../../http/listener';
 import { limitRequestRate } from '../../http/rate-limit';
@@ -7,9 +7,7 @@ import { sendFile } from '../../http/send-file';
 import type { CastService } from './cast.service';
 import { DLNA_IMAGE_HEADERS } from './dlna/image-metadata';
 
-export function createPublicCastRouter(castService: CastService): Router {
-  const router = Router();
-
+export function addPublicCastRoutes(router: Router, castService: CastService): void {
   router.get(
     '/cast/photos/:token.jpg',
     limitRequestRate(600),
@@ -21,13 +19,9 @@ export function createPublicCastRouter(castService: CastService): Router {
       await sendFile(response.set(DLNA_IMAGE_HEADERS), { filePath, mimeType: 'image/jpeg' });
     },
   );
-
-  return router;
 }
 
-export function createCastRouter(castService: CastService): Router {
-  const router = Router();
-
+export function addCastRoutes(router: Router, castService: CastService): void {
   router.get('/cast/targets', async (_request, response) => {
     response.json(await castService.listTargets());
   });
@@ -37,6 +31,4 @@ export function createCastRouter(castService: CastService): Router {
     await castService.showPhoto(request.user, targetId, fileItemId);
     response.sendStatus(204);
   });
-
-  return router;
 }

@@ -1,16 +1,16 @@
 import { createCircleSchema, joinCircleSchema, pageQuerySchema } from '@homestow/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import { limitRequestRate } from '../../http/rate-limit';
 import type { CircleListService } from './circle-list.service';
 import type { CircleService } from './circle.service';
 
 const MAX_FAILED_JOINS_PER_MINUTE = 10;
 
-export function createCircleRouter(
+export function addCircleRoutes(
+  router: Router,
   circleListService: CircleListService,
   circleService: CircleService,
-): Router {
-  const router = Router();
+): void {
   const limitFailedJoins = limitRequestRate(MAX_FAILED_JOINS_PER_MINUTE, {
     keyGenerator: request => request.user.id,
     skipSuccessfulRequests: true,
@@ -53,6 +53,4 @@ export function createCircleRouter(
     await circleService.removeMember(request.user.id, request.params.id, request.params.userId);
     response.sendStatus(204);
   });
-
-  return router;
 }

@@ -4,18 +4,17 @@ import {
   listCommentsQuerySchema,
   listPostsQuerySchema,
 } from '@homestow/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { CommentService } from './comment.service';
 import type { FeedService } from './feed.service';
 import type { PostService } from './post.service';
 
-export function createPostRouter(
+export function addPostRoutes(
+  router: Router,
   feedService: FeedService,
   postService: PostService,
   commentService: CommentService,
-): Router {
-  const router = Router();
-
+): void {
   router.get('/posts', async (request, response) => {
     const query = listPostsQuerySchema.parse(request.query);
     response.json(await feedService.listPosts(request.user.id, query));
@@ -49,6 +48,4 @@ export function createPostRouter(
     await commentService.deleteComment(request.user.id, request.params.id);
     response.sendStatus(204);
   });
-
-  return router;
 }

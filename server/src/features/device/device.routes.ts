@@ -1,14 +1,12 @@
 import { claimDeviceSchema, identityQuerySchema, normalizeAddress } from '@homestow/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import { ApiError } from '../../http/api-error';
 import { isLocalRequest } from '../../http/listener';
 import { limitRequestRate } from '../../http/rate-limit';
 import { getClientModel } from '../sessions/authentication';
 import type { DeviceService } from './device.service';
 
-export function createPublicDeviceRouter(deviceService: DeviceService): Router {
-  const router = Router();
-
+export function addPublicDeviceRoutes(router: Router, deviceService: DeviceService): void {
   router.get('/device/identity', limitRequestRate(600), async (request, response) => {
     const { nonce } = identityQuerySchema.parse(request.query);
     const { localAddress } = request.socket;
@@ -26,6 +24,4 @@ export function createPublicDeviceRouter(deviceService: DeviceService): Router {
     const claim = claimDeviceSchema.parse(request.body);
     response.status(201).json(await deviceService.claimDevice(claim, getClientModel(request)));
   });
-
-  return router;
 }

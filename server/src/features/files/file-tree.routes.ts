@@ -1,10 +1,8 @@
 import { createDirectorySchema, moveFilesSchema, updateFileSchema } from '@homestow/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { FileTreeService } from './file-tree.service';
 
-export function createFileTreeRouter(fileTreeService: FileTreeService): Router {
-  const router = Router();
-
+export function addFileTreeRoutes(router: Router, fileTreeService: FileTreeService): void {
   router.post('/files', async (request, response) => {
     const directory = createDirectorySchema.parse(request.body);
     response.status(201).json(await fileTreeService.createDirectory(request.user.id, directory));
@@ -23,6 +21,4 @@ export function createFileTreeRouter(fileTreeService: FileTreeService): Router {
     const changes = updateFileSchema.parse(request.body);
     response.json(await fileTreeService.updateItem(request.user.id, request.params.id, changes));
   });
-
-  return router;
 }

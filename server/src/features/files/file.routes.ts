@@ -1,18 +1,17 @@
 import { listFilesQuerySchema } from '@homestow/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import { sendFile } from '../../http/send-file';
 import type { DataDirectory } from '../../storage/data-directory';
 import type { FileAccessService } from './file-access.service';
 import type { FileListService } from './file-list.service';
 import { getIntactOriginalPath } from './intact-original';
 
-export function createFileRouter(
+export function addFileRoutes(
+  router: Router,
   fileListService: FileListService,
   fileAccessService: FileAccessService,
   dataDirectory: DataDirectory,
-): Router {
-  const router = Router();
-
+): void {
   router.get('/files', async (request, response) => {
     const query = listFilesQuerySchema.parse(request.query);
     response.json(await fileListService.listFiles(request.user.id, query));
@@ -26,6 +25,4 @@ export function createFileRouter(
       downloadName: file.name,
     });
   });
-
-  return router;
 }

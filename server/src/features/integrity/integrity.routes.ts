@@ -1,14 +1,10 @@
 import { pageQuerySchema } from '@homestow/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { CorruptionService } from '../files/corruption.service';
 
-export function createIntegrityRouter(corruptionService: CorruptionService): Router {
-  const router = Router();
-
+export function addIntegrityRoutes(router: Router, corruptionService: CorruptionService): void {
   router.get('/corrupted-files', async (request, response) => {
     const query = pageQuerySchema.parse(request.query);
     response.json(await corruptionService.listCorruptedFiles(request.user.id, query));
   });
-
-  return router;
 }

@@ -3,16 +3,15 @@ import {
   readNotificationsSchema,
   registerPushTokenSchema,
 } from '@homestow/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { NotificationService } from './notification.service';
 import type { PushService } from './push.service';
 
-export function createNotificationRouter(
+export function addNotificationRoutes(
+  router: Router,
   notificationService: NotificationService,
   pushService: PushService,
-): Router {
-  const router = Router();
-
+): void {
   router.get('/notifications', async (request, response) => {
     const query = listNotificationsQuerySchema.parse(request.query);
     response.json(await notificationService.listNotifications(request.user.id, query));
@@ -29,6 +28,4 @@ export function createNotificationRouter(
     await pushService.registerToken(request.user.sessionId, pushToken);
     response.sendStatus(204);
   });
-
-  return router;
 }

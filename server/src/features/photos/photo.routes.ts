@@ -3,12 +3,10 @@ import {
   listPhotosQuerySchema,
   pageQuerySchema,
 } from '@homestow/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { PhotoService } from './photo.service';
 
-export function createPhotoRouter(photoService: PhotoService): Router {
-  const router = Router();
-
+export function addPhotoRoutes(router: Router, photoService: PhotoService): void {
   router.get('/photos', async (request, response) => {
     const query = listPhotosQuerySchema.parse(request.query);
     response.json(await photoService.listPhotos(request.user.id, query));
@@ -23,6 +21,4 @@ export function createPhotoRouter(photoService: PhotoService): Router {
     const query = listMemoriesQuerySchema.parse(request.query);
     response.json(await photoService.listMemories(request.user.id, query));
   });
-
-  return router;
 }

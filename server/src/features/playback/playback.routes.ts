@@ -1,5 +1,5 @@
 import { createPlaybackUrlSchema } from '@homestow/contract';
-import { Router, type Request } from 'express';
+import type { Request, Router } from 'express';
 import { isLocalRequest } from '../../http/listener';
 import { limitRequestRate } from '../../http/rate-limit';
 import { sendFile } from '../../http/send-file';
@@ -8,9 +8,7 @@ import type { PlaybackService } from './playback.service';
 /** iOS's player reads a video in many small ranges. */
 const PLAYBACK_REQUESTS_PER_MINUTE = 12_000;
 
-export function createPublicPlaybackRouter(playbackService: PlaybackService): Router {
-  const router = Router();
-
+export function addPublicPlaybackRoutes(router: Router, playbackService: PlaybackService): void {
   router.get(
     '/playback/:token',
     limitRequestRate(PLAYBACK_REQUESTS_PER_MINUTE),
@@ -18,13 +16,9 @@ export function createPublicPlaybackRouter(playbackService: PlaybackService): Ro
       await sendFile(response, await playbackService.getPlaybackFile(request.params.token));
     },
   );
-
-  return router;
 }
 
-export function createPlaybackRouter(playbackService: PlaybackService): Router {
-  const router = Router();
-
+export function addPlaybackRoutes(router: Router, playbackService: PlaybackService): void {
   router.post('/files/:id/playback-url', async (request, response) => {
     const { quality } = createPlaybackUrlSchema.parse(request.body ?? {});
     const playbackUrl = await playbackService.createPlaybackUrl(request.user, {
@@ -34,6 +28,4 @@ export function createPlaybackRouter(playbackService: PlaybackService): Router {
     });
     response.json(playbackUrl);
   });
-
-  return router;
 }

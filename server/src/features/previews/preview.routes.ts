@@ -3,19 +3,18 @@ import {
   thumbnailQuerySchema,
   type PendingPreview,
 } from '@homestow/contract';
-import { Router, type Request, type Response } from 'express';
+import type { Request, Response, Router } from 'express';
 import { sendFile } from '../../http/send-file';
 import type { FileAccessService } from '../files/file-access.service';
 import type { DocumentPreviewService } from './document-preview.service';
 import type { ImageSize, ThumbnailService } from './thumbnail.service';
 
-export function createPreviewRouter(
+export function addPreviewRoutes(
+  router: Router,
   fileAccessService: FileAccessService,
   thumbnailService: ThumbnailService,
   documentPreviewService: DocumentPreviewService,
-): Router {
-  const router = Router();
-
+): void {
   async function sendImage(
     request: Request<{ id: string }>,
     response: Response,
@@ -58,6 +57,4 @@ export function createPreviewRouter(
     const filePath = await documentPreviewService.getPagePath(file, pageNumber);
     await sendFile(response, { filePath, mimeType: 'image/jpeg' });
   });
-
-  return router;
 }

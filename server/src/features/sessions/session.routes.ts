@@ -1,22 +1,16 @@
 import { pageQuerySchema, refreshSessionSchema } from '@homestow/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import { limitRequestRate } from '../../http/rate-limit';
 import type { SessionService } from './session.service';
 
-export function createPublicSessionRouter(sessionService: SessionService): Router {
-  const router = Router();
-
+export function addPublicSessionRoutes(router: Router, sessionService: SessionService): void {
   router.post('/auth/refresh', limitRequestRate(120), async (request, response) => {
     const { refreshToken } = refreshSessionSchema.parse(request.body);
     response.json(await sessionService.refreshSession(refreshToken));
   });
-
-  return router;
 }
 
-export function createSessionRouter(sessionService: SessionService): Router {
-  const router = Router();
-
+export function addSessionRoutes(router: Router, sessionService: SessionService): void {
   router.post('/auth/sign-out', async (request, response) => {
     await sessionService.revokeSession(request.user.id, request.user.sessionId);
     response.sendStatus(204);
@@ -31,6 +25,4 @@ export function createSessionRouter(sessionService: SessionService): Router {
     await sessionService.revokeSession(request.user.id, request.params.id.toLowerCase());
     response.sendStatus(204);
   });
-
-  return router;
 }

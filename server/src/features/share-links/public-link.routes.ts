@@ -1,6 +1,6 @@
 import { previewPageParametersSchema, thumbnailQuerySchema } from '@homestow/contract';
 import type { Logger } from '@homestow/runtime';
-import { Router, type Request } from 'express';
+import type { Request, Router } from 'express';
 import { z } from 'zod';
 import { ApiError } from '../../http/api-error';
 import { createErrorHandler } from '../../http/error-handler';
@@ -29,13 +29,13 @@ function isNewVisit(request: Request): boolean {
   );
 }
 
-export function createPublicLinkRouter(
+export function addPublicLinkRoutes(
+  router: Router,
   { access, archive, content, page }: ShareLinkServices,
   { documentPreview, thumbnail }: MediaServices,
   remoteAccessService: RemoteAccessService,
   logger: Logger,
-): Router {
-  const router = Router();
+): void {
   const renderer = new PageRenderer();
 
   router.use('/s', (_request, response, next) => {
@@ -114,6 +114,4 @@ export function createPublicLinkRouter(
       renderer.sendErrorPage(response, error.code),
     ),
   );
-
-  return router;
 }

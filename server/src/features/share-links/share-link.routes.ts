@@ -1,15 +1,14 @@
 import { createShareLinkSchema, pageQuerySchema, updateShareLinkSchema } from '@homestow/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { RemoteAccessService } from '../remote-access/remote-access.service';
 import { getLinkOrigin } from './link-origin';
 import type { ShareLinkService } from './share-link.service';
 
-export function createShareLinkRouter(
+export function addShareLinkRoutes(
+  router: Router,
   shareLinkService: ShareLinkService,
   remoteAccessService: RemoteAccessService,
-): Router {
-  const router = Router();
-
+): void {
   router.post('/share-links', async (request, response) => {
     const linkRequest = createShareLinkSchema.parse(request.body);
     const origin = getLinkOrigin(request, remoteAccessService);
@@ -34,6 +33,4 @@ export function createShareLinkRouter(
     await shareLinkService.revokeLink(request.user.id, request.params.id);
     response.sendStatus(204);
   });
-
-  return router;
 }

@@ -1,5 +1,5 @@
 import { changePasswordSchema, signInSchema } from '@homestow/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import { isLocalRequest } from '../../http/listener';
 import { limitRequestRate } from '../../http/rate-limit';
 import { getClientModel } from '../sessions/authentication';
@@ -7,12 +7,11 @@ import type { CaptchaService } from './captcha.service';
 import type { PasswordService } from './password.service';
 import type { SignInService } from './sign-in.service';
 
-export function createPublicSignInRouter(
+export function addPublicSignInRoutes(
+  router: Router,
   captchaService: CaptchaService,
   signInService: SignInService,
-): Router {
-  const router = Router();
-
+): void {
   router.get('/captcha', limitRequestRate(120), async (_request, response) => {
     response.json(await captchaService.createCaptcha());
   });
@@ -21,17 +20,11 @@ export function createPublicSignInRouter(
     const client = { clientModel: getClientModel(request), isLocal: isLocalRequest(request) };
     response.json(await signInService.signIn(signInSchema.parse(request.body), client));
   });
-
-  return router;
 }
 
-export function createPasswordRouter(passwordService: PasswordService): Router {
-  const router = Router();
-
+export function addPasswordRoutes(router: Router, passwordService: PasswordService): void {
   router.post('/me/password', async (request, response) => {
     await passwordService.changePassword(request.user, changePasswordSchema.parse(request.body));
     response.sendStatus(204);
   });
-
-  return router;
 }

@@ -1,10 +1,8 @@
 import { pageQuerySchema, trashRequestSchema } from '@homestow/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { TrashService } from './trash.service';
 
-export function createTrashRouter(trashService: TrashService): Router {
-  const router = Router();
-
+export function addTrashRoutes(router: Router, trashService: TrashService): void {
   router.delete('/files/:id', async (request, response) => {
     await trashService.trashItems(request.user.id, [request.params.id]);
     response.sendStatus(204);
@@ -37,6 +35,4 @@ export function createTrashRouter(trashService: TrashService): Router {
     await trashService.emptyTrash(request.user.id);
     response.sendStatus(204);
   });
-
-  return router;
 }

@@ -1,10 +1,8 @@
 import { createUploadSchema, writeUploadQuerySchema } from '@homestow/contract';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { UploadService } from './upload.service';
 
-export function createUploadRouter(uploadService: UploadService): Router {
-  const router = Router();
-
+export function addUploadRoutes(router: Router, uploadService: UploadService): void {
   router.post('/uploads', async (request, response) => {
     const uploadRequest = createUploadSchema.parse(request.body);
     const { upload, isNew } = await uploadService.createUpload(request.user.id, uploadRequest);
@@ -33,6 +31,4 @@ export function createUploadRouter(uploadService: UploadService): Router {
     await uploadService.cancelUpload(request.user.id, request.params.id);
     response.sendStatus(204);
   });
-
-  return router;
 }

@@ -1,9 +1,7 @@
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { UserService } from './user.service';
 
-export function createUserRouter(userService: UserService): Router {
-  const router = Router();
-
+export function addUserRoutes(router: Router, userService: UserService): void {
   router.get('/me', async (request, response) => {
     response.json(await userService.getUser(request.user.id));
   });
@@ -11,6 +9,4 @@ export function createUserRouter(userService: UserService): Router {
   router.get('/me/usage', async (request, response) => {
     response.json(await userService.getStorageUsage(request.user.id));
   });
-
-  return router;
 }
