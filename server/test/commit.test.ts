@@ -39,8 +39,8 @@ async function startObservedUpload(runStep) {
     const sync = handle.sync.bind(handle);
     return Object.assign(handle, { sync: () => runStep(`fsync ${pathNames[target]}`, sync) });
   });
-  const query = database.sequelize.query.bind(database.sequelize);
-  vi.spyOn(database.sequelize, 'query').mockImplementation((sql, options) =>
+  const query = database.writeConnection.query.bind(database.writeConnection);
+  vi.spyOn(database.writeConnection, 'query').mockImplementation((sql, options) =>
     runStep(/\w+/.exec(sql.query ?? sql)[0], () => query(sql, options)),
   );
   return { owner, upload, paths };

@@ -132,7 +132,7 @@ describe('a socket', () => {
     const { server, owner } = await startClaimedServer();
     const { context, services } = server.running;
     const { closeCode } = await openEventSocket(owner);
-    await context.database.sequelize.query('DELETE FROM sessions');
+    await context.database.writeConnection.query('DELETE FROM sessions');
 
     await services.eventHub.sendHeartbeats();
 

@@ -161,7 +161,7 @@ describe('a server that starts', () => {
     const { server, paths } = await startArchiveServer();
     const member = await server.createMember('member', 4);
     const { body: upload } = await member.createUpload('a.txt', 'data');
-    await server.running.context.database.sequelize.query('UPDATE uploads SET isImport = 1');
+    await server.running.context.database.writeConnection.query('UPDATE uploads SET isImport = 1');
     await server.stop();
     const originalPath = paths.getOriginalPath(upload.id);
     await fs.mkdir(path.dirname(originalPath));

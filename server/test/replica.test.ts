@@ -99,9 +99,9 @@ describe('a sync', () => {
 
   it('publishes no snapshot of a database that fails its integrity check', async () => {
     const { services, paths, replica } = await startReplicatedServer();
-    await runWithDatabase(paths.databasePath, async ({ sequelize }) => {
-      await sequelize.query('PRAGMA writable_schema = ON');
-      await sequelize.query(
+    await runWithDatabase(paths.databasePath, async ({ writeConnection }) => {
+      await writeConnection.query('PRAGMA writable_schema = ON');
+      await writeConnection.query(
         `UPDATE sqlite_schema SET sql = replace(sql, '(userId)', '(createdAt)')
          WHERE name = 'sessions_by_user'`,
       );

@@ -27,7 +27,7 @@ describe('start-up is refused', () => {
 
   it('on a newer schema', async () => {
     const { server } = await startServerWithFile();
-    await server.running.context.database.sequelize.query(
+    await server.running.context.database.writeConnection.query(
       `INSERT INTO migrations VALUES ('999-future')`,
     );
 

@@ -1,9 +1,7 @@
-import { Mutex } from 'async-mutex';
-import { QueryTypes, Sequelize, Transaction, type Model, type ModelStatic } from 'sequelize';
+import { QueryTypes, Sequelize } from 'sequelize';
 import sqlite3 from 'sqlite3';
-
-/** The Sequelize model of a table whose rows have the type `Row`. */
-export type TableModel<Row extends object> = ModelStatic<Model<Row>>;
+import { Transaction } from './transaction';
+import { WriteQueue } from './write-queue';
 
 /** Values of a statement's `$name` parameters. An array is bound as JSON, for `json_each`. */
 export type BindParameters = Record<string, string | number | null | readonly unknown[]>;
@@ -17,36 +15,40 @@ function encodeParameters(parameters: BindParameters): Record<string, unknown> {
   );
 }
 
-/**
- * Sequelize inlines the values of a model's `where` option and of `bulkCreate` into the SQL and
- * scans the result for `$`. Use those only with ids that were read from the database or validated
- * as UUIDs. Filter by any other value with the bind parameters of this class.
- */
+/** Outside `sequelize.transaction()`, a Sequelize instance has exactly one SQLite connection. */
+function createConnection(databasePath: string, mustExist: boolean): Sequelize {
+  return new Sequelize({
+    dialect: 'sqlite',
+    storage: databasePath,
+    dialectOptions: mustExist ? { mode: sqlite3.OPEN_READWRITE } : {},
+    logging: false,
+    define: { timestamps: false },
+    // The CLI is a second writer. The driver waits 1 s for SQLite's lock on each attempt.
+    retry: { match: [/SQLITE_BUSY/], max: 30 },
+  });
+}
+
+/** Reads outside a transaction have their own connection, so they see only committed changes. */
 export class Database {
-  readonly sequelize: Sequelize;
-  private readonly writeMutex = new Mutex();
+  /** Models are defined on this instance, and are written only through a `Transaction`. */
+  readonly writeConnection: Sequelize;
+  private readonly readConnection: Sequelize;
+  private readonly writeQueue: WriteQueue;
 
   constructor(databasePath: string, { mustExist = false }: { mustExist?: boolean } = {}) {
-    this.sequelize = new Sequelize({
-      dialect: 'sqlite',
-      storage: databasePath,
-      dialectOptions: mustExist ? { mode: sqlite3.OPEN_READWRITE } : {},
-      logging: false,
-      define: { timestamps: false },
-      transactionType: Transaction.TYPES.IMMEDIATE,
-      // The CLI is a second writer. The driver waits 1 s for SQLite's lock on each attempt.
-      retry: { match: [/SQLITE_BUSY/], max: 30 },
-    });
-    // After a failed COMMIT or ROLLBACK, Sequelize destroys the connection through a pool that its
-    // SQLite dialect does not use. The connection would stay open and could keep the write lock.
-    const { connectionManager } = this.sequelize;
-    connectionManager.destroyConnection = async connection =>
-      connectionManager.releaseConnection(connection);
+    this.writeConnection = createConnection(databasePath, mustExist);
+    // A second connection to `:memory:` would be another database.
+    this.readConnection =
+      databasePath === ':memory:'
+        ? this.writeConnection
+        : createConnection(databasePath, mustExist);
+    this.writeQueue = new WriteQueue(this.writeConnection);
   }
 
   /** If this fails, do not call `close`: it never resolves for a file that did not open. */
   async connect(): Promise<void> {
-    await this.sequelize.connectionManager.getConnection({ type: 'read' });
+    await this.writeConnection.connectionManager.getConnection({ type: 'write' });
+    await this.readConnection.connectionManager.getConnection({ type: 'read' });
   }
 
   selectRows<Row extends object>(
@@ -54,8 +56,10 @@ export class Database {
     parameters: BindParameters = {},
     transaction?: Transaction,
   ): Promise<Row[]> {
+    transaction?.assertActive();
+    const connection = transaction ? this.writeConnection : this.readConnection;
     const bind = encodeParameters(parameters);
-    return this.sequelize.query<Row>(sql, { type: QueryTypes.SELECT, bind, transaction });
+    return connection.query<Row>(sql, { type: QueryTypes.SELECT, bind });
   }
 
   /**
@@ -101,8 +105,9 @@ export class Database {
     parameters: BindParameters,
     transaction: Transaction,
   ): Promise<number> {
+    transaction.assertActive();
     const bind = encodeParameters(parameters);
-    return this.sequelize.query(sql, { type: QueryTypes.BULKUPDATE, bind, transaction });
+    return this.writeConnection.query(sql, { type: QueryTypes.BULKUPDATE, bind });
   }
 
   /** The same in a transaction of its own. */
@@ -111,17 +116,25 @@ export class Database {
   }
 
   /**
-   * Runs `operation` in a transaction and resolves once the commit is on disk. Every write goes
-   * through here, one at a time: concurrent SQLite writers exhaust the libuv thread pool. Calls do
-   * not nest, and `operation` must not transfer or convert a file.
+   * Runs `operation` atomically and resolves once the commit is on disk. Every write goes through
+   * here, one at a time: concurrent SQLite writers exhaust the libuv thread pool. Calls do not
+   * nest, and `operation` must not transfer or convert a file.
    */
-  runTransaction<Result>(
+  async runTransaction<Result>(
     operation: (transaction: Transaction) => Promise<Result>,
   ): Promise<Result> {
-    return this.writeMutex.runExclusive(() => this.sequelize.transaction(operation));
+    const transaction = new Transaction();
+    const result = await this.writeQueue.runOperation(() =>
+      operation(transaction).finally(() => transaction.deactivate()),
+    );
+    transaction.runCommitCallbacks();
+    return result;
   }
 
   async close(): Promise<void> {
-    await this.writeMutex.runExclusive(() => this.sequelize.close());
+    await this.writeQueue.close();
+    if (this.readConnection !== this.writeConnection) {
+      await this.readConnection.close();
+    }
   }
 }

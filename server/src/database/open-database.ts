@@ -13,7 +13,7 @@ async function listAppliedMigrations(database: Database): Promise<string[]> {
 function applyMigration(database: Database, name: string, statements: string[]): Promise<void> {
   return database.runTransaction(async transaction => {
     for (const statement of statements) {
-      await database.sequelize.query(statement, { transaction });
+      await database.writeConnection.query(statement);
     }
     await database.executeStatement('INSERT INTO migrations VALUES ($name)', { name }, transaction);
   });
@@ -31,7 +31,9 @@ async function assertKnownSchema(database: Database, databasePath: string): Prom
 }
 
 async function migrateDatabase(database: Database, databasePath: string): Promise<void> {
-  await database.sequelize.query('CREATE TABLE IF NOT EXISTS migrations (name TEXT PRIMARY KEY)');
+  await database.writeConnection.query(
+    'CREATE TABLE IF NOT EXISTS migrations (name TEXT PRIMARY KEY)',
+  );
   await assertKnownSchema(database, databasePath);
   const umzug = new Umzug({
     logger: undefined,
@@ -62,7 +64,7 @@ export async function openDatabase(databasePath: string): Promise<Database> {
   await database.connect();
   try {
     // WAL mode persists in the file. `synchronous=FULL` is the default of every connection.
-    await database.sequelize.query('PRAGMA journal_mode = WAL');
+    await database.writeConnection.query('PRAGMA journal_mode = WAL');
     await migrateDatabase(database, databasePath);
     return database;
   } catch (error) {

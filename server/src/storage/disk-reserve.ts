@@ -1,5 +1,5 @@
 import { MEGABYTE } from '@homestow/contract';
-import type { Transaction } from 'sequelize';
+import type { Transaction } from '../database/transaction';
 import { ApiError } from '../http/api-error';
 import type { ServerContext } from '../server-context';
 import type { DiskSpace, DiskSpaceReader } from './disk-space';

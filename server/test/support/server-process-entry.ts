@@ -26,7 +26,7 @@ function countSteps(target, functionName) {
 }
 
 ['stat', 'open', 'mkdir', 'rename', 'rm'].forEach(name => countSteps(fs, name));
-countSteps(server.context.database.sequelize, 'query');
+countSteps(server.context.database.writeConnection, 'query');
 
 process.on('message', stepCount => {
   remainingStepCount = stepCount;

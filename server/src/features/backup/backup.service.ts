@@ -1,5 +1,5 @@
 import type { FileItem, HashCheckResult } from '@homestow/contract';
-import type { Transaction } from 'sequelize';
+import type { Transaction } from '../../database/transaction';
 import type { ServerContext } from '../../server-context';
 import { serializeFileItem, type FileItemRow } from '../files/file-item.model';
 import { appendCopyNumber } from '../files/file-name';

@@ -1,5 +1,5 @@
-import type { Transaction } from 'sequelize';
 import { getTimestamp } from '../../database/timestamp';
+import type { Transaction } from '../../database/transaction';
 import type { ServerContext } from '../../server-context';
 import { CHANGE_EVENT_INTERVAL_MS, type EventHub } from '../notifications/event-hub';
 import { KeyedThrottle } from '../notifications/keyed-throttle';

@@ -1,6 +1,6 @@
 import type { Circle } from '@homestow/contract';
 import { DataTypes, type Sequelize } from 'sequelize';
-import type { TableModel } from '../../database/database';
+import type { TableModel } from '../../database/transaction';
 
 export type CircleRow = Omit<Circle, 'memberIds' | 'members' | 'unreadCount' | 'latestPost'>;
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import type { Transaction } from 'sequelize';
-import type { Database, TableModel } from '../../database/database';
+import type { Database } from '../../database/database';
 import { getTimestamp } from '../../database/timestamp';
+import type { TableModel, Transaction } from '../../database/transaction';
 import { ApiError } from '../../http/api-error';
 import { generateRandomText } from '../../random-text';
 import {
@@ -26,8 +26,8 @@ export class CircleRepository {
   private readonly memberModel: TableModel<CircleMemberRow>;
 
   constructor(private readonly database: Database) {
-    this.circleModel = defineCircleModel(database.sequelize);
-    this.memberModel = defineCircleMemberModel(database.sequelize);
+    this.circleModel = defineCircleModel(database.writeConnection);
+    this.memberModel = defineCircleMemberModel(database.writeConnection);
   }
 
   async getVisibleCircle(
@@ -95,10 +95,14 @@ export class CircleRepository {
     const id = randomUUID();
     const createdAt = getTimestamp();
     const inviteCode = generateInviteCode();
-    await this.circleModel.create(
-      { id, name, creatorId, inviteCode, lastActivityAt: createdAt, createdAt },
-      { transaction },
-    );
+    await transaction.insertRow(this.circleModel, {
+      id,
+      name,
+      creatorId,
+      inviteCode,
+      lastActivityAt: createdAt,
+      createdAt,
+    });
     await this.insertMember(id, creatorId, transaction);
     return id;
   }
@@ -108,7 +112,7 @@ export class CircleRepository {
     values: Partial<CircleRow>,
     transaction: Transaction,
   ): Promise<void> {
-    await this.circleModel.update(values, { where: { id: circleId }, transaction });
+    await transaction.updateRows(this.circleModel, { id: circleId }, values);
   }
 
   replaceInviteCode(circleId: string, transaction: Transaction): Promise<void> {
@@ -117,15 +121,15 @@ export class CircleRepository {
 
   /** Foreign keys delete its members, posts, comments and notifications. */
   async deleteCircle(circleId: string, transaction: Transaction): Promise<void> {
-    await this.circleModel.destroy({ where: { id: circleId }, transaction });
+    await transaction.deleteRows(this.circleModel, { id: circleId });
   }
 
   async insertMember(circleId: string, userId: string, transaction: Transaction): Promise<void> {
-    await this.memberModel.create({ circleId, userId, joinedAt: getTimestamp() }, { transaction });
+    await transaction.insertRow(this.memberModel, { circleId, userId, joinedAt: getTimestamp() });
   }
 
   /** A trigger removes the items of the member's posts. */
   async deleteMember(circleId: string, userId: string, transaction: Transaction): Promise<void> {
-    await this.memberModel.destroy({ where: { circleId, userId }, transaction });
+    await transaction.deleteRows(this.memberModel, { circleId, userId });
   }
 }

@@ -1,5 +1,5 @@
 import { MAX_CIRCLE_MEMBERS, type Circle } from '@homestow/contract';
-import type { Transaction } from 'sequelize';
+import type { Transaction } from '../../database/transaction';
 import { ApiError } from '../../http/api-error';
 import type { ServerContext } from '../../server-context';
 import type { NotificationService } from '../notifications/notification.service';

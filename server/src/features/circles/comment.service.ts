@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { CreateCommentRequest, PostComment } from '@homestow/contract';
-import type { Database, TableModel } from '../../database/database';
+import type { Database } from '../../database/database';
 import { getTimestamp } from '../../database/timestamp';
+import type { TableModel } from '../../database/transaction';
 import { ApiError } from '../../http/api-error';
 import type { UserService } from '../users/user.service';
 import type { CircleEventService } from './circle-event.service';
@@ -17,7 +18,7 @@ export class CommentService {
     private readonly circleEventService: CircleEventService,
     private readonly userService: UserService,
   ) {
-    this.commentModel = defineCommentModel(database.sequelize);
+    this.commentModel = defineCommentModel(database.writeConnection);
   }
 
   async createComment(
@@ -33,7 +34,7 @@ export class CommentService {
         postId,
         transaction,
       );
-      await this.commentModel.create(comment, { transaction });
+      await transaction.insertRow(this.commentModel, comment);
       await this.circleEventService.publishActivity(
         { type: 'circle_comment', refId: postId, circleId, postId, commentId, actorId: authorId },
         transaction,
@@ -56,7 +57,7 @@ export class CommentService {
       if (comment.authorId !== userId) {
         throw new ApiError('forbidden', `userId ${userId} did not write commentId ${commentId}`);
       }
-      await this.commentModel.destroy({ where: { id: comment.id }, transaction });
+      await transaction.deleteRows(this.commentModel, { id: comment.id });
       await this.circleEventService.publishChange(comment.circleId, transaction);
     });
   }

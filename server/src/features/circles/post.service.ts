@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_FILES_PER_POST, type CirclePost, type CreatePostRequest } from '@homestow/contract';
-import type { Database, TableModel } from '../../database/database';
+import type { Database } from '../../database/database';
 import { getTimestamp } from '../../database/timestamp';
+import type { TableModel } from '../../database/transaction';
 import { ApiError } from '../../http/api-error';
 import type { FileSelectionService } from '../files/file-selection.service';
 import type { TranscodeService } from '../playback/transcode.service';
@@ -21,7 +22,7 @@ export class PostService {
     private readonly fileSelectionService: FileSelectionService,
     private readonly transcodeService: TranscodeService,
   ) {
-    this.postModel = definePostModel(database.sequelize);
+    this.postModel = definePostModel(database.writeConnection);
   }
 
   async createPost(
@@ -38,17 +39,14 @@ export class PostService {
         transaction,
       );
       const fileIds = files.map(file => file.id);
-      await this.postModel.create(
-        {
-          id: postId,
-          circleId,
-          authorId,
-          text,
-          itemCount: files.length,
-          createdAt: getTimestamp(),
-        },
-        { transaction },
-      );
+      await transaction.insertRow(this.postModel, {
+        id: postId,
+        circleId,
+        authorId,
+        text,
+        itemCount: files.length,
+        createdAt: getTimestamp(),
+      });
       await this.database.executeStatement(
         `INSERT INTO post_items (postId, itemIndex, fileItemId)
          SELECT $postId, key, value FROM json_each($fileIds)`,
@@ -71,7 +69,7 @@ export class PostService {
       if (post.authorId !== userId) {
         throw new ApiError('forbidden', `userId ${userId} is not the author of postId ${postId}`);
       }
-      await this.postModel.destroy({ where: { id: post.id }, transaction });
+      await transaction.deleteRows(this.postModel, { id: post.id });
       await this.circleEventService.publishChange(post.circleId, transaction);
     });
   }

@@ -1,5 +1,5 @@
 import { DataTypes, type Sequelize } from 'sequelize';
-import type { TableModel } from '../../database/database';
+import type { TableModel } from '../../database/transaction';
 
 /** The table is empty until the drive is claimed, and has one row afterwards. */
 export interface DeviceRow {

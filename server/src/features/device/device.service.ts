@@ -5,8 +5,8 @@ import {
   type DeviceIdentity,
   type Session,
 } from '@homestow/contract';
-import type { TableModel } from '../../database/database';
 import { getTimestamp } from '../../database/timestamp';
+import type { TableModel, Transaction } from '../../database/transaction';
 import { ApiError } from '../../http/api-error';
 import type { ServerContext } from '../../server-context';
 import type { QuotaService } from '../quota/quota.service';
@@ -29,11 +29,11 @@ export class DeviceService {
     private readonly sessionService: SessionService,
     private readonly quotaService: QuotaService,
   ) {
-    this.deviceModel = defineDeviceModel(context.database.sequelize);
+    this.deviceModel = defineDeviceModel(context.database.writeConnection);
   }
 
   async getIdentity(): Promise<DeviceIdentity> {
-    const device = (await this.deviceModel.findOne())?.get();
+    const device = await this.findDevice();
     return {
       deviceCode: this.deviceKey.deviceCode,
       name: device?.name ?? DEFAULT_DEVICE_NAME,
@@ -60,18 +60,23 @@ export class DeviceService {
     const deviceId = this.deviceKey.deviceCode;
     const passwordHash = await hashPassword(password);
     return this.context.database.runTransaction(async transaction => {
-      if (await this.deviceModel.findOne({ transaction })) {
+      if (await this.findDevice(transaction)) {
         throw new ApiError('already_claimed', `device ${deviceId} already has an owner`);
       }
-      await this.deviceModel.create(
-        { id: deviceId, name: deviceName, claimedAt: getTimestamp() },
-        { transaction },
-      );
+      await transaction.insertRow(this.deviceModel, {
+        id: deviceId,
+        name: deviceName,
+        claimedAt: getTimestamp(),
+      });
       const owner = await this.userService.insertUser(
         { deviceId, username, passwordHash, role: 'owner', quotaBytes: null },
         transaction,
       );
       return this.sessionService.createSession(owner, clientModel, transaction);
     });
+  }
+
+  private findDevice(transaction?: Transaction): Promise<DeviceRow | undefined> {
+    return this.context.database.selectRow('SELECT * FROM devices', {}, transaction);
   }
 }

@@ -1,5 +1,5 @@
-import type { Transaction } from 'sequelize';
 import type { Database } from '../../database/database';
+import type { Transaction } from '../../database/transaction';
 import { ApiError } from '../../http/api-error';
 import type { FileItemRow } from './file-item.model';
 import type { FileRepository } from './file.repository';

@@ -1,6 +1,6 @@
 import fs from 'node:fs/promises';
-import type { Transaction } from 'sequelize';
 import { getTimestamp } from '../../database/timestamp';
+import type { Transaction } from '../../database/transaction';
 import { getDeviceCaptureTime, parseCaptureTime } from '../../media/capture-time';
 import { getInitialMediaStatus } from '../../media/media-status';
 import type { ServerContext } from '../../server-context';

@@ -1,6 +1,6 @@
 import type { FileItem } from '@homestow/contract';
 import { DataTypes, type Sequelize } from 'sequelize';
-import type { TableModel } from '../../database/database';
+import type { TableModel } from '../../database/transaction';
 import { hasThumbnail, isPreviewable, type MediaStatus } from '../../media/media-status';
 
 export interface FileItemRow extends Omit<FileItem, 'isFolder' | 'thumbnailUrl' | 'previewable'> {

@@ -1,6 +1,6 @@
 import type { FileAncestor } from '@homestow/contract';
-import type { Transaction } from 'sequelize';
 import type { Database } from '../../database/database';
+import type { Transaction } from '../../database/transaction';
 import { ApiError } from '../../http/api-error';
 import type { FileItemRow } from './file-item.model';
 import { getNameColumns } from './file-name';

@@ -7,7 +7,7 @@ import {
   type MoveFilesRequest,
   type UpdateFileRequest,
 } from '@homestow/contract';
-import type { Transaction } from 'sequelize';
+import type { Transaction } from '../../database/transaction';
 import { ApiError } from '../../http/api-error';
 import type { ServerContext } from '../../server-context';
 import type { FileAccessService } from './file-access.service';

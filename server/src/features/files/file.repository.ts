@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import type { Transaction } from 'sequelize';
-import type { Database, TableModel } from '../../database/database';
+import type { Database } from '../../database/database';
 import { getTimestamp } from '../../database/timestamp';
+import type { TableModel, Transaction } from '../../database/transaction';
 import { defineFileItemModel, type FileItemRow } from './file-item.model';
 import { getNameColumns, getNameKey } from './file-name';
 import { NameAllocator } from './name-allocator';
@@ -14,7 +14,7 @@ export class FileRepository {
   private readonly fileItemModel: TableModel<FileItemRow>;
 
   constructor(private readonly database: Database) {
-    this.fileItemModel = defineFileItemModel(database.sequelize);
+    this.fileItemModel = defineFileItemModel(database.writeConnection);
   }
 
   /** Also finds an item that is in Trash. */
@@ -73,7 +73,7 @@ export class FileRepository {
       ...fileItem,
       ...getNameColumns(await nameAllocator.allocateName(fileItem)),
     };
-    await this.fileItemModel.create(row, { transaction });
+    await transaction.insertRow(this.fileItemModel, row);
     return row;
   }
 
@@ -89,6 +89,6 @@ export class FileRepository {
     values: Partial<FileItemRow>,
     transaction: Transaction,
   ): Promise<void> {
-    await this.fileItemModel.update(values, { where: { id: fileItemId }, transaction });
+    await transaction.updateRows(this.fileItemModel, { id: fileItemId }, values);
   }
 }

@@ -1,5 +1,5 @@
-import type { Transaction } from 'sequelize';
 import type { Database } from '../../database/database';
+import type { Transaction } from '../../database/transaction';
 import type { FileItemRow } from './file-item.model';
 import { appendCopyNumber, getNameKey } from './file-name';
 

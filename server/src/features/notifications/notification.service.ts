@@ -8,9 +8,9 @@ import {
   type Page,
   type PushPayload,
 } from '@homestow/contract';
-import type { Transaction } from 'sequelize';
 import { createSequencePage, decodeSequenceCursor } from '../../database/sequence-page';
 import { getTimestamp } from '../../database/timestamp';
+import type { Transaction } from '../../database/transaction';
 import type { ServerContext } from '../../server-context';
 import type { EventHub } from './event-hub';
 import type { PushService } from './push.service';

@@ -1,5 +1,5 @@
 import type { TranscodeStatus } from '@homestow/contract';
-import type { Transaction } from 'sequelize';
+import type { Transaction } from '../../database/transaction';
 import { probeVideo } from '../../media/ffmpeg/video-probe';
 import {
   estimateTranscodedBytes,

@@ -1,6 +1,6 @@
-import type { Transaction } from 'sequelize';
 import type { Database } from '../../database/database';
 import { getTimestamp } from '../../database/timestamp';
+import type { Transaction } from '../../database/transaction';
 import { getRetryTime } from '../../media/job-loop';
 
 /** Schedules the next attempt for each file whose `mediaStatus` is `deferred`. */

@@ -39,7 +39,7 @@ export class ReplicaSync {
     const temporaryPath = replica.createTemporaryPath();
     // On its own connection, so that the copy does not delay the reads of requests.
     await runWithDatabase(this.context.dataDirectory.databasePath, database =>
-      database.sequelize.query('VACUUM INTO $temporaryPath', { bind: { temporaryPath } }),
+      database.writeConnection.query('VACUUM INTO $temporaryPath', { bind: { temporaryPath } }),
     );
     const counts = await runWithDatabase(temporaryPath, async snapshotDatabase => {
       const copyCounts = await this.copyOriginals(snapshotDatabase);

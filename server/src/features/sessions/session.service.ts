@@ -9,11 +9,10 @@ import {
   type User,
   type UserRole,
 } from '@homestow/contract';
-import type { Transaction } from 'sequelize';
 import { z } from 'zod';
-import type { TableModel } from '../../database/database';
 import { createPage, decodeCursor } from '../../database/keyset-page';
 import { getTimestamp } from '../../database/timestamp';
+import type { TableModel, Transaction } from '../../database/transaction';
 import { ApiError } from '../../http/api-error';
 import type { ServerContext } from '../../server-context';
 import { defineSessionModel, summarizeSession, type SessionRow } from './session.model';
@@ -32,7 +31,7 @@ export class SessionService {
   private readonly sessionModel: TableModel<SessionRow>;
 
   constructor(private readonly context: ServerContext) {
-    this.sessionModel = defineSessionModel(context.database.sequelize);
+    this.sessionModel = defineSessionModel(context.database.writeConnection);
   }
 
   async createSession(
@@ -41,18 +40,15 @@ export class SessionService {
     transaction: Transaction,
   ): Promise<Session> {
     const session = issueAccessToken(user.id, user.deviceId, generateToken());
-    await this.sessionModel.create(
-      {
-        id: randomUUID(),
-        userId: user.id,
-        clientModel,
-        accessTokenHash: hashToken(session.accessToken),
-        refreshTokenHash: hashToken(session.refreshToken),
-        refreshedAt: getTimestamp(),
-        createdAt: getTimestamp(),
-      },
-      { transaction },
-    );
+    await transaction.insertRow(this.sessionModel, {
+      id: randomUUID(),
+      userId: user.id,
+      clientModel,
+      accessTokenHash: hashToken(session.accessToken),
+      refreshTokenHash: hashToken(session.refreshToken),
+      refreshedAt: getTimestamp(),
+      createdAt: getTimestamp(),
+    });
     return session;
   }
 
@@ -70,9 +66,10 @@ export class SessionService {
         throw new ApiError('unauthenticated', 'refreshToken is unknown, revoked or expired');
       }
       const session = issueAccessToken(row.userId, row.deviceId, refreshToken);
-      await this.sessionModel.update(
+      await transaction.updateRows(
+        this.sessionModel,
+        { id: row.id },
         { accessTokenHash: hashToken(session.accessToken), refreshedAt: getTimestamp() },
-        { where: { id: row.id }, transaction },
       );
       return session;
     });

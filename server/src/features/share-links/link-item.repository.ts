@@ -1,5 +1,5 @@
-import type { Transaction } from 'sequelize';
 import type { Database } from '../../database/database';
+import type { Transaction } from '../../database/transaction';
 import type { FileItemRow } from '../files/file-item.model';
 
 /** The files of links, in the order in which they were shared. It performs no access checks. */

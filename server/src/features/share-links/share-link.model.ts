@@ -1,5 +1,5 @@
 import { DataTypes, type Sequelize } from 'sequelize';
-import type { TableModel } from '../../database/database';
+import type { TableModel } from '../../database/transaction';
 
 export interface ShareLinkRow {
   id: string;

@@ -7,9 +7,10 @@ import {
   type PageQuery,
   type ShareLink,
 } from '@homestow/contract';
-import type { Database, TableModel } from '../../database/database';
+import type { Database } from '../../database/database';
 import { createSequencePage, decodeSequenceCursor } from '../../database/sequence-page';
 import { getTimestamp } from '../../database/timestamp';
+import type { TableModel } from '../../database/transaction';
 import { ApiError } from '../../http/api-error';
 import { serializeFileItem } from '../files/file-item.model';
 import type { FileSelectionService } from '../files/file-selection.service';
@@ -29,7 +30,7 @@ export class ShareLinkService {
     private readonly fileSelectionService: FileSelectionService,
     private readonly transcodeService: TranscodeService,
   ) {
-    this.shareLinkModel = defineShareLinkModel(database.sequelize);
+    this.shareLinkModel = defineShareLinkModel(database.writeConnection);
   }
 
   async createLink(
@@ -56,7 +57,7 @@ export class ShareLinkService {
         revokedAt: null,
         createdAt: getTimestamp(),
       };
-      await this.shareLinkModel.create(row, { transaction });
+      await transaction.insertRow(this.shareLinkModel, row);
       await this.itemRepository.insertItems(row.id, fileItemIds, transaction);
       await this.transcodeService.queueSharedVideos(fileItemIds, transaction);
       return { row, fileItemIds };
@@ -105,7 +106,7 @@ export class ShareLinkService {
       if (!row) {
         throw new ApiError('not_found', `shareLinkId ${shareLinkId} does not exist`);
       }
-      await this.shareLinkModel.update(values, { where: { id: row.id }, transaction });
+      await transaction.updateRows(this.shareLinkModel, { id: row.id }, values);
     });
   }
 

@@ -1,8 +1,8 @@
 import { LOCKOUT_DURATION_MS, MINUTE_MS } from '@homestow/contract';
 import { Mutex } from 'async-mutex';
-import type { Transaction } from 'sequelize';
 import type { Database } from '../../database/database';
 import { getTimestamp } from '../../database/timestamp';
+import type { Transaction } from '../../database/transaction';
 import { ApiError } from '../../http/api-error';
 
 const MAX_FAILED_ATTEMPTS = 5;

@@ -1,4 +1,4 @@
-import type { Transaction } from 'sequelize';
+import type { Transaction } from '../../database/transaction';
 import type { ServerContext } from '../../server-context';
 
 /** The row limit of one step. */

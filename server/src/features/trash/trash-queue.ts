@@ -1,5 +1,5 @@
-import type { Transaction } from 'sequelize';
 import type { BindParameters, Database } from '../../database/database';
+import type { Transaction } from '../../database/transaction';
 import type { FileTreeRepository } from '../files/file-tree.repository';
 import type { NamedItem } from '../files/name-allocator';
 import { BATCH_ROW_COUNT } from './run-batches';

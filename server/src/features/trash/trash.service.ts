@@ -1,8 +1,8 @@
 import { MAX_DIRECTORY_DEPTH, type Page, type PageQuery, type TrashItem } from '@homestow/contract';
-import type { Transaction } from 'sequelize';
 import { z } from 'zod';
 import { createPage, decodeCursor } from '../../database/keyset-page';
 import { getTimestamp } from '../../database/timestamp';
+import type { Transaction } from '../../database/transaction';
 import type { ServerContext } from '../../server-context';
 import { serializeFileItem, type FileItemRow } from '../files/file-item.model';
 import type { FileTreeRepository, TreeItem } from '../files/file-tree.repository';

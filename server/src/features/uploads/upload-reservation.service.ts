@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { CreateUploadRequest } from '@homestow/contract';
-import type { Transaction } from 'sequelize';
-import type { Database, TableModel } from '../../database/database';
+import type { Database } from '../../database/database';
 import { getTimestamp } from '../../database/timestamp';
+import type { TableModel, Transaction } from '../../database/transaction';
 import { ApiError } from '../../http/api-error';
 import type { FileAccessService } from '../files/file-access.service';
 import { getNameKey } from '../files/file-name';
@@ -23,7 +23,7 @@ export class UploadReservationService {
     private readonly fileAccessService: FileAccessService,
     private readonly quotaService: QuotaService,
   ) {
-    this.uploadModel = defineUploadModel(database.sequelize);
+    this.uploadModel = defineUploadModel(database.writeConnection);
   }
 
   /** A repeated request returns the unfinished upload of the first one. */
@@ -58,7 +58,7 @@ export class UploadReservationService {
         fileItemId: null,
         createdAt: getTimestamp(),
       };
-      await this.uploadModel.create(row, { transaction });
+      await transaction.insertRow(this.uploadModel, row);
       return { row, isNew: true };
     };
     return this.quotaService.retryAfterEviction(() =>
@@ -82,10 +82,7 @@ export class UploadReservationService {
   }
 
   async markCommitted(id: string, fileItemId: string, transaction: Transaction): Promise<void> {
-    const [rowCount] = await this.uploadModel.update(
-      { fileItemId },
-      { where: { id }, transaction },
-    );
+    const rowCount = await transaction.updateRows(this.uploadModel, { id }, { fileItemId });
     // The removal of the user has withdrawn the reservation.
     if (rowCount === 0) {
       throw new ApiError('not_found', `uploadId ${id} does not exist`);
@@ -94,13 +91,13 @@ export class UploadReservationService {
 
   async deleteUpload(id: string): Promise<void> {
     await this.database.runTransaction(transaction =>
-      this.uploadModel.destroy({ where: { id }, transaction }),
+      transaction.deleteRows(this.uploadModel, { id }),
     );
   }
 
   async deleteOwnerUploads(ownerId: string): Promise<void> {
     await this.database.runTransaction(transaction =>
-      this.uploadModel.destroy({ where: { ownerId }, transaction }),
+      transaction.deleteRows(this.uploadModel, { ownerId }),
     );
   }
 

@@ -1,5 +1,5 @@
 import { DataTypes, type Sequelize } from 'sequelize';
-import type { TableModel } from '../../database/database';
+import type { TableModel } from '../../database/transaction';
 import type { StagedFile } from '../files/staged-file';
 
 /** The offset is the size of the upload's file, so a chunk needs no database write. */

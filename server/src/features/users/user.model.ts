@@ -1,6 +1,6 @@
 import type { User } from '@homestow/contract';
 import { DataTypes, type Sequelize } from 'sequelize';
-import type { TableModel } from '../../database/database';
+import type { TableModel } from '../../database/transaction';
 
 export interface UserRow extends Omit<User, 'hasInitialPassword'> {
   passwordHash: string;

@@ -7,11 +7,10 @@ import {
   type StorageUsage,
   type User,
 } from '@homestow/contract';
-import type { Transaction } from 'sequelize';
 import { z } from 'zod';
-import type { TableModel } from '../../database/database';
 import { createPage, decodeCursor } from '../../database/keyset-page';
 import { getTimestamp } from '../../database/timestamp';
+import type { TableModel, Transaction } from '../../database/transaction';
 import { ApiError } from '../../http/api-error';
 import type { ServerContext } from '../../server-context';
 import { hashPassword } from './password';
@@ -25,7 +24,7 @@ export class UserService {
   private readonly userModel: TableModel<UserRow>;
 
   constructor(private readonly context: ServerContext) {
-    this.userModel = defineUserModel(context.database.sequelize);
+    this.userModel = defineUserModel(context.database.writeConnection);
   }
 
   async getUser(userId: string, transaction?: Transaction): Promise<User> {
@@ -95,7 +94,7 @@ export class UserService {
       createdAt: getTimestamp(),
       removedAt: null,
     };
-    await this.userModel.create(row, { transaction });
+    await transaction.insertRow(this.userModel, row);
     return serializeUser(row);
   }
 
@@ -103,7 +102,7 @@ export class UserService {
   updateQuota(userId: string, quotaBytes: number | null): Promise<User> {
     return this.context.database.runTransaction(async transaction => {
       const user = await this.getUser(userId, transaction);
-      await this.userModel.update({ quotaBytes }, { where: { id: user.id }, transaction });
+      await transaction.updateRows(this.userModel, { id: user.id }, { quotaBytes });
       return { ...user, quotaBytes };
     });
   }
@@ -113,14 +112,15 @@ export class UserService {
     columns: PasswordColumns,
     transaction: Transaction,
   ): Promise<void> {
-    await this.userModel.update(columns, { where: { id: userId }, transaction });
+    await transaction.updateRows(this.userModel, { id: userId }, columns);
   }
 
   /** Releases the username at once, by replacing it with the id, which is no valid username. */
   async markRemoved(userId: string, transaction: Transaction): Promise<void> {
-    await this.userModel.update(
+    await transaction.updateRows(
+      this.userModel,
+      { id: userId },
       { removedAt: getTimestamp(), username: userId },
-      { where: { id: userId }, transaction },
     );
   }
 
@@ -134,7 +134,7 @@ export class UserService {
   /** A foreign key rejects this while the user still has a file or an upload. */
   async deleteRemovedUser(userId: string): Promise<void> {
     await this.context.database.runTransaction(transaction =>
-      this.userModel.destroy({ where: { id: userId }, transaction }),
+      transaction.deleteRows(this.userModel, { id: userId }),
     );
   }
 }
