@@ -39,7 +39,7 @@ export class WriteQueue {
       await this.connection.query('BEGIN IMMEDIATE');
       const results: unknown[] = [];
       for (const write of writes) {
-        results.push(await this.runInSavepoint(write));
+        results.push(await (writes.length === 1 ? write.operation() : this.runInSavepoint(write)));
       }
       await this.connection.query('COMMIT');
       writes.forEach((write, index) => write.resolve(results[index]));

@@ -66,7 +66,13 @@ export class UploadService {
   async getUpload(userId: string, uploadId: string): Promise<Upload> {
     const row = await this.reservationService.getOwnedUpload(userId, uploadId);
     const activeChunk = this.activeChunks.get(row.id);
-    return activeChunk ? describeUnfinishedUpload(row, activeChunk.offset) : this.settleUpload(row);
+    if (activeChunk) {
+      return describeUnfinishedUpload(row, activeChunk.offset);
+    }
+    const commit = this.uploadMutex.runExclusive(row.id, async () =>
+      this.commitIfComplete(await this.reservationService.getOwnedUpload(userId, uploadId)),
+    );
+    return this.waitForCommit(row, commit);
   }
 
   async writeChunk(
@@ -75,10 +81,21 @@ export class UploadService {
     offset: number,
     body: Readable,
   ): Promise<Upload> {
-    const row = await this.reservationService.getOwnedUpload(userId, uploadId);
-    this.abortActiveChunk(row.id);
-    await this.runLocked(row, lockedRow => this.appendChunk(lockedRow, offset, body));
-    return this.settleUpload(row);
+    if (this.uploadMutex.isLocked(uploadId)) {
+      // Only the owner may abort, or wait for, the request that holds the lock.
+      await this.reservationService.getOwnedUpload(userId, uploadId);
+      this.abortActiveChunk(uploadId);
+    }
+    const releaseLock = await this.uploadMutex.acquireLock(uploadId);
+    let row: UploadRow;
+    try {
+      row = await this.reservationService.getOwnedUpload(userId, uploadId);
+      await this.appendChunk(row, offset, body);
+    } catch (error) {
+      releaseLock();
+      throw error;
+    }
+    return this.waitForCommit(row, this.commitIfComplete(row).finally(releaseLock));
   }
 
   async cancelUpload(userId: string, uploadId: string): Promise<void> {
@@ -96,16 +113,6 @@ export class UploadService {
       await this.partialFiles.removeFile(uploadId);
       await this.reservationService.deleteUpload(uploadId);
     });
-  }
-
-  /** Runs `operation` with the upload's lock, on its row as it is once the lock is held. */
-  private runLocked<Result>(
-    { ownerId, id }: UploadRow,
-    operation: (lockedRow: UploadRow) => Promise<Result>,
-  ): Promise<Result> {
-    return this.uploadMutex.runExclusive(id, async () =>
-      operation(await this.reservationService.getOwnedUpload(ownerId, id)),
-    );
   }
 
   /** A client that sends a second request has abandoned the first, which may never end. */
@@ -141,16 +148,14 @@ export class UploadService {
     }
   }
 
-  /** Commits the upload if all its bytes are stored. A slow commit continues in the background. */
-  private async settleUpload(row: UploadRow): Promise<Upload> {
-    const upload = await this.context.tasks.waitUntilDeadline(
-      'commit upload',
-      this.runLocked(row, lockedRow => this.commitIfComplete(lockedRow)),
-    );
+  /** A slow commit continues in the background. */
+  private async waitForCommit(row: UploadRow, commit: Promise<Upload>): Promise<Upload> {
+    const upload = await this.context.tasks.waitUntilDeadline('commit upload', commit);
     const offset = this.activeChunks.get(row.id)?.offset ?? row.sizeBytes;
     return upload ?? describeUnfinishedUpload(row, offset);
   }
 
+  /** `row` must have been read with the upload's lock held. */
   private async commitIfComplete(row: UploadRow): Promise<Upload> {
     if (row.fileItemId) {
       const file = await this.fileRepository.findById(row.fileItemId);
