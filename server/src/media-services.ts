@@ -38,7 +38,7 @@ export class MediaServices {
       dependencies;
     const fileGrant = new FileGrantService(session, fileAccess);
     this.thumbnail = new ThumbnailService(context, mediaTools);
-    this.index = new MediaIndexService(context, fileRepository, this.thumbnail);
+    this.index = new MediaIndexService(context, this.thumbnail);
     this.location = new LocationService(context, fileRepository, mediaTools);
     this.documentPreview = new DocumentPreviewService(context, mediaTools);
     this.transcode = new TranscodeService(context, mediaTools.cache);

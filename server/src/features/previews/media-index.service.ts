@@ -6,9 +6,12 @@ import { NoPreviewError } from '../../media/no-preview-error';
 import { isProgramInstalled } from '../../media/programs';
 import type { ServerContext } from '../../server-context';
 import type { FileItemRow } from '../files/file-item.model';
-import type { FileRepository } from '../files/file.repository';
 import { MediaRetryRepository } from './media-retry.repository';
-import { getMetadataColumns } from './metadata-columns';
+import {
+  getMetadataColumns,
+  METADATA_COLUMN_NAMES,
+  type MetadataColumns,
+} from './metadata-columns';
 import type { ThumbnailService } from './thumbnail.service';
 
 /** The results of one batch share a transaction. */
@@ -16,10 +19,15 @@ const BATCH_SIZE = 32;
 /** Lets the files of a running backup accumulate, instead of starting a batch for each. */
 const MIN_BATCH_INTERVAL_MS = 250;
 
-interface IndexResult {
+/** A column for which a result has no value stays as it is. */
+const STORE_RESULTS_STATEMENT = `
+  UPDATE file_items SET mediaStatus = value ->> 'mediaStatus',
+    ${METADATA_COLUMN_NAMES.map(name => `${name} = IFNULL(value ->> '${name}', ${name})`).join()}
+  FROM json_each($results) WHERE file_items.id = value ->> 'fileItemId'`;
+
+interface IndexResult extends MetadataColumns {
   fileItemId: string;
   mediaStatus: MediaStatus;
-  metadataColumns: Partial<FileItemRow>;
   awaitsFfmpeg?: boolean;
 }
 
@@ -33,7 +41,6 @@ export class MediaIndexService {
 
   constructor(
     private readonly context: ServerContext,
-    private readonly fileRepository: FileRepository,
     private readonly thumbnailService: ThumbnailService,
   ) {
     this.retryRepository = new MediaRetryRepository(context.database);
@@ -86,14 +93,14 @@ export class MediaIndexService {
 
   /** Never rejects. Metadata is kept when only the thumbnail fails. */
   private async indexFile(file: FileItemRow): Promise<IndexResult> {
-    const result: IndexResult = { fileItemId: file.id, mediaStatus: 'none', metadataColumns: {} };
+    const result: IndexResult = { fileItemId: file.id, mediaStatus: 'none' };
     try {
       const source = await this.thumbnailService.resolveSource(file);
       const { inputPath, decoder } = source;
       const metadata = await decoder.queue.runJob(`${file.id}/metadata`, 'background', () =>
         decoder.readMetadata(inputPath),
       );
-      result.metadataColumns = getMetadataColumns(file, metadata);
+      Object.assign(result, getMetadataColumns(file, metadata));
       if (metadata.hasImage) {
         await this.thumbnailService.ensureImage(source, 'small', 'background');
         result.mediaStatus = 'ready';
@@ -124,11 +131,11 @@ export class MediaIndexService {
   }
 
   private storeResults(results: IndexResult[]): Promise<void> {
-    return this.context.database.runTransaction(async transaction => {
+    const { database } = this.context;
+    return database.runTransaction(async transaction => {
+      await database.executeStatement(STORE_RESULTS_STATEMENT, { results }, transaction);
       const settledIds: string[] = [];
-      for (const { fileItemId, mediaStatus, metadataColumns, awaitsFfmpeg = false } of results) {
-        const values = { ...metadataColumns, mediaStatus };
-        await this.fileRepository.updateFileItem(fileItemId, values, transaction);
+      for (const { fileItemId, mediaStatus, awaitsFfmpeg = false } of results) {
         if (mediaStatus === 'deferred') {
           await this.retryRepository.scheduleRetry(fileItemId, awaitsFfmpeg, transaction);
         } else {

@@ -3,6 +3,17 @@ import { getDeviceCaptureTime, parseCaptureTime, type CaptureTime } from '../../
 import type { MediaMetadata } from '../../media/decoders/media-decoder';
 import type { FileItemRow } from '../files/file-item.model';
 
+export const METADATA_COLUMN_NAMES = [
+  'width',
+  'height',
+  'durationSeconds',
+  'hasLocation',
+  'takenAt',
+  'takenAtLocal',
+] as const;
+
+export type MetadataColumns = Partial<Pick<FileItemRow, (typeof METADATA_COLUMN_NAMES)[number]>>;
+
 /** True if the phone sent no date, so that `takenAt` was set when the upload was committed. */
 function hasUploadTimeOnly({ takenAt, modifiedAt }: FileItemRow): boolean {
   return takenAt !== null && Math.abs(Date.parse(takenAt) - Date.parse(modifiedAt)) < MINUTE_MS;
@@ -18,10 +29,7 @@ function selectCaptureTime(file: FileItemRow, metadata: MediaMetadata): CaptureT
   return cameraTime;
 }
 
-export function getMetadataColumns(
-  file: FileItemRow,
-  metadata: MediaMetadata,
-): Partial<FileItemRow> {
+export function getMetadataColumns(file: FileItemRow, metadata: MediaMetadata): MetadataColumns {
   return {
     width: metadata.width ?? null,
     height: metadata.height ?? null,

@@ -27,7 +27,7 @@ export class UploadReservationService {
   }
 
   /** A repeated request returns the unfinished upload of the first one. */
-  reserveUpload(
+  async reserveUpload(
     ownerId: string,
     request: CreateUploadRequest,
     options: { isImport?: boolean } = {},
@@ -35,8 +35,10 @@ export class UploadReservationService {
     const { parentId, name, sizeBytes, contentHash } = request;
     const isImport = options.isImport ? 1 : 0;
     const identity = { ownerId, parentId, name, sizeBytes, contentHash, isImport } as const;
+    // These two need no transaction: either can change during the transfer, which the commit handles.
+    await this.fileAccessService.assertOwnedDirectory(ownerId, parentId);
+    const isRepair = await this.isRepairRequest(ownerId, request);
     const insertReservation = async (transaction: Transaction): Promise<Reservation> => {
-      await this.fileAccessService.assertOwnedDirectory(ownerId, parentId, transaction);
       const existingRow = await this.database.selectRow<UploadRow>(
         `SELECT * FROM uploads WHERE ownerId = $ownerId AND contentHash = $contentHash
          AND sizeBytes = $sizeBytes AND parentId IS $parentId AND name = $name
@@ -47,7 +49,6 @@ export class UploadReservationService {
       if (existingRow) {
         return { row: existingRow, isNew: false };
       }
-      const isRepair = await this.isRepairRequest(ownerId, request, transaction);
       await this.quotaService.assertSpaceAvailable(ownerId, { sizeBytes, isRepair }, transaction);
       const row: UploadRow = {
         ...identity,
@@ -82,7 +83,11 @@ export class UploadReservationService {
   }
 
   async markCommitted(id: string, fileItemId: string, transaction: Transaction): Promise<void> {
-    const rowCount = await transaction.updateRows(this.uploadModel, { id }, { fileItemId });
+    const rowCount = await this.database.executeStatement(
+      'UPDATE uploads SET fileItemId = $fileItemId WHERE id = $id',
+      { id, fileItemId },
+      transaction,
+    );
     // The removal of the user has withdrawn the reservation.
     if (rowCount === 0) {
       throw new ApiError('not_found', `uploadId ${id} does not exist`);
@@ -113,7 +118,6 @@ export class UploadReservationService {
   private async isRepairRequest(
     ownerId: string,
     { parentId, name, sizeBytes, contentHash, skipDuplicate }: CreateUploadRequest,
-    transaction: Transaction,
   ): Promise<boolean> {
     const corruptedFiles = await this.database.selectRows<{
       parentId: string | null;
@@ -123,7 +127,6 @@ export class UploadReservationService {
        AND contentHash = $contentHash AND sizeBytes = $sizeBytes
        AND corruptedAt IS NOT NULL AND trashedAt IS NULL`,
       { ownerId, contentHash, sizeBytes },
-      transaction,
     );
     return corruptedFiles.some(
       file => skipDuplicate || (file.parentId === parentId && file.nameKey === getNameKey(name)),
