@@ -67,6 +67,24 @@ describe('HEIC', () => {
 });
 
 describe('other images', () => {
+  it('converts a Display P3 JPEG to sRGB in every rendition', async () => {
+    const { owner } = await startClaimedServer();
+    const background = { r: 0, g: 163, b: 89 };
+    const image = sharp({ create: { width: 3000, height: 2000, channels: 3, background } });
+    const file = await owner.uploadFile(
+      'p3.jpg',
+      await image.withIccProfile('p3').jpeg().toBuffer(),
+    );
+
+    const renditions = await fetchEveryRendition(owner, file);
+
+    // The stored values are about 73, 160, 96.
+    for (const rendition of renditions) {
+      expect((await sharp(rendition).metadata()).hasProfile).toBe(false);
+      expect(getColorDistance(await readPixel(rendition, 0.5, 0.5), [0, 163, 89])).toBeLessThan(20);
+    }
+  });
+
   it('puts black ink on a transparent PNG on white in every rendition', async () => {
     const { owner } = await startClaimedServer();
     const ink = sharp({ create: { width: 50, height: 50, channels: 4, background: 'black' } });

@@ -1,7 +1,6 @@
 import sharp, { type Metadata, type Sharp } from 'sharp';
 
-// Concurrent tasks provide the parallelism, and no image is decoded twice.
-sharp.concurrency(1);
+// No image is decoded twice.
 sharp.cache(false);
 // libvips selects a decoder by content, and an SVG named .jpg could embed other originals.
 sharp.block({ operation: ['VipsForeignLoadSvg'] });
@@ -12,7 +11,14 @@ sharp.block({ operation: ['VipsForeignLoadSvg'] });
  */
 const INPUT_OPTIONS = { failOn: 'none', autoOrient: true, limitInputPixels: false } as const;
 
-export function openImage(filePath: string): Sharp {
+/** The output of the returned image is sRGB. */
+export function openImage(filePath: string, header: Metadata): Sharp {
+  if (header.hasProfile && header.space === 'srgb') {
+    // By default sharp converts every pixel of an 8-bit RGB image before it resizes, which takes
+    // twice as long as all the rest. These options make it convert the resized image instead.
+    const image = sharp(filePath, { ...INPUT_OPTIONS, ignoreIcc: true });
+    return image.withIccProfile('srgb', { attach: false });
+  }
   return sharp(filePath, INPUT_OPTIONS);
 }
 
