@@ -78,7 +78,7 @@ describe('other images', () => {
 
     const renditions = await fetchEveryRendition(owner, file);
 
-    // The stored values are about 73, 160, 96.
+    // The stored values are 72, 161, 97.
     for (const rendition of renditions) {
       expect((await sharp(rendition).metadata()).hasProfile).toBe(false);
       expect(getColorDistance(await readPixel(rendition, 0.5, 0.5), [0, 163, 89])).toBeLessThan(20);

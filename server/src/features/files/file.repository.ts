@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Database } from '../../database/database';
+import { createRowLoader } from '../../database/row-loader';
 import { getTimestamp } from '../../database/timestamp';
 import type { TableModel, Transaction } from '../../database/transaction';
 import { defineFileItemModel, type FileItemRow } from './file-item.model';
@@ -12,18 +13,22 @@ type NewFileItem = FileLocation & Pick<FileItemRow, 'id' | 'mimeType'> & Partial
 /** The queries on `file_items` that several services need. It performs no access checks. */
 export class FileRepository {
   private readonly fileItemModel: TableModel<FileItemRow>;
+  private readonly rowLoader = createRowLoader(
+    fileItemIds => this.selectByIds(fileItemIds),
+    row => row.id,
+  );
 
   constructor(private readonly database: Database) {
     this.fileItemModel = defineFileItemModel(database.writeConnection);
   }
 
   /** Also finds an item that is in Trash. */
-  findById(fileItemId: string, transaction?: Transaction): Promise<FileItemRow | undefined> {
-    return this.database.selectRow(
-      'SELECT * FROM file_items WHERE id = $fileItemId',
-      { fileItemId },
-      transaction,
-    );
+  async findById(fileItemId: string, transaction?: Transaction): Promise<FileItemRow | undefined> {
+    if (!transaction) {
+      return this.rowLoader.load(fileItemId);
+    }
+    const [row] = await this.selectByIds([fileItemId], transaction);
+    return row;
   }
 
   findByName(
@@ -90,5 +95,16 @@ export class FileRepository {
     transaction: Transaction,
   ): Promise<void> {
     await transaction.updateRows(this.fileItemModel, { id: fileItemId }, values);
+  }
+
+  private selectByIds(
+    fileItemIds: readonly string[],
+    transaction?: Transaction,
+  ): Promise<FileItemRow[]> {
+    return this.database.selectRows(
+      `SELECT item.* FROM json_each($fileItemIds) CROSS JOIN file_items AS item ON item.id = value`,
+      { fileItemIds },
+      transaction,
+    );
   }
 }

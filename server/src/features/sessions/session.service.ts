@@ -11,6 +11,7 @@ import {
 } from '@homestow/contract';
 import { z } from 'zod';
 import { createPage, decodeCursor } from '../../database/keyset-page';
+import { createRowLoader } from '../../database/row-loader';
 import { getTimestamp } from '../../database/timestamp';
 import type { TableModel, Transaction } from '../../database/transaction';
 import { ApiError } from '../../http/api-error';
@@ -27,8 +28,14 @@ export interface AuthenticatedUser {
   sessionId: string;
 }
 
+type SessionUserRow = AuthenticatedUser & Pick<SessionRow, 'accessTokenHash'>;
+
 export class SessionService {
   private readonly sessionModel: TableModel<SessionRow>;
+  private readonly userLoader = createRowLoader(
+    tokenHashes => this.selectSessionUsers(tokenHashes),
+    row => row.accessTokenHash,
+  );
 
   constructor(private readonly context: ServerContext) {
     this.sessionModel = defineSessionModel(context.database.writeConnection);
@@ -76,15 +83,11 @@ export class SessionService {
   }
 
   async authenticateAccessToken(accessToken: string): Promise<AuthenticatedUser> {
-    const user = await this.context.database.selectRow<AuthenticatedUser>(
-      `SELECT users.id, role, sessions.id AS sessionId FROM sessions JOIN users ON users.id = userId
-       WHERE accessTokenHash = $tokenHash AND refreshedAt > $cutoff`,
-      { tokenHash: hashToken(accessToken), cutoff: getTimestamp(-ACCESS_TOKEN_LIFETIME_MS) },
-    );
-    if (!user) {
+    const row = await this.userLoader.load(hashToken(accessToken));
+    if (!row) {
       throw new ApiError('unauthenticated', 'the access token is unknown, revoked or expired');
     }
-    return user;
+    return { id: row.id, role: row.role, sessionId: row.sessionId };
   }
 
   /** For access that outlasts one request, such as a socket. It also sees the CLI's revocations. */
@@ -147,6 +150,15 @@ export class SessionService {
       return rows.map(row => row.id);
     });
     await events.emit('sessionsRevoked', { sessionIds });
+  }
+
+  private selectSessionUsers(tokenHashes: readonly string[]): Promise<SessionUserRow[]> {
+    return this.context.database.selectRows(
+      `SELECT users.id, role, sessions.id AS sessionId, accessTokenHash
+       FROM json_each($tokenHashes) CROSS JOIN sessions ON accessTokenHash = value
+       JOIN users ON users.id = userId WHERE refreshedAt > $cutoff`,
+      { tokenHashes, cutoff: getTimestamp(-ACCESS_TOKEN_LIFETIME_MS) },
+    );
   }
 }
 
