@@ -72,12 +72,16 @@ export class Database {
     sql: string,
     parameters: BindParameters,
   ): Promise<Row[]> {
-    const members = columnNames.map(name => `'${name}', ${name}`).join(', ');
     const result = await this.selectRow<{ json: string }>(
-      `SELECT json_group_array(json_object(${members})) AS json FROM (${sql})`,
+      `SELECT json_group_array(json_array(${columnNames.join()})) AS json FROM (${sql})`,
       parameters,
     );
-    return JSON.parse(result?.json ?? '[]');
+    const valueLists: unknown[][] = JSON.parse(result?.json ?? '[]');
+    return valueLists.map(values => {
+      const row: Record<string, unknown> = {};
+      columnNames.forEach((name, index) => (row[name] = values[index]));
+      return row as Row;
+    });
   }
 
   async selectRow<Row extends object>(

@@ -6,9 +6,11 @@ import { appendCopyNumber } from '../files/file-name';
 import type { FileRepository } from '../files/file.repository';
 import type { NotificationService } from '../notifications/notification.service';
 
-/** An existing file, or a tombstone. */
-type HashRow =
-  { contentHash: string; fileItemId: string } | { contentHash: string; fileItemId: null };
+interface HashRow {
+  contentHash: string;
+  fileItemId: string | null;
+  isDeleted: 0 | 1;
+}
 
 export class BackupService {
   constructor(
@@ -21,23 +23,22 @@ export class BackupService {
   async checkHashes(userId: string, contentHashes: string[]): Promise<HashCheckResult> {
     // One statement reads one snapshot, so a concurrent deletion cannot put a hash in both lists.
     const rows = await this.context.database.selectColumns<HashRow>(
-      ['contentHash', 'fileItemId'],
-      `WITH requested AS (SELECT value FROM json_each($contentHashes))
-       SELECT contentHash, MIN(id) AS fileItemId FROM file_items
-       WHERE ownerId = $userId AND contentHash IN requested
-         AND trashedAt IS NULL AND corruptedAt IS NULL
-       GROUP BY contentHash
-       UNION ALL
-       SELECT contentHash, NULL FROM backup_tombstones AS tombstone
-       WHERE ownerId = $userId AND contentHash IN requested AND NOT EXISTS (
-         SELECT 1 FROM file_items
-         WHERE ownerId = $userId AND contentHash = tombstone.contentHash AND trashedAt IS NULL
-       )`,
-      { userId, contentHashes },
+      ['contentHash', 'fileItemId', 'isDeleted'],
+      `SELECT value AS contentHash,
+         (SELECT id FROM file_items WHERE ownerId = $userId AND contentHash = value
+           AND trashedAt IS NULL AND corruptedAt IS NULL) AS fileItemId,
+         (SELECT NOT EXISTS (
+           SELECT 1 FROM file_items
+           WHERE ownerId = $userId AND contentHash = value AND trashedAt IS NULL
+         ) FROM backup_tombstones WHERE ownerId = $userId AND contentHash = value) IS 1 AS isDeleted
+       FROM json_each($contentHashes)`,
+      { userId, contentHashes: [...new Set(contentHashes)] },
     );
     return {
-      existingFiles: rows.filter(row => row.fileItemId !== null),
-      deletedContentHashes: rows.filter(row => row.fileItemId === null).map(row => row.contentHash),
+      existingFiles: rows.flatMap(({ contentHash, fileItemId }) =>
+        fileItemId ? { contentHash, fileItemId } : [],
+      ),
+      deletedContentHashes: rows.filter(row => row.isDeleted).map(row => row.contentHash),
     };
   }
 
