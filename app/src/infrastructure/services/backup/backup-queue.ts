@@ -18,9 +18,6 @@ const UNFINISHED_RECORD_LIMIT = 250;
  */
 export class BackupQueue {
   private index = new RecordIndex();
-  /** The last scan that listed each asset, in ascending order. */
-  private readonly scanNumbers = new Map<string, number>();
-  private scanNumber = 0;
 
   constructor(
     private readonly accountKey: string,
@@ -29,7 +26,7 @@ export class BackupQueue {
   ) {}
 
   startScan(): void {
-    this.scanNumber++;
+    this.index.startScan();
   }
 
   /** Queues the assets that are new or edited, and returns their number. */
@@ -37,7 +34,7 @@ export class BackupQueue {
     const loadedRecords: BackupRecord[] = [];
     const newRecords: BackupRecord[] = [];
     for (const asset of assets) {
-      this.markListed(asset.localAssetId);
+      this.index.markListed(asset.localAssetId);
       if (this.findCurrentRecord(asset)) {
         continue;
       }
@@ -55,17 +52,7 @@ export class BackupQueue {
 
   /** Removes the assets that the scan did not list. Call it only after a complete scan. */
   finishScan(): void {
-    const unlistedRecords = this.listUnloadedRecords();
-    for (const [localAssetId, scanNumber] of this.scanNumbers) {
-      if (scanNumber === this.scanNumber) {
-        break;
-      }
-      const record = this.index.get(localAssetId);
-      if (record) {
-        unlistedRecords.push(record);
-      }
-    }
-    this.removeRecords(unlistedRecords);
+    this.removeRecords([...this.listUnloadedRecords(), ...this.index.listUnlistedRecords()]);
   }
 
   /** Loads part of an earlier process's backlog without a scan. Returns the number of records. */
@@ -73,7 +60,6 @@ export class BackupQueue {
     // Records that failed stay unfinished, and must not hide the records after them.
     const { failed, retrying } = this.index.getCounts();
     const records = this.listUnloadedRecords(UNFINISHED_RECORD_LIMIT + failed + retrying);
-    records.forEach(record => this.markListed(record.localAssetId));
     this.indexRecords(records);
     return records.length;
   }
@@ -112,10 +98,7 @@ export class BackupQueue {
   }
 
   removeRecords(records: BackupRecord[]): void {
-    for (const { localAssetId } of records) {
-      this.index.delete(localAssetId);
-      this.scanNumbers.delete(localAssetId);
-    }
+    records.forEach(record => this.index.delete(record.localAssetId));
     this.recordStore.deleteRecords(
       this.accountKey,
       records.filter(record => !isFinished(record)).map(record => record.localAssetId),
@@ -126,15 +109,8 @@ export class BackupQueue {
   /** Empties the queue, so that nothing is uploaded until a scan lists it again. */
   clear(): void {
     this.index = new RecordIndex();
-    this.scanNumbers.clear();
     this.recordStore.deleteUnfinishedRecords(this.accountKey);
     this.onChange(this.index.getCounts());
-  }
-
-  /** Reinsertion leaves the unlisted assets at the front, where `finishScan` needs no full pass. */
-  private markListed(localAssetId: string): void {
-    this.scanNumbers.delete(localAssetId);
-    this.scanNumbers.set(localAssetId, this.scanNumber);
   }
 
   private listUnloadedRecords(limit = UNFINISHED_RECORD_LIMIT): BackupRecord[] {

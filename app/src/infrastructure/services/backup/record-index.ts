@@ -7,9 +7,16 @@ import type { BackupCounts } from '../../../domain/backup-state';
 
 type RecordsById = Map<string, BackupRecord>;
 
-/** Records in memory, by id and by group. No operation depends on the number of records. */
+interface Entry {
+  record: BackupRecord;
+  /** The last scan that listed the asset. */
+  scanNumber: number;
+}
+
+/** Records in memory, by id and by group. Only `listUnlistedRecords` reads all of them. */
 export class RecordIndex {
-  private readonly records: RecordsById = new Map();
+  private scanNumber = 0;
+  private readonly entries = new Map<string, Entry>();
   private readonly groups: Record<BackupRecordGroup, RecordsById> = {
     queued: new Map(),
     retrying: new Map(),
@@ -21,26 +28,45 @@ export class RecordIndex {
   private readonly priorityRecords: RecordsById = new Map();
 
   get(localAssetId: string): BackupRecord | undefined {
-    return this.records.get(localAssetId);
+    return this.entries.get(localAssetId)?.record;
   }
 
-  /** A record that stays in its group keeps its position. */
+  /** A record that stays in its group keeps its position. A new record counts as listed. */
   set(record: BackupRecord): void {
     const targetRecords = this.selectTargetRecords(record);
-    if (!targetRecords.has(record.localAssetId)) {
-      this.delete(record.localAssetId);
+    const entry = this.entries.get(record.localAssetId);
+    if (entry && !targetRecords.has(record.localAssetId)) {
+      this.removeFromGroup(entry.record);
     }
     targetRecords.set(record.localAssetId, record);
-    this.records.set(record.localAssetId, record);
+    const scanNumber = entry?.scanNumber ?? this.scanNumber;
+    this.entries.set(record.localAssetId, { record, scanNumber });
   }
 
   delete(localAssetId: string): void {
-    const record = this.records.get(localAssetId);
+    const record = this.get(localAssetId);
     if (record) {
-      this.records.delete(localAssetId);
-      this.groups[getRecordGroup(record)].delete(localAssetId);
-      this.priorityRecords.delete(localAssetId);
+      this.entries.delete(localAssetId);
+      this.removeFromGroup(record);
     }
+  }
+
+  startScan(): void {
+    this.scanNumber++;
+  }
+
+  markListed(localAssetId: string): void {
+    const entry = this.entries.get(localAssetId);
+    if (entry) {
+      entry.scanNumber = this.scanNumber;
+    }
+  }
+
+  /** Returns the records that have not been listed since `startScan`. */
+  listUnlistedRecords(): BackupRecord[] {
+    return [...this.entries.values()]
+      .filter(entry => entry.scanNumber !== this.scanNumber)
+      .map(entry => entry.record);
   }
 
   /** Yields the records of each group in the order in which they entered it. */
@@ -62,6 +88,11 @@ export class RecordIndex {
       stored: stored.size,
       deleted: deleted.size,
     };
+  }
+
+  private removeFromGroup(record: BackupRecord): void {
+    this.groups[getRecordGroup(record)].delete(record.localAssetId);
+    this.priorityRecords.delete(record.localAssetId);
   }
 
   private selectTargetRecords(record: BackupRecord): RecordsById {
