@@ -51,6 +51,18 @@ it('hides an uncommitted row from a read outside the transaction', async () => {
   expect(notes).toEqual([]);
 });
 
+it('answers a read while a slow one is running', async () => {
+  const database = await openNoteDatabase();
+  const slowRead = database.selectNumber(
+    `WITH RECURSIVE numbers (number) AS (SELECT 1 UNION ALL SELECT number + 1 FROM numbers)
+     SELECT number FROM numbers LIMIT 1 OFFSET 10000000`,
+  );
+
+  const firstResult = await Promise.race([slowRead, database.selectNumber('SELECT 1')]);
+
+  expect(firstResult).toBe(1);
+});
+
 it('rejects a statement that follows the end of its operation', async () => {
   const database = await openNoteDatabase();
 

@@ -1,7 +1,11 @@
 import { QueryTypes, Sequelize } from 'sequelize';
 import sqlite3 from 'sqlite3';
+import { ReadPool } from './read-pool';
 import { Transaction } from './transaction';
 import { WriteQueue } from './write-queue';
+
+/** With the write connection, as many as libuv's thread pool can run at once. */
+const READ_CONNECTION_COUNT = 3;
 
 /** Values of a statement's `$name` parameters. An array is bound as JSON, for `json_each`. */
 export type BindParameters = Record<string, string | number | null | readonly unknown[]>;
@@ -28,27 +32,31 @@ function createConnection(databasePath: string, mustExist: boolean): Sequelize {
   });
 }
 
-/** Reads outside a transaction have their own connection, so they see only committed changes. */
+/** Reads outside a transaction have their own connections, so they see only committed changes. */
 export class Database {
   /** Models are defined on this instance, and are written only through a `Transaction`. */
   readonly writeConnection: Sequelize;
-  private readonly readConnection: Sequelize;
+  private readonly connections: Set<Sequelize>;
+  private readonly readPool: ReadPool;
   private readonly writeQueue: WriteQueue;
 
   constructor(databasePath: string, { mustExist = false }: { mustExist?: boolean } = {}) {
     this.writeConnection = createConnection(databasePath, mustExist);
     // A second connection to `:memory:` would be another database.
-    this.readConnection =
+    const readConnections =
       databasePath === ':memory:'
-        ? this.writeConnection
-        : createConnection(databasePath, mustExist);
+        ? [this.writeConnection]
+        : Array.from({ length: READ_CONNECTION_COUNT }, () => createConnection(databasePath, true));
+    this.connections = new Set([this.writeConnection, ...readConnections]);
+    this.readPool = new ReadPool(readConnections);
     this.writeQueue = new WriteQueue(this.writeConnection);
   }
 
   /** If this fails, do not call `close`: it never resolves for a file that did not open. */
   async connect(): Promise<void> {
-    await this.writeConnection.connectionManager.getConnection({ type: 'write' });
-    await this.readConnection.connectionManager.getConnection({ type: 'read' });
+    for (const { connectionManager } of this.connections) {
+      await connectionManager.getConnection({ type: 'read' });
+    }
   }
 
   selectRows<Row extends object>(
@@ -56,10 +64,12 @@ export class Database {
     parameters: BindParameters = {},
     transaction?: Transaction,
   ): Promise<Row[]> {
-    transaction?.assertActive();
-    const connection = transaction ? this.writeConnection : this.readConnection;
-    const bind = encodeParameters(parameters);
-    return connection.query<Row>(sql, { type: QueryTypes.SELECT, bind });
+    const options = { type: QueryTypes.SELECT, bind: encodeParameters(parameters) } as const;
+    if (!transaction) {
+      return this.readPool.runOperation(connection => connection.query<Row>(sql, options));
+    }
+    transaction.assertActive();
+    return this.writeConnection.query<Row>(sql, options);
   }
 
   /**
@@ -136,9 +146,9 @@ export class Database {
   }
 
   async close(): Promise<void> {
-    await this.writeQueue.close();
-    if (this.readConnection !== this.writeConnection) {
-      await this.readConnection.close();
+    await this.writeQueue.waitUntilIdle();
+    for (const connection of this.connections) {
+      await connection.close();
     }
   }
 }

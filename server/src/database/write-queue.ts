@@ -28,9 +28,8 @@ export class WriteQueue {
     });
   }
 
-  /** Waits for the queued operations. */
-  close(): Promise<void> {
-    return this.mutex.runExclusive(() => this.connection.close());
+  waitUntilIdle(): Promise<void> {
+    return this.mutex.waitForUnlock();
   }
 
   /** Never rejects. A write that has already been rejected ignores its second settlement. */
