@@ -66,6 +66,8 @@ export async function openDatabase(databasePath: string): Promise<Database> {
     // WAL mode persists in the file. `synchronous=FULL` is the default of every connection.
     await database.writeConnection.query('PRAGMA journal_mode = WAL');
     await migrateDatabase(database, databasePath);
+    // Otherwise most uploads create a file in /var/tmp, for the journal of a savepoint or trigger.
+    await database.writeConnection.query('PRAGMA temp_store = MEMORY');
     return database;
   } catch (error) {
     await database.close();
