@@ -1,21 +1,27 @@
 import { MINUTE_MS } from '@homestow/contract';
+import { LRUCache } from 'lru-cache';
 import { getFileSize } from '../../storage/file-system';
 import { getInputArguments, runFfmpegProgram } from '../ffmpeg/ffmpeg';
 import { formatVideoFilters } from '../ffmpeg/video-filters';
-import { probeVideo } from '../ffmpeg/video-probe';
+import { probeVideo, type VideoProbe } from '../ffmpeg/video-probe';
 import { MediaQueue } from '../media-queue';
 import { NoPreviewError } from '../no-preview-error';
 import type { ImageDecoder } from './image-decoder';
 import type { MediaDecoder, MediaMetadata, RenderImageInput } from './media-decoder';
 
 const FRAME_TIMEOUT_MS = 2 * MINUTE_MS;
-/** The first frame is often blank or not yet exposed. Phones write a key frame every second. */
-const POSTER_POSITION_SECONDS = 1;
+/**
+ * The first frame is often blank or not yet exposed. ffmpeg decodes from the preceding key frame,
+ * and at 29.97 frames a second, a phone writes its second one at 1.001 s.
+ */
+const POSTER_POSITION_SECONDS = 1.05;
 
 /** Video, and the image formats that sharp lacks, such as BMP. */
 export class FfmpegDecoder implements MediaDecoder {
   /** One 4K decoder already takes a large share of the drive's memory. */
   readonly queue = new MediaQueue(1);
+  /** By input path. The start of ffprobe takes about as long as the poster frame. */
+  private readonly recentProbes = new LRUCache<string, VideoProbe>({ max: 100 });
 
   constructor(
     private readonly imageDecoder: ImageDecoder,
@@ -23,10 +29,8 @@ export class FfmpegDecoder implements MediaDecoder {
   ) {}
 
   async readMetadata(inputPath: string): Promise<MediaMetadata> {
-    const { width, height, durationSeconds, tags } = await probeVideo(
-      inputPath,
-      this.shutdownSignal,
-    );
+    // Never from `recentProbes`, because a repaired file is indexed again under the same path.
+    const { width, height, durationSeconds, tags } = await this.probeFile(inputPath);
     return {
       width,
       height,
@@ -47,8 +51,14 @@ export class FfmpegDecoder implements MediaDecoder {
     );
   }
 
+  private async probeFile(inputPath: string): Promise<VideoProbe> {
+    const probe = await probeVideo(inputPath, this.shutdownSignal);
+    this.recentProbes.set(inputPath, probe);
+    return probe;
+  }
+
   private async extractPosterFrame(input: RenderImageInput, framePath: string): Promise<void> {
-    const probe = await probeVideo(input.inputPath, this.shutdownSignal);
+    const probe = this.recentProbes.get(input.inputPath) ?? (await this.probeFile(input.inputPath));
     const scale = input.maxDimension / Math.max(probe.width, probe.height);
     const isLongEnough = (probe.durationSeconds ?? 0) > POSTER_POSITION_SECONDS;
 
