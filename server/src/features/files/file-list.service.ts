@@ -78,8 +78,10 @@ export class FileListService {
       return isIndexOrder ? this.selectNewestMatches(group) : this.selectSortedRows(group);
     };
 
-    const directories = !query.category && cursor?.isFolder !== 0 ? await selectGroup(1) : [];
-    const files = await selectGroup(0);
+    const [directories, files] = await Promise.all([
+      !query.category && cursor?.isFolder !== 0 ? selectGroup(1) : [],
+      selectGroup(0),
+    ]);
 
     const page = createPage([...directories, ...files], query.limit, row => ({
       isFolder: row.isFolder,
