@@ -1,14 +1,16 @@
 import path from 'node:path';
+import { setTimeout as delay } from 'node:timers/promises';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { Database } from '../src/database/database';
 import { createTemporaryDirectory } from './support/temporary-directory';
 
-async function openNoteDatabase() {
-  const database = new Database(path.join(await createTemporaryDirectory(), 'notes.sqlite'));
+async function openNoteDatabase(directory) {
+  directory ??= await createTemporaryDirectory();
+  const database = new Database(path.join(directory, 'notes.sqlite'));
   await database.connect();
   onTestFinished(() => database.close());
   await database.writeConnection.query('PRAGMA journal_mode = WAL');
-  await database.writeConnection.query('CREATE TABLE notes (text TEXT)');
+  await database.writeConnection.query('CREATE TABLE IF NOT EXISTS notes (text TEXT)');
   return database;
 }
 
@@ -61,6 +63,22 @@ it('answers a read while a slow one is running', async () => {
   const firstResult = await Promise.race([slowRead, database.selectNumber('SELECT 1')]);
 
   expect(firstResult).toBe(1);
+});
+
+it('waits for the write lock of another connection', async () => {
+  const directory = await createTemporaryDirectory();
+  const database = await openNoteDatabase(directory);
+  const otherDatabase = await openNoteDatabase(directory);
+  let waitingCommit;
+
+  await otherDatabase.runTransaction(async transaction => {
+    waitingCommit = commitNote(database, 'second');
+    await delay(500);
+    await insertNote(otherDatabase, 'first', transaction);
+  });
+  await waitingCommit;
+
+  expect(await listNotes(database)).toEqual(['first', 'second']);
 });
 
 it('rejects a statement that follows the end of its operation', async () => {

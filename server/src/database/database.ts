@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@homestow/contract';
 import { QueryTypes, Sequelize } from 'sequelize';
 import sqlite3 from 'sqlite3';
 import { ReadPool } from './read-pool';
@@ -6,6 +7,10 @@ import { WriteQueue } from './write-queue';
 
 /** With the write connection, as many as libuv's thread pool can run at once. */
 const READ_CONNECTION_COUNT = 3;
+/** A statement waits at least this long for the lock of the other process: the server or the CLI. */
+const LOCK_TIMEOUT_MS = 30 * SECOND_MS;
+/** In a longer attempt SQLite polls too rarely to find the gaps between an import's commits. */
+const LOCK_ATTEMPT_MS = 5;
 
 /** Values of a statement's `$name` parameters. An array is bound as JSON, for `json_each`. */
 export type BindParameters = Record<string, string | number | null | readonly unknown[]>;
@@ -27,8 +32,7 @@ function createConnection(databasePath: string, mustExist: boolean): Sequelize {
     dialectOptions: mustExist ? { mode: sqlite3.OPEN_READWRITE } : {},
     logging: false,
     define: { timestamps: false },
-    // The CLI is a second writer. The driver waits 1 s for SQLite's lock on each attempt.
-    retry: { match: [/SQLITE_BUSY/], max: 30 },
+    retry: { match: [/SQLITE_BUSY/], max: LOCK_TIMEOUT_MS / LOCK_ATTEMPT_MS, backoffBase: 0 },
   });
 }
 
@@ -54,8 +58,8 @@ export class Database {
 
   /** If this fails, do not call `close`: it never resolves for a file that did not open. */
   async connect(): Promise<void> {
-    for (const { connectionManager } of this.connections) {
-      await connectionManager.getConnection({ type: 'read' });
+    for (const connection of this.connections) {
+      await connection.query(`PRAGMA busy_timeout = ${LOCK_ATTEMPT_MS}`);
     }
   }
 
