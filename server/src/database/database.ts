@@ -136,7 +136,8 @@ export class Database {
   /**
    * Runs `operation` atomically and resolves once the commit is on disk. Every write goes through
    * here, one at a time: concurrent SQLite writers exhaust the libuv thread pool. Calls do not
-   * nest, and `operation` must not transfer or convert a file.
+   * nest, and `operation` must not transfer or convert a file. A read that is not given
+   * `transaction` can miss the changes of the preceding operation.
    */
   async runTransaction<Result>(
     operation: (transaction: Transaction) => Promise<Result>,
