@@ -7,7 +7,7 @@ import type { AuthenticatedUser, SessionService } from './session.service';
 
 declare module 'express-serve-static-core' {
   interface Request {
-    /** Set on every route that is mounted after `requireSession`. */
+    /** Set on every route that is added after `requireSession`. */
     user: AuthenticatedUser;
   }
 }
