@@ -11,6 +11,20 @@ it('rejects an access token after an hour', async () => {
   expect((await owner.get('/me')).status).toBe(401);
 });
 
+it('authenticates each of many concurrent requests by its own token', async () => {
+  const { server, owner } = await startClaimedServer();
+  const member = await server.createMember('member');
+  const signedOutMember = await server.createMember('signed_out');
+  await signedOutMember.post('/auth/sign-out');
+  const clients = Array(10).fill([owner, signedOutMember, member]).flat();
+
+  const responses = await Promise.all(clients.map(client => client.get('/me')));
+
+  expect(responses.map(({ status, body }) => body.id ?? status)).toEqual(
+    Array(10).fill([owner.userId, 401, member.userId]).flat(),
+  );
+});
+
 it('issues a new access token for the refresh token', async () => {
   const { owner } = await startClaimedServer();
   advanceClock(2 * HOUR_MS);

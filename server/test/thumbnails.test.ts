@@ -105,3 +105,18 @@ describe('metadata', () => {
     expect((await waitForMetadata(owner, file.id)).width).toBe(120);
   });
 });
+
+it('answers each of many concurrent requests with its own thumbnail', async () => {
+  const { owner } = await startClaimedServer();
+  const widths = [100, 200, 300];
+  const files = await Promise.all(
+    widths.map(async width => owner.uploadFile(`${width}.jpg`, await createJpeg({ width }))),
+  );
+
+  const responses = await Promise.all(
+    [...files, ...files].map(file => owner.get(file.thumbnailUrl)),
+  );
+
+  const headers = await Promise.all(responses.map(({ body }) => sharp(body).metadata()));
+  expect(headers.map(header => header.width)).toEqual([...widths, ...widths]);
+});

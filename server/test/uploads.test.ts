@@ -171,6 +171,18 @@ describe('an interrupted upload', () => {
     expect(await fixture.owner.downloadFile(body.fileItem.id)).toEqual(CONTENT);
   });
 
+  it("is not aborted by another user's chunk", async () => {
+    const fixture = await startUpload();
+    const { server, upload, paths } = fixture;
+    const member = await server.createMember('member');
+    await sendStalledChunk(fixture);
+
+    const response = await member.sendChunk(upload.id, 0, CONTENT);
+
+    expect(response.status).toBe(404);
+    expect(await getFileSize(paths.getUploadPath(upload.id))).toBe(400);
+  });
+
   it('is committed after a crash between the rename and the transaction', async () => {
     const { server, owner, upload, paths } = await startUpload();
     await server.stop();
