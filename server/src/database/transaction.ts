@@ -7,7 +7,7 @@ export type TableModel<Row extends object> = ModelStatic<Model<Row>>;
 const MODEL_OPTIONS = { validate: false, hooks: false };
 
 /**
- * The right to use the write connection, for the duration of one `Database.runTransaction` call.
+ * A handle to the write connection, valid until the `operation` of `Database.runTransaction` settles.
  *
  * Sequelize inlines the values of `where` into the SQL and scans the result for `$`. Pass only ids
  * that were read from the database or validated as UUIDs, and use `Database.executeStatement` to
@@ -25,15 +25,13 @@ export class Transaction {
     await model.create(row, MODEL_OPTIONS);
   }
 
-  /** Returns the number of changed rows. */
   async updateRows<Row extends object>(
     model: TableModel<Row>,
     where: WhereOptions<Row>,
     values: Partial<Row>,
-  ): Promise<number> {
+  ): Promise<void> {
     this.assertActive();
-    const [rowCount] = await model.update(values, { where, ...MODEL_OPTIONS });
-    return rowCount;
+    await model.update(values, { where, ...MODEL_OPTIONS });
   }
 
   async deleteRows<Row extends object>(

@@ -35,7 +35,8 @@ export class UploadReservationService {
     const { parentId, name, sizeBytes, contentHash } = request;
     const isImport = options.isImport ? 1 : 0;
     const identity = { ownerId, parentId, name, sizeBytes, contentHash, isImport } as const;
-    // These two need no transaction: either can change during the transfer, which the commit handles.
+    // No transaction: `parentId` and `isRepair` can become stale during the transfer in any case,
+    // so `FileCommitService` checks both again.
     await this.fileAccessService.assertOwnedDirectory(ownerId, parentId);
     const isRepair = await this.isRepairRequest(ownerId, request);
     const insertReservation = async (transaction: Transaction): Promise<Reservation> => {

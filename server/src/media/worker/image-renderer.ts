@@ -22,7 +22,7 @@ async function decodeImage(input: RenderImageInput, header: Metadata): Promise<S
 /** Writes an upright sRGB JPEG without metadata. Transparent areas become white. */
 export async function renderImage(input: RenderImageInput): Promise<void> {
   const { inputPath, outputPath, maxDimension } = input;
-  // Small thumbnails run side by side. A larger image has its process to itself, and a user waiting.
+  // Small thumbnails run concurrently in one process. A larger image is its process's only task.
   sharp.concurrency(maxDimension <= MAX_DIMENSIONS.small ? 1 : MAX_THREAD_COUNT);
   const header = await readImageHeader(inputPath);
   if (header.width * header.height > MAX_IMAGE_PIXELS) {
